@@ -1,0 +1,36 @@
+import type { Minor } from '../money/minor';
+
+/** Every kind of activity, with its label in the audit log. Sorted by kind. */
+export const ACTIVITY_LABELS = {
+  'application.approved': 'Application approved',
+  'application.declined': 'Application declined',
+  'application.submitted': 'Application submitted',
+  'cause.created': 'Cause added',
+  'contribution.recorded': 'Contribution recorded',
+  'flags.updated': 'Features switched',
+  'fund.activated': 'Fund activated',
+  'fund.closed': 'Fund closed',
+  'fund.created': 'Fund set up',
+  'fund.declined': 'Fund declined',
+  'fund.updated': 'Fund edited',
+  'grant.approval_withdrawn': 'Grant approval withdrawn',
+  'grant.approved': 'Grant approved',
+  'grant.cancelled': 'Grant cancelled',
+  'grant.declined': 'Grant declined',
+  'grant.paid': 'Grant paid',
+  'grant.submitted': 'Grant recommended',
+  'member.reinstated': 'Member reinstated',
+  'member.suspended': 'Member suspended',
+  'nonprofit.created': 'Nonprofit added',
+  'nonprofit.updated': 'Nonprofit edited',
+  'staff.added': 'Staff member added',
+} as const;
+
+export type ActivityKind = keyof typeof ACTIVITY_LABELS;
+
+export interface ActivityDetails {
+  reason?: string;
+  /** In the currency of the activity's fund. */
+  amount_minor?: Minor;
+  [name: string]: string | number | boolean | string[] | null | undefined;
+}

@@ -1,0 +1,52 @@
+import type { Minor } from '../money/minor';
+import type { FieldMessages } from './validate-input';
+
+/** The request itself cannot be served. Each code has its own HTTP status. */
+export type RequestRefusal =
+  | { error: 'invalid_input'; fields: FieldMessages }
+  | { error: 'unauthorized' }
+  | { error: 'invalid_code' }
+  | { error: 'forbidden'; reason?: 'own_fund' }
+  | { error: 'not_approved' }
+  | { error: 'feature_off' }
+  | { error: 'not_found' }
+  | { error: 'too_large' }
+  | { error: 'idempotency_mismatch' }
+  | { error: 'locked'; retry_after_seconds: number }
+  | { error: 'rate_limited'; retry_after_seconds: number };
+
+/** A valid request breaks a business rule. The HTTP status is 409. */
+export type RuleRefusal =
+  | { error: 'already_exists' }
+  | { error: 'below_minimum'; minimum_minor: Minor; currency: string }
+  | { error: 'fund_already_open' }
+  | { error: 'fund_limit_reached' }
+  | { error: 'fund_not_active' }
+  | { error: 'fund_not_empty' }
+  | { error: 'fund_overdrawn' }
+  | { error: 'insufficient_available'; available_minor: Minor; currency: string }
+  | { error: 'invalid_transition'; status: string }
+  | { error: 'last_staff' }
+  | { error: 'nonprofit_not_eligible' };
+
+export type Refusal = RequestRefusal | RuleRefusal;
+
+export class RefusalError extends Error {
+  constructor(readonly refusal: Refusal) {
+    super(`Request refused: ${refusal.error}`);
+  }
+}
+
+/** Throws the result of a `check...` rule, if it is a refusal. */
+export function enforceRule(refusal: Refusal | undefined): void {
+  if (refusal) throw new RefusalError(refusal);
+}
+
+/** For `executeTakeFirstOrThrow(createNotFoundError)`. */
+export function createNotFoundError(): RefusalError {
+  return new RefusalError({ error: 'not_found' });
+}
+
+export function createFieldRefusal(fieldName: string, message: string): Refusal {
+  return { error: 'invalid_input', fields: { [fieldName]: message } };
+}

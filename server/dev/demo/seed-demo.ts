@@ -1,0 +1,52 @@
+import { DAY_MS } from '@philanthropy/core/calendar/day';
+import type { Pool } from 'pg';
+import { jobs } from '../../src/features/features';
+import { runDueJobs } from '../../src/jobs/worker';
+import type { RunningServer } from '../../test/support/account-factories';
+import { HISTORY_DAYS, type Demo } from './demo';
+import { createDemoFunds } from './funds';
+import { seedGiving } from './giving';
+import { seedNonprofits } from './nonprofits';
+import { createDemoPeople, seedApplications } from './people';
+import { createRandom } from './random';
+
+const SEEDERS: readonly ((demo: Demo) => void)[] = [
+  // Each feature adds its own.
+  seedApplications,
+  seedNonprofits,
+  seedGiving,
+];
+
+/** Fills an empty database with invented content, through the API. */
+export async function seedDemo(app: RunningServer, pool: Pool): Promise<void> {
+  const steps: { daysAgo: number; run: () => Promise<unknown> }[] = [];
+  const setClock = (daysAgo: number): void =>
+    app.clock.setTime(new Date(Date.now() - daysAgo * DAY_MS));
+
+  setClock(HISTORY_DAYS + 10);
+  const { staff, people } = await createDemoPeople(app);
+  const demo: Demo = {
+    ...app,
+    staff,
+    people,
+    funds: await createDemoFunds({ ...app, staff }, people),
+    recipients: [],
+    paidGrants: [],
+    random: createRandom(20_240_611),
+    scheduleStep(daysAgo, run) {
+      steps.push({ daysAgo, run });
+      steps.sort((left, right) => right.daysAgo - left.daysAgo);
+    },
+  };
+
+  for (const seed of SEEDERS) seed(demo);
+  for (let step = steps.shift(); step; step = steps.shift()) {
+    setClock(step.daysAgo);
+    await step.run();
+  }
+
+  setClock(0);
+  await runDueJobs(pool, app, jobs);
+  app.mailer.messages.length = 0;
+  await app.db.deleteFrom('sessions').execute();
+}

@@ -1,0 +1,19 @@
+import { getPeriodRange, type Period } from '@philanthropy/core/calendar/period';
+import type { Minor } from '@philanthropy/core/money/minor';
+import { normalizeForSearch } from '@philanthropy/core/text/normalize-for-search';
+import { sql, type RawBuilder } from 'kysely';
+
+/** The sum of an amount column. The cast routes it through the guarded bigint parser. */
+export function sumAmounts(column: string): RawBuilder<Minor> {
+  return sql<Minor>`coalesce(sum(${sql.ref(column)}), 0)::bigint`;
+}
+
+/** A LIKE pattern for normalized text that contains `term`. `%` and `_` in `term` are plain text. */
+export function buildContainsPattern(term: string): string {
+  return `%${normalizeForSearch(term).replace(/[\\%_]/g, '\\$&')}%`;
+}
+
+export function isInPeriod(dayColumn: string, period: Period): RawBuilder<boolean> {
+  const { firstDay, lastDay } = getPeriodRange(period);
+  return sql<boolean>`${sql.ref(dayColumn)} BETWEEN ${firstDay} AND ${lastDay}`;
+}

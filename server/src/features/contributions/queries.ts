@@ -1,0 +1,38 @@
+import type { InputOf } from '@philanthropy/core/api/endpoint';
+import type { Page } from '@philanthropy/core/api/page';
+import { createNotFoundError } from '@philanthropy/core/api/refusal';
+import type {
+  Contribution,
+  contributionEndpoints,
+} from '@philanthropy/core/contributions/endpoints';
+import type { Database } from '../../db/connect';
+import { isInPeriod } from '../../db/expressions';
+import { fetchPage } from '../../db/fetch-page';
+import type { FundContext } from '../../services';
+
+function selectContributions(db: Database) {
+  return db
+    .selectFrom('contributions')
+    .innerJoin('funds', 'funds.id', 'contributions.fund_id')
+    .selectAll('contributions')
+    .select('funds.currency');
+}
+
+export function getContribution(db: Database, contributionId: string): Promise<Contribution> {
+  return selectContributions(db)
+    .where('contributions.id', '=', contributionId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+export function listContributions(
+  { db, fundId }: FundContext,
+  input: InputOf<typeof contributionEndpoints.listContributions>,
+): Promise<Page<Contribution>> {
+  let query = selectContributions(db).where('contributions.fund_id', '=', fundId);
+  if (input.year)
+    query = query.where(isInPeriod('contributions.received_on', { year: input.year }));
+  return fetchPage(query, input, {
+    direction: 'desc',
+    keys: { 'contributions.received_on': 'day', 'contributions.sequence': 'integer' },
+  });
+}

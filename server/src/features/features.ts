@@ -1,0 +1,33 @@
+import type { Job } from '../jobs/job';
+import { sendMailJob } from '../jobs/send-mail';
+import { authFeature } from './auth/routes';
+import { causesFeature } from './causes/routes';
+import { contributionsFeature } from './contributions/routes';
+import { favoritesFeature } from './favorites/routes';
+import type { Feature } from './feature';
+import { flagsFeature } from './flags/routes';
+import { fundsFeature } from './funds/routes';
+import { grantsFeature } from './grants/routes';
+import { membersFeature } from './members/routes';
+import { nonprofitsFeature } from './nonprofits/routes';
+import { queuesFeature } from './queues/routes';
+import { systemFeature } from './system/routes';
+
+export const features: readonly Feature[] = [
+  authFeature,
+  causesFeature,
+  contributionsFeature,
+  favoritesFeature,
+  flagsFeature,
+  fundsFeature,
+  grantsFeature,
+  membersFeature,
+  nonprofitsFeature,
+  queuesFeature,
+  systemFeature,
+];
+
+export const jobs: readonly Job[] = [
+  sendMailJob,
+  ...features.flatMap((feature) => feature.jobs ?? []),
+];

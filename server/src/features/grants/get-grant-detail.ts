@@ -1,0 +1,42 @@
+import type { ActivityKind } from '@philanthropy/core/activity/activity-kinds';
+import type { GrantDetail, TimelineEntry } from '@philanthropy/core/grants/schemas';
+import type { CallerContext } from '../../services';
+import { getGrant } from './queries';
+
+/** The activity that a grant's timeline shows, by who performs it. Members see no staff names. */
+const MEMBER_STEPS: ActivityKind[] = ['grant.submitted', 'grant.cancelled'];
+const STAFF_STEPS: ActivityKind[] = [
+  'grant.approved',
+  'grant.approval_withdrawn',
+  'grant.declined',
+  'grant.paid',
+];
+
+async function getTimeline(
+  { db, caller }: CallerContext,
+  grantId: string,
+): Promise<TimelineEntry[]> {
+  const rows = await db
+    .selectFrom('activity')
+    .leftJoin('users', 'users.id', 'activity.actor_id')
+    .select(['activity.kind', 'activity.created_at', 'activity.details', 'users.display_name'])
+    .where('activity.subject_id', '=', grantId)
+    .where('activity.kind', 'in', [...MEMBER_STEPS, ...STAFF_STEPS])
+    .orderBy('activity.id')
+    .execute();
+
+  return rows.map(({ kind, created_at, details, display_name }) => ({
+    kind,
+    at: created_at,
+    actor_name: caller.role !== 'member' || MEMBER_STEPS.includes(kind) ? display_name : null,
+    reason: details.reason ?? null,
+  }));
+}
+
+export async function getGrantDetail(
+  context: CallerContext,
+  { id }: { id: string },
+): Promise<GrantDetail> {
+  const [grant, timeline] = await Promise.all([getGrant(context.db, id), getTimeline(context, id)]);
+  return { ...grant, timeline };
+}

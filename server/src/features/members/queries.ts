@@ -1,0 +1,54 @@
+import type { InputOf } from '@philanthropy/core/api/endpoint';
+import type { Page } from '@philanthropy/core/api/page';
+import { createNotFoundError } from '@philanthropy/core/api/refusal';
+import type { memberEndpoints } from '@philanthropy/core/members/endpoints';
+import type { CurrentUser, User } from '@philanthropy/core/members/schemas';
+import type { Database, Transaction } from '../../db/connect';
+import { buildContainsPattern } from '../../db/expressions';
+import { fetchPage } from '../../db/fetch-page';
+import type { Services } from '../../services';
+
+export function getUser(db: Database, userId: string): Promise<User> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+export function lockUser(transaction: Transaction, userId: string): Promise<User> {
+  return transaction
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+export async function getCurrentUser(
+  { db, config }: Services,
+  userId: string,
+): Promise<CurrentUser> {
+  return { ...(await getUser(db, userId)), time_zone: config.timeZone };
+}
+
+export function searchUsers(
+  { db }: Services,
+  input: InputOf<typeof memberEndpoints.searchUsers>,
+): Promise<Page<User>> {
+  let query = db.selectFrom('users').selectAll();
+  query = input.status
+    ? query.where('status', '=', input.status)
+    : query.where('status', '<>', 'new');
+  if (input.q) {
+    const pattern = buildContainsPattern(input.q);
+    query = query.where((where) =>
+      where('search_name', 'like', pattern).or('email', 'like', pattern),
+    );
+  }
+  // Applications are a queue, so the oldest comes first.
+  return fetchPage(query, input, {
+    direction: input.status === 'pending' ? 'asc' : 'desc',
+    keys: { sequence: 'integer' },
+  });
+}

@@ -1,0 +1,66 @@
+import { createNotFoundError } from '@philanthropy/core/api/refusal';
+import type { Day } from '@philanthropy/core/calendar/day';
+import type { Nonprofit } from '@philanthropy/core/nonprofits/schemas';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../db/connect';
+import { getToday, type CallerContext, type Services } from '../../services';
+
+export function isEligibleOn(day: Day): RawBuilder<boolean> {
+  return sql<boolean>`coalesce(nonprofits.eligible_until >= ${day}, false)`;
+}
+
+export function selectNonprofitSummaries(context: CallerContext) {
+  return context.db
+    .selectFrom('nonprofits')
+    .select([
+      'nonprofits.id',
+      'name',
+      'registration_id',
+      'country',
+      'region',
+      'causes',
+      'themes',
+      'vetted_on',
+    ])
+    .select([
+      isEligibleOn(getToday(context)).as('eligible'),
+      sql<boolean>`EXISTS (
+        SELECT FROM favorites WHERE user_id = ${context.caller.id} AND nonprofit_id = nonprofits.id
+      )`.as('is_favorite'),
+    ]);
+}
+
+export function selectNonprofits(context: CallerContext) {
+  const contactEmail =
+    context.caller.role === 'member' ? sql<string | null>`NULL` : sql<string | null>`contact_email`;
+  return selectNonprofitSummaries(context).select([
+    'description',
+    'impact_notes',
+    'eligible_until as vetting_expires_on',
+    contactEmail.as('contact_email'),
+  ]);
+}
+
+export function getNonprofit(context: CallerContext, { id }: { id: string }): Promise<Nonprofit> {
+  return selectNonprofits(context)
+    .where('nonprofits.id', '=', id)
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+/** What the grant rules need to know about a recipient on `today`. */
+export function getRecipientFacts(
+  db: Database,
+  nonprofitId: string,
+  today: Day,
+): Promise<{ eligible: boolean; causes: string[] }> {
+  return db
+    .selectFrom('nonprofits')
+    .select(['causes', isEligibleOn(today).as('eligible')])
+    .where('id', '=', nonprofitId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+export async function getThemes({ db }: Services): Promise<{ themes: string[] }> {
+  const rows = await db.selectFrom('themes').select('name').orderBy('name').execute();
+  return { themes: rows.map((row) => row.name) };
+}

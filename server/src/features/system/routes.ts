@@ -1,0 +1,14 @@
+import { systemEndpoints } from '@philanthropy/core/system/endpoints';
+import { sql } from 'kysely';
+import { defineRoute } from '../../http/route';
+import type { Services } from '../../services';
+import type { Feature } from '../feature';
+
+async function getHealth({ db }: Services): Promise<{ status: 'ok' }> {
+  await sql`SELECT 1`.execute(db);
+  return { status: 'ok' };
+}
+
+export const systemFeature: Feature = {
+  routes: [defineRoute(systemEndpoints.getHealth, getHealth)],
+};

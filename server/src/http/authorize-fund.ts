@@ -1,0 +1,61 @@
+import { hasFundRole, type FundAccess, type FundRecordKind } from '@philanthropy/core/api/access';
+import {
+  createFieldRefusal,
+  createNotFoundError,
+  RefusalError,
+} from '@philanthropy/core/api/refusal';
+import { pickDefaultFund } from '@philanthropy/core/funds/rules';
+import type { Database } from '../db/connect';
+import { getFundRole, type Caller } from '../services';
+
+const TABLES_BY_RECORD_KIND = {
+  grant: 'grants',
+  contribution: 'contributions',
+  delegate: 'fund_access',
+} as const satisfies Record<Exclude<FundRecordKind, 'fund'>, string>;
+
+export interface FundInput {
+  id?: string;
+  fund_id?: string;
+}
+
+export function getDefaultFundId(caller: Caller): string {
+  const fund = pickDefaultFund(caller.funds);
+  if (fund) return fund.id;
+  if (caller.funds.length === 0) throw createNotFoundError();
+  throw new RefusalError(createFieldRefusal('fund_id', 'Choose one of your funds.'));
+}
+
+async function resolveFundId(
+  db: Database,
+  caller: Caller,
+  { fundOf }: FundAccess,
+  input: FundInput,
+): Promise<string> {
+  if (!fundOf) return input.fund_id ?? getDefaultFundId(caller);
+  if (!input.id) throw new Error(`An endpoint with fundOf "${fundOf}" needs an id in its input`);
+  if (fundOf === 'fund') return input.id;
+
+  const record = await db
+    .selectFrom(TABLES_BY_RECORD_KIND[fundOf])
+    .select('fund_id')
+    .where('id', '=', input.id)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  return record.fund_id;
+}
+
+/** Returns the ID of the fund that the request is about. Someone else's fund is `not_found`. */
+export async function authorizeFund(
+  db: Database,
+  caller: Caller,
+  access: FundAccess,
+  input: FundInput,
+): Promise<string> {
+  const fundId = await resolveFundId(db, caller, access, input);
+  if (access.allowsStaff && caller.role !== 'member') return fundId;
+
+  const role = getFundRole(caller, fundId);
+  if (role === null) throw createNotFoundError();
+  if (!hasFundRole(role, access.fundRole)) throw new RefusalError({ error: 'forbidden' });
+  return fundId;
+}

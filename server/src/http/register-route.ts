@@ -1,0 +1,79 @@
+import { checkUserAccess } from '@philanthropy/core/api/access';
+import { getEndpointKey, PATH_PARAMETER, type Endpoint } from '@philanthropy/core/api/endpoint';
+import { enforceRule, RefusalError } from '@philanthropy/core/api/refusal';
+import compileSerializer, { type Schema as SerializerSchema } from 'fast-json-stringify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { readFlags } from '../db/read-flags';
+import type { Caller, Services } from '../services';
+import { authenticateCaller } from './authenticate';
+import { authorizeFund } from './authorize-fund';
+import { toJsonSchema } from './json-schema';
+import { readIdempotency, readInput } from './read-request';
+import type { FileResponse, Route } from './route';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+async function admitRequest(
+  services: Services,
+  endpoint: Endpoint,
+  request: FastifyRequest,
+): Promise<void> {
+  if (endpoint.access !== 'anyone') {
+    request.caller = await authenticateCaller(services, request.headers.authorization);
+    enforceRule(checkUserAccess(request.caller, endpoint.access));
+  }
+  if (endpoint.flag && !(await readFlags(services.db))[endpoint.flag]) {
+    throw new RefusalError({ error: 'feature_off' });
+  }
+}
+
+async function runUseCase(
+  services: Services,
+  route: Route,
+  request: FastifyRequest,
+): Promise<unknown> {
+  const { endpoint } = route;
+  const { caller } = request;
+  const input = readInput(endpoint, request);
+  if (!caller) return route.handle({ ...services, clientAddress: request.ip }, input);
+
+  const context = { ...services, caller, idempotency: readIdempotency(endpoint, request, input) };
+  if (typeof endpoint.access === 'string') return route.handle(context, input);
+
+  const fundId = await authorizeFund(services.db, caller, endpoint.access, input);
+  return route.handle({ ...context, fundId }, input);
+}
+
+export function registerRoute(server: FastifyInstance, services: Services, route: Route): void {
+  const { endpoint } = route;
+  if (!endpoint.access) throw new Error(`${getEndpointKey(endpoint)} declares no access`);
+
+  // The serializer writes declared fields only. Compiling it at first use keeps start-up short.
+  let serialize: ((output: unknown) => string) | undefined;
+
+  server.route({
+    method: endpoint.method,
+    url: `/api${endpoint.path.replace(PATH_PARAMETER, ':$1')}`,
+    // This hook runs before the body is read, so an unauthenticated body is never parsed.
+    onRequest: (request) => admitRequest(services, endpoint, request),
+    async handler(request, reply) {
+      const output = await runUseCase(services, route, request);
+      reply.code(endpoint.status ?? 200).header('cache-control', 'no-store');
+
+      if (endpoint.output.contentType) {
+        const { fileName, body } = output as FileResponse;
+        reply.header(
+          'content-disposition',
+          `attachment; filename="${encodeURIComponent(fileName)}"`,
+        );
+        return reply.type(endpoint.output.contentType).send(body);
+      }
+      serialize ??= compileSerializer(toJsonSchema(endpoint.output) as SerializerSchema);
+      return reply.type('application/json; charset=utf-8').send(serialize(output ?? {}));
+    },
+  });
+}

@@ -1,0 +1,61 @@
+import type { Minor } from '@philanthropy/core/money/minor';
+import { sql } from 'kysely';
+import type { Database } from '../db/connect';
+import type { LedgerAccount } from '../db/tables';
+
+export interface BookDifference {
+  fund_id: string;
+  account: LedgerAccount;
+  /** Recomputed from contributions and grants. */
+  records_minor: Minor;
+  /** Summed from the ledger's movements. */
+  ledger_minor: Minor;
+  /** The running figure on the fund. */
+  position_minor: Minor;
+}
+
+/** What each record adds to each account. It restates the money rules without the ledger. */
+const RECORD_ENTRIES = sql`
+  SELECT fund_id, 'available' AS account, amount_minor AS amount FROM contributions
+  UNION ALL
+  SELECT fund_id, 'available', -amount_minor FROM grants WHERE status NOT IN ('declined', 'cancelled')
+  UNION ALL
+  SELECT fund_id, 'reserved', amount_minor FROM grants WHERE status = 'submitted'
+  UNION ALL
+  SELECT fund_id, status::text, amount_minor FROM grants WHERE status IN ('approved', 'paid')
+`;
+
+const LEDGER_ENTRIES = sql`
+  SELECT fund_id, to_account::text AS account, amount_minor AS amount FROM ledger_movements
+  UNION ALL
+  SELECT fund_id, from_account::text, -amount_minor FROM ledger_movements
+`;
+
+/** One statement, so it reads one snapshot and can run beside live traffic. */
+export async function findBookDifferences(db: Database): Promise<BookDifference[]> {
+  const { rows } = await sql<BookDifference>`
+    WITH records AS (
+      SELECT fund_id, account, sum(amount) AS total FROM (${RECORD_ENTRIES}) entries GROUP BY 1, 2
+    ), ledger AS (
+      SELECT fund_id, account, sum(amount) AS total FROM (${LEDGER_ENTRIES}) entries GROUP BY 1, 2
+    ), positions AS (
+      SELECT id AS fund_id, account, total
+      FROM funds, LATERAL (VALUES
+        ('available', available_minor), ('pledged', pledged_minor), ('reserved', reserved_minor),
+        ('approved', approved_minor), ('paid', paid_minor)
+      ) AS entry (account, total)
+    ), compared AS (
+      SELECT fund_id, account,
+        coalesce(records.total, 0)::bigint AS records_minor,
+        coalesce(ledger.total, 0)::bigint AS ledger_minor,
+        positions.total AS position_minor
+      FROM positions
+      LEFT JOIN records USING (fund_id, account)
+      LEFT JOIN ledger USING (fund_id, account)
+    )
+    SELECT * FROM compared
+    WHERE records_minor <> position_minor OR ledger_minor <> position_minor
+    ORDER BY fund_id, account
+  `.execute(db);
+  return rows;
+}

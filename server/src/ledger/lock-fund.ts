@@ -1,0 +1,62 @@
+import { createNotFoundError } from '@philanthropy/core/api/refusal';
+import type { Position } from '@philanthropy/core/funds/position';
+import type { FundStatus } from '@philanthropy/core/funds/schemas';
+import type { Minor } from '@philanthropy/core/money/minor';
+import { sql } from 'kysely';
+import type { Transaction } from '../db/connect';
+import type { LedgerAccount } from '../db/tables';
+
+/** Every way in which money can move: the account that it leaves, and the one that it enters. */
+const MOVEMENTS = {
+  receiveContribution: ['outside', 'available'],
+  reserveGrant: ['available', 'reserved'],
+  releaseGrant: ['reserved', 'available'],
+  approveGrant: ['reserved', 'approved'],
+  withdrawApproval: ['approved', 'reserved'],
+  payGrant: ['approved', 'paid'],
+} as const satisfies Record<string, readonly [LedgerAccount, LedgerAccount]>;
+
+export type MovementKind = keyof typeof MOVEMENTS;
+
+export interface MoneyRecord {
+  id: string;
+  amount_minor: Minor;
+}
+
+/** A fund as it stood when it was locked. Money moves only through this handle. */
+export interface LockedFund extends Position {
+  id: string;
+  owner_id: string;
+  currency: string;
+  status: FundStatus;
+  /** Appends one movement for each record. A trigger updates the fund's position. */
+  moveMoney(kind: MovementKind, records: readonly MoneyRecord[]): Promise<void>;
+}
+
+/**
+ * Serializes all money writes of a fund until `transaction` ends. The position is on the locked
+ * row, so at READ COMMITTED it is the latest one. FOR UPDATE would deadlock with foreign keys.
+ */
+export async function lockFund(transaction: Transaction, fundId: string): Promise<LockedFund> {
+  const fund = await transaction
+    .selectFrom('funds')
+    .select(['id', 'owner_id', 'currency', 'status'])
+    .select(['available_minor', 'pledged_minor', 'reserved_minor', 'approved_minor', 'paid_minor'])
+    .where('id', '=', fundId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(createNotFoundError);
+
+  return {
+    ...fund,
+    async moveMoney(kind, records) {
+      const [fromAccount, toAccount] = MOVEMENTS[kind];
+      const recordIds = records.map((record) => record.id);
+      const amounts = records.map((record) => record.amount_minor);
+      await sql`
+        INSERT INTO ledger_movements (fund_id, from_account, to_account, record_id, amount_minor)
+        SELECT ${fundId}, ${fromAccount}, ${toAccount}, *
+        FROM unnest(${recordIds}::uuid[], ${amounts}::bigint[])
+      `.execute(transaction);
+    },
+  };
+}

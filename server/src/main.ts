@@ -1,0 +1,44 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { createCipher } from './adapters/cipher';
+import { systemClock } from './adapters/clock';
+import { createSmtpMailer } from './adapters/mailer';
+import { createJwtTokens } from './adapters/tokens';
+import { buildServer } from './build-server';
+import { connectAndMigrate } from './db/migrate';
+import { jobs } from './features/features';
+import { startWorker } from './jobs/worker';
+import { runEntryPoint } from './operator-error';
+import type { Services } from './services';
+import { readProductionSettings } from './settings';
+
+const WEB_DIRECTORY = fileURLToPath(new URL('../../app/dist', import.meta.url));
+
+await runEntryPoint(async () => {
+  const settings = readProductionSettings();
+  const { db, pool } = await connectAndMigrate(settings.DATABASE_URL);
+  const services: Services = {
+    db,
+    clock: systemClock,
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    tokens: createJwtTokens(settings.TOKEN_SECRET),
+    cipher: createCipher(settings.TOKEN_SECRET),
+    config: {
+      publicUrl: settings.PUBLIC_URL,
+      timeZone: settings.TIME_ZONE,
+      staffSecondFactor: settings.STAFF_SECOND_FACTOR,
+    },
+  };
+
+  const server = await buildServer(services, {
+    webDirectory: existsSync(WEB_DIRECTORY) ? WEB_DIRECTORY : undefined,
+    trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+  });
+  const worker = await startWorker(pool, services, jobs);
+  console.log(`Listening on ${await server.listen({ host: settings.HOST, port: settings.PORT })}`);
+
+  await new Promise((resolve) => process.once('SIGTERM', resolve).once('SIGINT', resolve));
+  await server.close();
+  await worker.stop();
+  await pool.end();
+});
