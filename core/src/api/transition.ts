@@ -14,6 +14,13 @@ export interface Transition<Status extends string> {
   reasonField?: string;
 }
 
+export function listNextStatuses<Status extends string>(
+  transitions: readonly Transition<Status>[],
+  status: Status,
+): Status[] {
+  return transitions.filter(({ from }) => from === status).map(({ to }) => to);
+}
+
 export function checkReason(
   { reasonField }: Transition<string>,
   reason: string | undefined,

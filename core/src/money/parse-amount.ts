@@ -39,3 +39,9 @@ export function parseAmount(
   const amount = Number(whole + fraction.padEnd(decimals, '0'));
   return amount > MAX_RECORD_MINOR ? { problem: 'too_large' } : { amount: toMinor(amount) };
 }
+
+/** Parses a non-negative number that is not money, with the same separators as an amount. */
+export function parseDecimal(text: string, decimalSeparator: DecimalSeparator): number | undefined {
+  const parts = splitAmount(text.trim(), decimalSeparator);
+  return parts && Number(`0${parts.join('.')}`);
+}

@@ -1,0 +1,69 @@
+import { RefusalError, type Refusal } from '@philanthropy/core/api/refusal';
+import { formatCount } from '@philanthropy/core/text/format-count';
+import { OFFLINE_MESSAGE } from '@/platform/connectivity';
+import { formatVisibleAmount, getAmountFormatter } from '@/ui/amount';
+import { ConnectionError } from './send-request';
+
+type Sentences = { [R in Refusal as R['error']]: string | ((refusal: R) => string) };
+
+function describeDelay(seconds: number): string {
+  const minutes = Math.ceil(seconds / 60);
+  return minutes > 90
+    ? formatCount(Math.ceil(minutes / 60), 'hour')
+    : formatCount(minutes, 'minute');
+}
+
+/** Sorted by code. */
+const REFUSAL_SENTENCES: Sentences = {
+  already_exists: 'That already exists.',
+  below_minimum: ({ minimum_minor, currency }) =>
+    `The smallest grant is ${formatVisibleAmount(minimum_minor, currency)}.`,
+  feature_off: 'This part of the membership is switched off at the moment.',
+  forbidden: ({ reason }) =>
+    reason === 'own_fund'
+      ? 'You own or advise this fund, so a colleague has to do this.'
+      : 'You don’t have permission to do that.',
+  fund_already_open: 'You already have an open fund.',
+  fund_limit_reached: 'This fund has reached the largest total that it can receive.',
+  fund_not_active: 'This fund isn’t active.',
+  fund_not_empty: 'A fund closes only when its balance is zero and no grant or pledge is open.',
+  fund_overdrawn: 'This fund is overdrawn. Nothing can go ahead until that is put right.',
+  idempotency_mismatch:
+    'Your earlier attempt did go through, before you changed the details. Check it before you send another.',
+  insufficient_available: ({ available_minor, currency }) =>
+    `That’s more than the ${getAmountFormatter()(available_minor, currency)} available.`,
+  invalid_code: 'That code is wrong or has expired.',
+  invalid_input: ({ fields }) => Object.values(fields).join(' '),
+  invalid_transition: 'This has changed in the meantime, so that can no longer be done.',
+  last_staff: 'The last member of staff can’t be removed.',
+  locked: ({ retry_after_seconds }) =>
+    `Too many wrong codes. Try again in ${describeDelay(retry_after_seconds)}.`,
+  nonprofit_not_eligible: 'This nonprofit isn’t eligible for grants at the moment.',
+  not_approved: 'Your membership isn’t active.',
+  not_found: 'This isn’t available. It may have been removed.',
+  rate_limited: ({ retry_after_seconds }) =>
+    `That’s too many for now. Try again in ${describeDelay(retry_after_seconds)}.`,
+  too_large: 'That’s too large to send.',
+  unauthorized: 'You’ve been signed out. Sign in again.',
+};
+
+const CONNECTION_SENTENCES: Record<ConnectionError['kind'], string> = {
+  offline: OFFLINE_MESSAGE,
+  timeout: 'This is taking longer than it should.',
+  unreachable: 'We can’t reach the server.',
+  server_error: 'Something went wrong on our side.',
+};
+
+export function describeRefusal(refusal: Refusal): string {
+  const sentence = REFUSAL_SENTENCES[refusal.error] as
+    string | ((refusal: Refusal) => string) | undefined;
+  // An installed app can be older than the server, and so meet a code that it does not know.
+  return typeof sentence === 'function' ? sentence(refusal) : (sentence ?? 'That can’t be done.');
+}
+
+export function describeError(error: unknown): string {
+  if (error instanceof RefusalError) return describeRefusal(error.refusal);
+  return error instanceof ConnectionError
+    ? CONNECTION_SENTENCES[error.kind]
+    : 'Something went wrong.';
+}

@@ -1,0 +1,59 @@
+import type { Endpoint } from '@philanthropy/core/api/endpoint';
+import type { Page, PageInput } from '@philanthropy/core/api/page';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  buildAllItemsOptions,
+  buildListOptions,
+  buildQueryOptions,
+  type ApiQueryKey,
+} from './query-options';
+
+type QueryTuning<Data> = Pick<
+  UseQueryOptions<Data, Error, Data, ApiQueryKey>,
+  'enabled' | 'placeholderData' | 'refetchInterval' | 'refetchOnMount' | 'staleTime'
+>;
+
+export type ApiList<Item> = UseInfiniteQueryResult<Item[]>;
+
+export function useApiQuery<Input, Output>(
+  endpoint: Endpoint<Input, Output>,
+  input: NoInfer<Input>,
+  tuning?: QueryTuning<NoInfer<Output>>,
+): UseQueryResult<Output> {
+  return useQuery({ ...buildQueryOptions(endpoint, input), ...tuning });
+}
+
+function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+  return pages.flatMap((page) => page.items);
+}
+
+/** A paged list for PagedList. It keeps its rows while the result of a new filter loads. */
+export function useApiList<Input extends PageInput, Item>(
+  endpoint: Endpoint<Input, Page<Item>>,
+  input: NoInfer<Input>,
+  tuning?: { enabled?: boolean; refetchInterval?: number },
+): ApiList<Item> {
+  return useInfiniteQuery({
+    ...buildListOptions(endpoint, input),
+    ...tuning,
+    select: flattenPages<Item>,
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Every item of a short list. */
+export function useAllItems<Input extends PageInput, Item>(
+  endpoint: Endpoint<Input, Page<Item>>,
+  input: NoInfer<Input>,
+  tuning?: QueryTuning<NoInfer<Item>[]>,
+): UseQueryResult<Item[]> {
+  return useQuery({ ...buildAllItemsOptions(endpoint, input), ...tuning });
+}

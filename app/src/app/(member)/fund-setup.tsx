@@ -1,0 +1,1 @@
+export { FundSetupScreen as default } from '@/features/funds/fund-setup-screen';

@@ -1,0 +1,1 @@
+export { CausesScreen as default } from '@/features/causes/causes-screen';

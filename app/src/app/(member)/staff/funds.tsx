@@ -1,0 +1,1 @@
+export { StaffFundsScreen as default } from '@/features/funds/staff/staff-funds-screen';

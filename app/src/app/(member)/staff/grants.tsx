@@ -1,0 +1,1 @@
+export { GrantQueueScreen as default } from '@/features/grants/staff/grant-queue-screen';

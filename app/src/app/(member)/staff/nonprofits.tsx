@@ -1,0 +1,1 @@
+export { StaffNonprofitsScreen as default } from '@/features/nonprofits/staff/staff-nonprofits-screen';

@@ -1,0 +1,2 @@
+export { AppRoot as default } from '@/shell/app-root';
+export { CrashScreen as ErrorBoundary } from '@/shell/fallback-screens';

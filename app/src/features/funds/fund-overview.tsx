@@ -1,0 +1,21 @@
+import type { Fund } from '@philanthropy/core/funds/schemas';
+import type { ReactNode } from 'react';
+import { Screen } from '@/ui/screen';
+import { StatusChip } from '@/ui/status-chip';
+import { BalanceSection } from './balance-section';
+import { FUND_STATUS_CHIPS } from './labels';
+import { MissionSection } from './mission-section';
+
+export function FundOverview({ fund }: { fund: Fund }): ReactNode {
+  return (
+    <Screen
+      isName
+      title={fund.name}
+      subtitle={fund.owner_name}
+      actions={<StatusChip {...FUND_STATUS_CHIPS[fund.status]} />}
+    >
+      <BalanceSection fund={fund} />
+      <MissionSection fund={fund} />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Fund } from '@philanthropy/core/funds/schemas';
+import type { Grant } from '@philanthropy/core/grants/schemas';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useAmountFormatter } from '@/ui/amount';
+import { Button } from '@/ui/button';
+import { Fact } from '@/ui/fact';
+import { Panel, Row } from '@/ui/layout';
+import { goBack, Screen } from '@/ui/screen';
+import { GrantTerms } from './grant-terms';
+
+export function GrantConfirmation({ grant, fund }: { grant: Grant; fund: Fund }): ReactNode {
+  const formatAmount = useAmountFormatter();
+  return (
+    <Screen
+      eyebrow="Thank you"
+      title="Recommendation submitted"
+      subtitle="The amount is held while the advisory team reviews it. You can cancel until they decide."
+    >
+      <Panel gap="md">
+        <GrantTerms grant={grant} />
+        <Fact label="To">{grant.nonprofit_name}</Fact>
+        <Fact isNumeric isTotal label="Still available">
+          {formatAmount(fund.available_minor, fund.currency)}
+        </Fact>
+      </Panel>
+      <Row wrap>
+        <Button
+          variant="filled"
+          label="Follow this grant"
+          onPress={() => router.replace(`/fund?id=${grant.id}`)}
+        />
+        <Button label="Done" onPress={() => goBack('/discover')} />
+      </Row>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { InputOf } from '@philanthropy/core/api/endpoint';
+import type { Fund } from '@philanthropy/core/funds/schemas';
+import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useApiList } from '@/api/queries';
+import { useAmountFormatter } from '@/ui/amount';
+import { Button } from '@/ui/button';
+import { ListRow } from '@/ui/list-row';
+import { useSelection } from '@/views/list-detail';
+import { PagedList } from '@/views/paged-list';
+import { describeGrantRow } from './labels';
+
+const NO_MATCH = { title: 'No grants match', message: 'Try another year, status or cause.' };
+const NO_GRANTS = {
+  title: 'No grants yet',
+  message: 'Every grant appears here, from recommendation to payment.',
+  children: <Button label="Discover nonprofits" onPress={() => router.push('/discover')} />,
+};
+
+interface GrantHistoryProps {
+  fund: Fund;
+  filters: Pick<InputOf<typeof grantEndpoints.listGrants>, 'year' | 'status' | 'cause'>;
+}
+
+export function GrantHistory({ fund, filters }: GrantHistoryProps): ReactNode {
+  const formatAmount = useAmountFormatter();
+  const { selectedId, selectRecord } = useSelection();
+  const grants = useApiList(grantEndpoints.listGrants, { fund_id: fund.id, ...filters });
+  return (
+    <PagedList
+      list={grants}
+      renderItem={(grant) => (
+        <ListRow
+          {...describeGrantRow(grant, formatAmount)}
+          isSelected={grant.id === selectedId}
+          onPress={() => selectRecord(grant.id)}
+        />
+      )}
+      empty={Object.values(filters).some(Boolean) ? NO_MATCH : NO_GRANTS}
+    />
+  );
+}

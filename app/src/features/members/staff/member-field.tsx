@@ -1,0 +1,117 @@
+import { memberEndpoints } from '@philanthropy/core/members/endpoints';
+import { formatCount } from '@philanthropy/core/text/format-count';
+import { useState, type ReactNode } from 'react';
+import { useApiList, useApiQuery } from '@/api/queries';
+import { FieldFrame, useField, type FieldProps } from '@/forms/field';
+import { Button } from '@/ui/button';
+import { Dialog } from '@/ui/dialog';
+import { Column } from '@/ui/layout';
+import { joinDetails } from '@/ui/list-row';
+import { OptionRow } from '@/ui/option';
+import { SelectButton } from '@/ui/select';
+import { Text } from '@/ui/text';
+import { SearchInput } from '@/ui/text-input';
+import { QueryView } from '@/views/query-view';
+import { useSearchTerm } from '@/views/use-search-term';
+import { getUserName } from '../labels';
+
+interface MemberDialogProps {
+  title: string;
+  selectedIds: string[];
+  isMultiple?: boolean;
+  onSelect: (id: string) => void;
+  onClose: () => void;
+}
+
+function MemberDialog({
+  title,
+  selectedIds,
+  isMultiple,
+  onSelect,
+  onClose,
+}: MemberDialogProps): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  const members = useApiList(memberEndpoints.searchUsers, {
+    q: useSearchTerm(searchText),
+    status: 'approved',
+  });
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      toolbar={
+        <SearchInput label="Search by name or e-mail" value={searchText} onChange={setSearchText} />
+      }
+      footer={isMultiple && <Button variant="filled" label="Done" onPress={onClose} />}
+    >
+      <QueryView query={members}>
+        {(users) => (
+          <Column gap="none" role={isMultiple ? 'group' : 'radiogroup'} aria-label={title}>
+            {users.map((user) => (
+              <OptionRow
+                key={user.id}
+                role={isMultiple ? 'checkbox' : 'radio'}
+                label={getUserName(user)}
+                description={joinDetails(user.email, user.sector)}
+                isChecked={selectedIds.includes(user.id)}
+                onPress={() => onSelect(user.id)}
+              />
+            ))}
+          </Column>
+        )}
+      </QueryView>
+      {members.data?.length === 0 && <Text tone="muted">No members match.</Text>}
+      {members.hasNextPage && <Text tone="muted">Search to find other members.</Text>}
+    </Dialog>
+  );
+}
+
+/** A picker of approved members, for staff. Its value is an ID, or an array of them with `isMultiple`. */
+export function MemberField<Values>({
+  isMultiple,
+  ...props
+}: FieldProps<Values> & { isMultiple?: boolean }): ReactNode {
+  const { value = [], setValue, error } = useField<string | string[]>(props);
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedIds = [value].flat();
+  const [firstId = '', ...otherIds] = selectedIds;
+  const firstUser = useApiQuery(
+    memberEndpoints.getUser,
+    { id: firstId },
+    { enabled: firstId !== '' },
+  ).data;
+  const othersText = otherIds.length > 0 ? ` and ${formatCount(otherIds.length, 'other')}` : '';
+
+  function selectMember(id: string): void {
+    if (!isMultiple) {
+      setValue(id);
+      setIsOpen(false);
+      return;
+    }
+    setValue(
+      selectedIds.includes(id)
+        ? selectedIds.filter((otherId) => otherId !== id)
+        : [...selectedIds, id],
+    );
+  }
+
+  return (
+    <FieldFrame {...props} error={error}>
+      <SelectButton
+        label={props.label}
+        text={firstUser && getUserName(firstUser) + othersText}
+        onPress={() => setIsOpen(true)}
+        isInvalid={error !== undefined}
+      />
+      {isOpen && (
+        <MemberDialog
+          title={props.label}
+          selectedIds={selectedIds}
+          isMultiple={isMultiple}
+          onSelect={selectMember}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+}

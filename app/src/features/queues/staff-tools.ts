@@ -1,0 +1,63 @@
+import type { QueueCounts } from '@philanthropy/core/queues/endpoints';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Tags from 'lucide-react-native/icons/tags';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { DirectoryLink } from '@/ui/link-directory';
+
+interface StaffTool extends DirectoryLink {
+  group: 'Queues' | 'Books' | 'Programme' | 'Administration';
+  queue?: keyof QueueCounts;
+}
+
+/** Everything that the console links to, in order. */
+export const STAFF_TOOLS: readonly StaffTool[] = [
+  {
+    group: 'Queues',
+    href: '/staff/applications',
+    label: 'Applications',
+    description: 'Approve new members',
+    icon: UserCheck,
+    queue: 'applications',
+  },
+  {
+    group: 'Queues',
+    href: '/staff/funds',
+    label: 'Funds',
+    description: 'Activate funds and record contributions',
+    icon: Wallet,
+    queue: 'funds',
+  },
+  {
+    group: 'Queues',
+    href: '/staff/grants',
+    label: 'Grants',
+    description: 'Review recommendations',
+    icon: HandCoins,
+    queue: 'grants',
+  },
+  {
+    group: 'Queues',
+    href: '/staff/nonprofits',
+    label: 'Vetting',
+    description: 'Vet, add and edit nonprofits',
+    icon: BadgeCheck,
+    queue: 'vetting',
+  },
+  {
+    group: 'Administration',
+    href: '/staff/members',
+    label: 'Members',
+    description: 'Find, suspend and reinstate',
+    icon: Users,
+  },
+  {
+    group: 'Administration',
+    href: '/staff/causes',
+    label: 'Causes',
+    description: 'Extend the list of causes',
+    icon: Tags,
+  },
+];

@@ -1,0 +1,83 @@
+import { useEffect, type ReactNode } from 'react';
+import { useController, type RefCallBack } from 'react-hook-form';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import type { ApiForm } from './use-api-form';
+
+export interface FieldProps<Values> {
+  form: ApiForm<Values>;
+  name: NoInfer<keyof Values & string>;
+  label: string;
+  hint?: string;
+  isOptional?: boolean;
+}
+
+interface FieldState<Value> {
+  value: Value | undefined;
+  /** Null clears the field. */
+  setValue: (value: Value | null) => void;
+  error: string | undefined;
+  /** Lets the form focus its first invalid input. */
+  attachInput: RefCallBack;
+}
+
+export function useField<Value>({
+  form,
+  name,
+}: {
+  form: Pick<ApiForm<unknown>, 'control' | 'mountedFieldNames'>;
+  name: string;
+}): FieldState<Value> {
+  const { control, mountedFieldNames } = form;
+  const { field, fieldState } = useController({ control, name });
+
+  useEffect(() => {
+    mountedFieldNames.add(name);
+    return () => void mountedFieldNames.delete(name);
+  }, [mountedFieldNames, name]);
+
+  return {
+    value: (field.value as Value | null) ?? undefined,
+    setValue: field.onChange,
+    error: fieldState.error?.message,
+    attachInput: field.ref,
+  };
+}
+
+interface FieldFrameProps extends Pick<FieldProps<unknown>, 'label' | 'hint' | 'isOptional'> {
+  error?: string;
+  /** Short text at the right of the label, such as a character count. */
+  aside?: string;
+  children: ReactNode;
+}
+
+export function FieldFrame({
+  label,
+  hint,
+  isOptional,
+  error,
+  aside,
+  children,
+}: FieldFrameProps): ReactNode {
+  return (
+    <Column gap="sm">
+      <Row justify="space-between">
+        <Text variant="label">{label}</Text>
+        <Text variant="small" tone="muted" isNumeric>
+          {aside ?? (isOptional ? 'Optional' : '')}
+        </Text>
+      </Row>
+      {children}
+      {error !== undefined && (
+        <Text variant="small" tone="danger" role="alert">
+          {error}
+        </Text>
+      )}
+      {hint !== undefined && (
+        <Text variant="small" tone="muted">
+          {hint}
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,36 @@
+import type { FlagName } from '@philanthropy/core/api/endpoint';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Compass from 'lucide-react-native/icons/compass';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import House from 'lucide-react-native/icons/house';
+import Landmark from 'lucide-react-native/icons/landmark';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Settings from 'lucide-react-native/icons/settings';
+import Star from 'lucide-react-native/icons/star';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { Glyph } from '@/ui/icon';
+
+export interface Destination {
+  group: 'Staff' | 'Giving' | 'Network' | 'Account';
+  href: string;
+  label: string;
+  /** For the rail and the tabs. */
+  shortLabel?: string;
+  icon: Glyph;
+  flag?: FlagName;
+}
+
+/** The sections of the navigation, in order. Other staff tools are listed in the console. */
+export const DESTINATIONS: readonly Destination[] = [
+  { group: 'Staff', href: '/staff', label: 'Console', icon: LayoutGrid },
+  { group: 'Staff', href: '/staff/grants', label: 'Grants', icon: HandCoins },
+  { group: 'Staff', href: '/staff/funds', label: 'Funds', icon: Wallet },
+  { group: 'Staff', href: '/staff/nonprofits', label: 'Nonprofits', icon: BadgeCheck },
+  { group: 'Staff', href: '/staff/applications', label: 'Applications', icon: UserCheck },
+  { group: 'Giving', href: '/', label: 'Home', icon: House },
+  { group: 'Giving', href: '/fund', label: 'Fund & history', shortLabel: 'Fund', icon: Landmark },
+  { group: 'Giving', href: '/discover', label: 'Discover', icon: Compass },
+  { group: 'Giving', href: '/favorites', label: 'Favorites', icon: Star },
+  { group: 'Account', href: '/settings', label: 'Settings', icon: Settings },
+];

@@ -1,0 +1,39 @@
+import { Redirect, usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useCurrentUser } from '@/session/current-user';
+import { ToastHost } from '@/ui/toast';
+import { useLayout } from '@/ui/use-layout';
+import { ConnectionBanner } from './connection-banner';
+import { SideNavigation, TabBar } from './navigation-bars';
+import { ScreenStack } from './screen-stack';
+import { useDataRefresh } from './use-data-refresh';
+import { SessionGate } from './session-gate';
+
+function Shell(): ReactNode {
+  const layout = useLayout();
+  const user = useCurrentUser();
+  const pathname = usePathname();
+  useDataRefresh();
+
+  return (
+    <View style={{ flex: 1, flexDirection: layout === 'phone' ? 'column' : 'row' }}>
+      {layout !== 'phone' && <SideNavigation layout={layout} />}
+      <View role="main" style={{ flex: 1 }}>
+        <ConnectionBanner />
+        <ScreenStack />
+        <ToastHost />
+      </View>
+      {layout === 'phone' && <TabBar />}
+      {user.role === 'member' && pathname.startsWith('/staff') && <Redirect href="/" />}
+    </View>
+  );
+}
+
+export function MemberLayout(): ReactNode {
+  return (
+    <SessionGate>
+      <Shell />
+    </SessionGate>
+  );
+}

@@ -1,0 +1,69 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './icon';
+import { Row } from './layout';
+import type { Option } from './option';
+import { OptionDialog } from './select';
+import { Text } from './text';
+import { createStyleHook, radius, space } from './theme';
+import { Touchable } from './touchable';
+
+const useStyles = createStyleHook((palette) => ({
+  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  pill: {
+    paddingLeft: 10,
+    paddingRight: 6,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+    borderColor: palette.controlBorder,
+    gap: 2,
+  },
+  activePill: { borderColor: palette.accent, backgroundColor: palette.selected },
+}));
+
+export function FilterBar({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useStyles().bar}>{children}</View>;
+}
+
+interface FilterSelectProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  /** Undefined is "All". */
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+}
+
+export function FilterSelect<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: FilterSelectProps<Value>): ReactNode {
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const isActive = value !== undefined;
+  const valueLabel = options.find((option) => option.value === value)?.label ?? value;
+  return (
+    <>
+      <Touchable aria-label={`${label}: ${valueLabel ?? 'All'}`} onPress={() => setIsOpen(true)}>
+        <Row style={[styles.pill, isActive && styles.activePill]}>
+          <Text variant="caption" tone={isActive ? 'accent' : 'ink'}>
+            {valueLabel ?? label}
+          </Text>
+          <Icon glyph={ChevronDown} size={14} />
+        </Row>
+      </Touchable>
+      {isOpen && (
+        <OptionDialog
+          title={label}
+          options={[{ value: undefined, label: 'All' }, ...options]}
+          selectedValues={[value]}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type Glyph } from './icon';
+import { Column, Row } from './layout';
+import { CountBadge, StatusChip, type Status } from './status-chip';
+import { Text } from './text';
+import { createStyleHook, LIST_GUTTER, space } from './theme';
+import { Touchable } from './touchable';
+
+const useStyles = createStyleHook((palette) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  ruledRow: { borderBottomWidth: 1, borderColor: palette.hairline, paddingRight: space.sm },
+  selected: { backgroundColor: palette.selected },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  ruledBody: {
+    paddingVertical: 14,
+    paddingLeft: LIST_GUTTER,
+    paddingRight: LIST_GUTTER - space.sm,
+  },
+}));
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** A figure at the right of the title. */
+  value?: string;
+  status?: Status;
+  count?: number;
+  icon?: Glyph;
+  /** A control of its own at the right, outside the row's touch target. */
+  accessory?: ReactNode;
+  /** More content below the subtitle. */
+  children?: ReactNode;
+  onPress?: () => void;
+  isSelected?: boolean;
+  /** For a row inside a Section: no gutter and no rule. */
+  isInline?: boolean;
+}
+
+function RowContent({
+  title,
+  subtitle,
+  value,
+  status,
+  count,
+  icon,
+  children,
+}: ListRowProps): ReactNode {
+  return (
+    <>
+      {icon && <Icon glyph={icon} tone="brass" />}
+      <Column fill gap="xs">
+        <Row justify="space-between" align="flex-start">
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          {value !== undefined && (
+            <Text variant="strong" isNumeric style={{ flexShrink: 0 }}>
+              {value}
+            </Text>
+          )}
+        </Row>
+        {Boolean(subtitle || status) && (
+          <Row justify="space-between">
+            <Text variant="small" tone="muted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+            {status && <StatusChip {...status} />}
+          </Row>
+        )}
+        {children}
+      </Column>
+      <CountBadge count={count} />
+    </>
+  );
+}
+
+export function ListRow(props: ListRowProps): ReactNode {
+  const { accessory, onPress, isSelected, isInline } = props;
+  const styles = useStyles();
+  const bodyStyle = [styles.body, !isInline && styles.ruledBody];
+  return (
+    <View
+      testID="list-row"
+      style={[styles.row, !isInline && styles.ruledRow, isSelected && styles.selected]}
+    >
+      {onPress ? (
+        <Touchable
+          onPress={onPress}
+          aria-current={isSelected}
+          accessibilityState={{ selected: isSelected }}
+          style={bodyStyle}
+        >
+          <RowContent {...props} />
+        </Touchable>
+      ) : (
+        <View style={bodyStyle}>
+          <RowContent {...props} />
+        </View>
+      )}
+      {accessory}
+    </View>
+  );
+}
+
+/** Joins the parts of a subtitle, leaving out the empty ones. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

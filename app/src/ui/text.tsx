@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { fonts, usePalette, type Tone } from './theme';
+
+const variants = StyleSheet.create({
+  display: { fontFamily: fonts.serif, fontSize: 46, lineHeight: 54, letterSpacing: -0.8 },
+  title: { fontFamily: fonts.serif, fontSize: 32, lineHeight: 40, letterSpacing: -0.4 },
+  heading: { fontFamily: fonts.serif, fontSize: 23, lineHeight: 30 },
+  /** A title that a user wrote. The serif lacks letters that many names need. */
+  name: { fontFamily: fonts.semibold, fontSize: 24, lineHeight: 32, letterSpacing: -0.4 },
+  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 24 },
+  strong: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 22 },
+  small: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
+  eyebrow: {
+    fontFamily: fonts.semibold,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 1.2,
+    textTransform: 'uppercase',
+  },
+});
+
+const styles = StyleSheet.create({
+  base: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+  numeric: { fontVariant: ['tabular-nums'] },
+});
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof variants;
+  tone?: Tone;
+  isCentered?: boolean;
+  /** Digits of equal width, so that columns of figures line up. */
+  isNumeric?: boolean;
+  headingLevel?: 1 | 2 | 3;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  isCentered,
+  isNumeric,
+  headingLevel,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const palette = usePalette();
+  const headingProps = headingLevel && ({ role: 'heading', 'aria-level': headingLevel } as const);
+  return (
+    <NativeText
+      {...headingProps}
+      {...props}
+      style={[
+        styles.base,
+        variants[variant],
+        isCentered && styles.centered,
+        isNumeric && styles.numeric,
+        { color: palette[tone] },
+        style,
+      ]}
+    />
+  );
+}

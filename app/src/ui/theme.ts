@@ -1,0 +1,44 @@
+import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '@philanthropy/core/theme/palette';
+import { createContext, use } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
+export type Space = keyof typeof space;
+
+export const radius = { control: 6, panel: 10, pill: 999 } as const;
+
+export const TOUCH_TARGET = 48;
+export const READING_WIDTH = 680;
+export const LIST_GUTTER = 20;
+
+// The web app paints before its fonts arrive.
+function addWebFallback(fontFamily: string, fallback: string): string {
+  return Platform.OS === 'web' ? `${fontFamily}, ${fallback}` : fontFamily;
+}
+
+export const fonts = {
+  regular: addWebFallback('Inter_400Regular', 'system-ui, sans-serif'),
+  semibold: addWebFallback('Inter_600SemiBold', 'system-ui, sans-serif'),
+  serif: addWebFallback('Newsreader_400Regular', 'Georgia, serif'),
+};
+
+export type Tone =
+  'ink' | 'muted' | 'accent' | 'onAccent' | 'brass' | 'positive' | 'caution' | 'danger';
+
+/** The root provides the device's theme. An exported image provides the light one. */
+export const PaletteContext = createContext(LIGHT_PALETTE);
+
+export function usePalette(): Palette {
+  return use(PaletteContext);
+}
+
+/** Returns a hook for styles that depend on the palette. Each theme's sheet is built once. */
+export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (palette: Palette) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(LIGHT_PALETTE));
+  const darkStyles = StyleSheet.create(buildStyles(DARK_PALETTE));
+  return function useStyles() {
+    return usePalette() === DARK_PALETTE ? darkStyles : lightStyles;
+  };
+}

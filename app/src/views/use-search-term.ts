@@ -1,0 +1,14 @@
+import { useEffect, useState } from 'react';
+
+const DEBOUNCE_MS = 150;
+
+/** The `q` to send for `text`: trimmed, undefined when empty, and held back while typing continues. */
+export function useSearchTerm(text = ''): string | undefined {
+  const term = text.trim() || undefined;
+  const [settledTerm, setSettledTerm] = useState(term);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledTerm(term), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [term]);
+  return term && settledTerm;
+}
