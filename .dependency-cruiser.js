@@ -34,7 +34,7 @@ export default {
   options: {
     exclude: 'node_modules',
     tsPreCompilationDeps: true,
-    tsConfig: { fileName: `${import.meta.dirname}/app/tsconfig.json` },
+    tsConfig: { fileName: 'tsconfig.imports.json' },
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'default'] },
   },
 };

@@ -10,7 +10,7 @@ import {
 } from '../../server/test/support/start-test-app';
 import { AppPage } from './app-page';
 
-const WEB_DIRECTORY = fileURLToPath(new URL('../../app/dist', import.meta.url));
+export const WEB_DIRECTORY = fileURLToPath(new URL('../../app/dist', import.meta.url));
 
 export const PHONE = { viewport: { width: 390, height: 844 } };
 

@@ -15,6 +15,7 @@ import { queryClient } from '@/api/query-client';
 import { watchConnectivity } from '@/platform/connectivity';
 import { restoreSession, sessionStateAtom } from '@/session/session';
 import { PaletteContext } from '@/ui/theme';
+import { useReleasePrompt } from './use-release-prompt';
 
 const FONT_SOURCES = {
   Inter_400Regular: { uri: Inter_400Regular, display: FontDisplay.SWAP },
@@ -32,6 +33,7 @@ export function AppRoot(): ReactNode {
   const isReady =
     sessionState !== 'restoring' && (areFontsLoaded || fontError !== null || Platform.OS === 'web');
 
+  useReleasePrompt();
   useEffect(() => void watchConnectivity().then(restoreSession), []);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
