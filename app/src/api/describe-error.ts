@@ -28,6 +28,7 @@ const REFUSAL_SENTENCES: Sentences = {
   fund_not_active: 'This fund isn’t active.',
   fund_not_empty: 'A fund closes only when its balance is zero and no grant or pledge is open.',
   fund_overdrawn: 'This fund is overdrawn. Nothing can go ahead until that is put right.',
+  grant_not_paid: 'This grant hasn’t been paid.',
   idempotency_mismatch:
     'Your earlier attempt did go through, before you changed the details. Check it before you send another.',
   insufficient_available: ({ available_minor, currency }) =>
@@ -38,6 +39,8 @@ const REFUSAL_SENTENCES: Sentences = {
   last_staff: 'The last member of staff can’t be removed.',
   locked: ({ retry_after_seconds }) =>
     `Too many wrong codes. Try again in ${describeDelay(retry_after_seconds)}.`,
+  no_contact_email: 'This nonprofit has no contact e-mail. Add one to its record first.',
+  nonprofit_already_listed: 'This nonprofit is already listed, and eligible for grants.',
   nonprofit_not_eligible: 'This nonprofit isn’t eligible for grants at the moment.',
   not_approved: 'Your membership isn’t active.',
   not_found: 'This isn’t available. It may have been removed.',

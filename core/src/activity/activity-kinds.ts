@@ -23,7 +23,16 @@ export const ACTIVITY_LABELS = {
   'member.suspended': 'Member suspended',
   'nonprofit.created': 'Nonprofit added',
   'nonprofit.updated': 'Nonprofit edited',
+  'outcome.deleted': 'Outcome removed',
+  'outcome.recorded': 'Outcome recorded',
+  'outcome.updated': 'Outcome corrected',
+  'outcome_request.discarded': 'Nonprofit’s report discarded',
+  'outcome_request.sent': 'Outcome requested',
+  'outcome_request.submitted': 'Nonprofit’s report received',
+  'outcome_request.waived': 'Outcome request waived',
   'staff.added': 'Staff member added',
+  'suggestion.merged': 'Suggestion merged with a duplicate',
+  'suggestion.submitted': 'Nonprofit suggested',
 } as const;
 
 export type ActivityKind = keyof typeof ACTIVITY_LABELS;

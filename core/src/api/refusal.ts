@@ -24,9 +24,12 @@ export type RuleRefusal =
   | { error: 'fund_not_active' }
   | { error: 'fund_not_empty' }
   | { error: 'fund_overdrawn' }
+  | { error: 'grant_not_paid' }
   | { error: 'insufficient_available'; available_minor: Minor; currency: string }
   | { error: 'invalid_transition'; status: string }
   | { error: 'last_staff' }
+  | { error: 'no_contact_email' }
+  | { error: 'nonprofit_already_listed'; nonprofit_id: string }
   | { error: 'nonprofit_not_eligible' };
 
 export type Refusal = RequestRefusal | RuleRefusal;

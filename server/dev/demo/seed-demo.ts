@@ -7,6 +7,7 @@ import { HISTORY_DAYS, type Demo } from './demo';
 import { createDemoFunds } from './funds';
 import { seedGiving } from './giving';
 import { seedNonprofits } from './nonprofits';
+import { seedOutcomes } from './outcomes';
 import { createDemoPeople, seedApplications } from './people';
 import { createRandom } from './random';
 
@@ -15,6 +16,7 @@ const SEEDERS: readonly ((demo: Demo) => void)[] = [
   seedApplications,
   seedNonprofits,
   seedGiving,
+  seedOutcomes,
 ];
 
 /** Fills an empty database with invented content, through the API. */

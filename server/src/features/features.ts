@@ -10,6 +10,7 @@ import { fundsFeature } from './funds/routes';
 import { grantsFeature } from './grants/routes';
 import { membersFeature } from './members/routes';
 import { nonprofitsFeature } from './nonprofits/routes';
+import { outcomesFeature } from './outcomes/routes';
 import { queuesFeature } from './queues/routes';
 import { systemFeature } from './system/routes';
 
@@ -23,6 +24,7 @@ export const features: readonly Feature[] = [
   grantsFeature,
   membersFeature,
   nonprofitsFeature,
+  outcomesFeature,
   queuesFeature,
   systemFeature,
 ];

@@ -1,0 +1,58 @@
+import type { InputOf } from '@philanthropy/core/api/endpoint';
+import { createNotFoundError, enforceRule } from '@philanthropy/core/api/refusal';
+import { checkBankDay } from '@philanthropy/core/funds/rules';
+import type { outcomeEndpoints } from '@philanthropy/core/outcomes/endpoints';
+import { checkGrantPaid } from '@philanthropy/core/outcomes/rules';
+import type { Outcome, OutcomeContent } from '@philanthropy/core/outcomes/schemas';
+import { recordActivity } from '../../activity/record-activity';
+import type { Transaction } from '../../db/connect';
+import { createOnce } from '../../db/create-once';
+import { getToday, type CallerContext } from '../../services';
+import { getOutcome } from './queries';
+
+type NewOutcome = OutcomeContent & Pick<Outcome, 'id' | 'grant_id' | 'reported_on' | 'source'>;
+
+/** Publishes `outcome` to the grant's fund and queues its notification. */
+export async function insertOutcome(
+  transaction: Transaction,
+  context: CallerContext,
+  outcome: NewOutcome,
+): Promise<void> {
+  const grant = await transaction
+    .selectFrom('grants')
+    .select(['fund_id', 'status'])
+    .where('id', '=', outcome.grant_id)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  enforceRule(checkGrantPaid(grant));
+
+  await transaction
+    .insertInto('outcomes')
+    .values({ ...outcome, fund_id: grant.fund_id })
+    .execute();
+  await recordActivity(transaction, context, {
+    kind: 'outcome.recorded',
+    subjectId: outcome.grant_id,
+    fundId: grant.fund_id,
+    details: { outcome_id: outcome.id, source: outcome.source },
+    shouldAnnounce: true,
+  });
+}
+
+export async function recordOutcome(
+  context: CallerContext,
+  { id: grant_id, ...content }: InputOf<typeof outcomeEndpoints.recordOutcome>,
+): Promise<Outcome> {
+  enforceRule(checkBankDay('reported_on', content.reported_on, getToday(context)));
+
+  const outcomeId = await createOnce(context, async (transaction, id) => {
+    await insertOutcome(transaction, context, { ...content, id, grant_id, source: 'staff' });
+    // The report reached staff another way, so the request can no longer become overdue.
+    await transaction
+      .updateTable('outcome_requests')
+      .set({ status: 'waived' })
+      .where('grant_id', '=', grant_id)
+      .where('status', '=', 'awaiting')
+      .execute();
+  });
+  return getOutcome(context.db, outcomeId);
+}
