@@ -44,6 +44,9 @@ const REFUSAL_SENTENCES: Sentences = {
   nonprofit_not_eligible: 'This nonprofit isn’t eligible for grants at the moment.',
   not_approved: 'Your membership isn’t active.',
   not_found: 'This isn’t available. It may have been removed.',
+  occasion_cancelled: 'This has been cancelled.',
+  occasion_ended: 'This has already taken place.',
+  occasion_full: 'Every seat has been taken.',
   rate_limited: ({ retry_after_seconds }) =>
     `That’s too many for now. Try again in ${describeDelay(retry_after_seconds)}.`,
   too_large: 'That’s too large to send.',

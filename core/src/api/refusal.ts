@@ -30,7 +30,10 @@ export type RuleRefusal =
   | { error: 'last_staff' }
   | { error: 'no_contact_email' }
   | { error: 'nonprofit_already_listed'; nonprofit_id: string }
-  | { error: 'nonprofit_not_eligible' };
+  | { error: 'nonprofit_not_eligible' }
+  | { error: 'occasion_cancelled' }
+  | { error: 'occasion_ended' }
+  | { error: 'occasion_full' };
 
 export type Refusal = RequestRefusal | RuleRefusal;
 
