@@ -1,7 +1,7 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
 CREATE TYPE user_role AS ENUM ('member', 'staff', 'auditor');
-CREATE TYPE user_status AS ENUM ('new', 'pending', 'approved', 'declined', 'suspended');
+CREATE TYPE user_status AS ENUM ('new', 'pending', 'approved', 'declined', 'suspended', 'deleted');
 CREATE TYPE member_type AS ENUM ('individual', 'family', 'brand', 'agency', 'advisor');
 
 CREATE TABLE users (

@@ -1,6 +1,7 @@
 import type { FundRole, UserRole, UserStatus } from '@philanthropy/core/api/access';
 import { getDayInTimeZone, type Day, type Timestamp } from '@philanthropy/core/calendar/day';
 import type { FundStatus } from '@philanthropy/core/funds/schemas';
+import type { SecondFactorState } from '@philanthropy/core/second-factor/state';
 import type { Cipher } from './adapters/cipher';
 import type { Clock } from './adapters/clock';
 import type { Mailer } from './adapters/mailer';
@@ -30,6 +31,7 @@ export interface Caller {
   email: string;
   role: UserRole;
   status: UserStatus;
+  secondFactor: SecondFactorState;
   /** The funds that the caller owns or advises, newest first. */
   funds: { id: string; my_role: FundRole; status: FundStatus }[];
 }

@@ -16,8 +16,12 @@ function describeDelay(seconds: number): string {
 /** Sorted by code. */
 const REFUSAL_SENTENCES: Sentences = {
   already_exists: 'That already exists.',
+  already_introduced: 'These two have already been introduced, or are still deciding.',
   below_minimum: ({ minimum_minor, currency }) =>
     `The smallest grant is ${formatVisibleAmount(minimum_minor, currency)}.`,
+  cannot_introduce: 'These two members can’t be introduced.',
+  email_in_use:
+    'That address already has an account. Delete that account first, or use another address.',
   feature_off: 'This part of the membership is switched off at the moment.',
   forbidden: ({ reason }) =>
     reason === 'own_fund'
@@ -28,6 +32,8 @@ const REFUSAL_SENTENCES: Sentences = {
   fund_not_active: 'This fund isn’t active.',
   fund_not_empty: 'A fund closes only when its balance is zero and no grant or pledge is open.',
   fund_overdrawn: 'This fund is overdrawn. Nothing can go ahead until that is put right.',
+  fund_still_open:
+    'Your fund is still open. It must first be closed or handed over, which the advisory team will arrange with you.',
   grant_not_paid: 'This grant hasn’t been paid.',
   idempotency_mismatch:
     'Your earlier attempt did go through, before you changed the details. Check it before you send another.',
@@ -49,6 +55,7 @@ const REFUSAL_SENTENCES: Sentences = {
   occasion_full: 'Every seat has been taken.',
   rate_limited: ({ retry_after_seconds }) =>
     `That’s too many for now. Try again in ${describeDelay(retry_after_seconds)}.`,
+  second_factor_required: 'Enter the code from your authenticator app to continue.',
   too_large: 'That’s too large to send.',
   unauthorized: 'You’ve been signed out. Sign in again.',
 };

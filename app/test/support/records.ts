@@ -4,6 +4,7 @@ export const USER = {
   display_name: 'Ada Member',
   role: 'member',
   status: 'approved',
+  second_factor: 'off',
   time_zone: 'UTC',
 };
 

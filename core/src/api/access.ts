@@ -1,7 +1,14 @@
 import type { Refusal } from './refusal';
 
 export const USER_ROLES = ['member', 'staff', 'auditor'] as const;
-export const USER_STATUSES = ['new', 'pending', 'approved', 'declined', 'suspended'] as const;
+export const USER_STATUSES = [
+  'new',
+  'pending',
+  'approved',
+  'declined',
+  'suspended',
+  'deleted',
+] as const;
 /** In ascending order of rights. */
 export const FUND_ROLES = ['view', 'recommend', 'owner'] as const;
 

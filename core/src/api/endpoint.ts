@@ -14,6 +14,8 @@ export interface Endpoint<Input = unknown, Output = unknown, Who extends Access 
   path: string;
   summary: string;
   access: Who;
+  /** A session that has yet to enrol or give its second factor may call. */
+  allowsPendingSecondFactor?: boolean;
   /** Path parameters together with the query (GET and DELETE) or the JSON body. */
   input: schema.Schema<Input>;
   output: schema.Schema<Output> & { contentType?: string };

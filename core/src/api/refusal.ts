@@ -9,6 +9,7 @@ export type RequestRefusal =
   | { error: 'forbidden'; reason?: 'own_fund' }
   | { error: 'not_approved' }
   | { error: 'feature_off' }
+  | { error: 'second_factor_required' }
   | { error: 'not_found' }
   | { error: 'too_large' }
   | { error: 'idempotency_mismatch' }
@@ -18,12 +19,16 @@ export type RequestRefusal =
 /** A valid request breaks a business rule. The HTTP status is 409. */
 export type RuleRefusal =
   | { error: 'already_exists' }
+  | { error: 'already_introduced' }
   | { error: 'below_minimum'; minimum_minor: Minor; currency: string }
+  | { error: 'cannot_introduce' }
+  | { error: 'email_in_use' }
   | { error: 'fund_already_open' }
   | { error: 'fund_limit_reached' }
   | { error: 'fund_not_active' }
   | { error: 'fund_not_empty' }
   | { error: 'fund_overdrawn' }
+  | { error: 'fund_still_open' }
   | { error: 'grant_not_paid' }
   | { error: 'insufficient_available'; available_minor: Minor; currency: string }
   | { error: 'invalid_transition'; status: string }

@@ -1,5 +1,6 @@
 import { USER_ROLES, USER_STATUSES } from '../api/access';
 import * as schema from '../api/schema';
+import { SECOND_FACTOR_STATES } from '../second-factor/state';
 
 export const MEMBER_TYPES = ['individual', 'family', 'brand', 'agency', 'advisor'] as const;
 export type MemberType = (typeof MEMBER_TYPES)[number];
@@ -29,5 +30,9 @@ export const userSchema = schema.object(userFields);
 export type User = schema.Infer<typeof userSchema>;
 
 /** The signed-in user. `time_zone` is the organisation's, which defines "today". */
-export const currentUserSchema = schema.object({ ...userFields, time_zone: schema.string() });
+export const currentUserSchema = schema.object({
+  ...userFields,
+  time_zone: schema.string(),
+  second_factor: schema.oneOf(SECOND_FACTOR_STATES),
+});
 export type CurrentUser = schema.Infer<typeof currentUserSchema>;

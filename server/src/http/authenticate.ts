@@ -1,19 +1,24 @@
 import { RefusalError } from '@philanthropy/core/api/refusal';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Caller, Services } from '../services';
+import { getSecondFactorState } from './second-factor-state';
 
-/** Reads the session, the user and their fund roles afresh, so a revocation holds at once. */
-export async function authenticateCaller(
-  { db, tokens, clock }: Services,
-  authorizationHeader: string | undefined,
+/** Reads the session, the user and their fund roles in one query, so a revocation holds at once. */
+export async function authenticateToken(
+  { db, tokens, clock, config }: Services,
+  token: string | undefined,
 ): Promise<Caller> {
-  const token = authorizationHeader?.match(/^Bearer (\S+)$/i)?.[1];
   const claims = token ? tokens.verifyToken(token, clock.now()) : undefined;
   if (!claims) throw new RefusalError({ error: 'unauthorized' });
 
-  return db
+  const { enrolledAt, isVerified, ...caller } = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
+    .leftJoin('second_factors', 'second_factors.user_id', 'users.id')
+    .select([
+      'second_factors.confirmed_at as enrolledAt',
+      'sessions.is_second_factor_verified as isVerified',
+    ])
     .select(['users.id', 'sessions.id as sessionId', 'users.email', 'users.role', 'users.status'])
     .select((builder) =>
       jsonArrayFrom(
@@ -28,4 +33,14 @@ export async function authenticateCaller(
     .where('sessions.id', '=', claims.jti)
     .where('users.id', '=', claims.sub)
     .executeTakeFirstOrThrow(() => new RefusalError({ error: 'unauthorized' }));
+
+  const session = { role: caller.role, isEnrolled: enrolledAt !== null, isVerified };
+  return { ...caller, secondFactor: getSecondFactorState(config, session) };
+}
+
+export function authenticateCaller(
+  services: Services,
+  authorizationHeader: string | undefined,
+): Promise<Caller> {
+  return authenticateToken(services, authorizationHeader?.match(/^Bearer (\S+)$/i)?.[1]);
 }

@@ -13,6 +13,7 @@ const REQUEST_REFUSAL_STATUSES: Partial<Record<Refusal['error'], number>> = {
   forbidden: 403,
   not_approved: 403,
   feature_off: 403,
+  second_factor_required: 403,
   not_found: 404,
   too_large: 413,
   idempotency_mismatch: 422,

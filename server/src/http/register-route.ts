@@ -1,6 +1,7 @@
 import { checkUserAccess } from '@philanthropy/core/api/access';
 import { getEndpointKey, PATH_PARAMETER, type Endpoint } from '@philanthropy/core/api/endpoint';
 import { enforceRule, RefusalError } from '@philanthropy/core/api/refusal';
+import { isSecondFactorPending } from '@philanthropy/core/second-factor/state';
 import compileSerializer, { type Schema as SerializerSchema } from 'fast-json-stringify';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { readFlags } from '../db/read-flags';
@@ -24,6 +25,9 @@ async function admitRequest(
 ): Promise<void> {
   if (endpoint.access !== 'anyone') {
     request.caller = await authenticateCaller(services, request.headers.authorization);
+    if (isSecondFactorPending(request.caller.secondFactor) && !endpoint.allowsPendingSecondFactor) {
+      throw new RefusalError({ error: 'second_factor_required' });
+    }
     enforceRule(checkUserAccess(request.caller, endpoint.access));
   }
   if (endpoint.flag && !(await readFlags(services.db))[endpoint.flag]) {

@@ -16,6 +16,7 @@ export const USER_STATUS_CHIPS: Record<UserStatus, Status> = {
   approved: { label: 'Approved', tone: 'positive' },
   declined: { label: 'Declined', tone: 'muted' },
   suspended: { label: 'Suspended', tone: 'danger' },
+  deleted: { label: 'Account deleted', tone: 'muted' },
 };
 
 /** Staff made by the operator have no name until they enter one. */

@@ -44,7 +44,7 @@ function ApplicationForm(): ReactNode {
 /** All that a user sees until they are approved. */
 export function StatusScreen(): ReactNode {
   const { status, status_reason } = useCurrentUser();
-  if (status === 'approved') return null;
+  if (status === 'approved' || status === 'deleted') return null;
   return (
     <EntryScreen {...STATUS_TEXTS[status]}>
       {status_reason !== null && <Notice message={status_reason} />}

@@ -12,9 +12,7 @@ export const authFeature: Feature = {
     defineRoute(authEndpoints.requestCode, requestCode),
     defineRoute(authEndpoints.verifyCode, verifyCode),
     defineRoute(authEndpoints.signOut, endSession),
-    defineRoute(authEndpoints.getCurrentUser, (context) =>
-      getCurrentUser(context, context.caller.id),
-    ),
+    defineRoute(authEndpoints.getCurrentUser, (context) => getCurrentUser(context, context.caller)),
   ],
   jobs: [deleteExpiredRowsJob],
 };

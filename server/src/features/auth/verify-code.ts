@@ -1,5 +1,6 @@
 import type { InputOf, OutputOf } from '@philanthropy/core/api/endpoint';
 import type { authEndpoints } from '@philanthropy/core/auth/endpoints';
+import { authenticateToken } from '../../http/authenticate';
 import { getNow, type PublicContext } from '../../services';
 import { getCurrentUser } from '../members/queries';
 import { redeemCode } from './codes';
@@ -20,8 +21,7 @@ export async function verifyCode(
     .returning(['id', 'email'])
     .executeTakeFirstOrThrow();
 
-  return {
-    token: await startSession(context, user, device_name),
-    user: await getCurrentUser(context, user.id),
-  };
+  const token = await startSession(context, user, device_name);
+  const caller = await authenticateToken(context, token);
+  return { token, user: await getCurrentUser(context, caller) };
 }

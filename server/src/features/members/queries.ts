@@ -6,7 +6,7 @@ import type { CurrentUser, User } from '@philanthropy/core/members/schemas';
 import type { Database, Transaction } from '../../db/connect';
 import { buildContainsPattern } from '../../db/expressions';
 import { fetchPage } from '../../db/fetch-page';
-import type { Services } from '../../services';
+import type { Caller, Services } from '../../services';
 
 export function getUser(db: Database, userId: string): Promise<User> {
   return db
@@ -27,9 +27,13 @@ export function lockUser(transaction: Transaction, userId: string): Promise<User
 
 export async function getCurrentUser(
   { db, config }: Services,
-  userId: string,
+  caller: Caller,
 ): Promise<CurrentUser> {
-  return { ...(await getUser(db, userId)), time_zone: config.timeZone };
+  return {
+    ...(await getUser(db, caller.id)),
+    time_zone: config.timeZone,
+    second_factor: caller.secondFactor,
+  };
 }
 
 export function searchUsers(
@@ -39,7 +43,7 @@ export function searchUsers(
   let query = db.selectFrom('users').selectAll();
   query = input.status
     ? query.where('status', '=', input.status)
-    : query.where('status', '<>', 'new');
+    : query.where('status', 'not in', ['new', 'deleted']);
   if (input.q) {
     const pattern = buildContainsPattern(input.q);
     query = query.where((where) =>
