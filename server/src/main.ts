@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { createCipher } from './adapters/cipher';
 import { systemClock } from './adapters/clock';
 import { createSmtpMailer } from './adapters/mailer';
+import { createExpoPusher } from './adapters/pusher';
 import { createJwtTokens } from './adapters/tokens';
 import { buildServer } from './build-server';
 import { connectAndMigrate } from './db/migrate';
@@ -21,6 +22,7 @@ await runEntryPoint(async () => {
     db,
     clock: systemClock,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    pusher: createExpoPusher({ accessToken: settings.EXPO_ACCESS_TOKEN }),
     tokens: createJwtTokens(settings.TOKEN_SECRET),
     cipher: createCipher(settings.TOKEN_SECRET),
     config: {

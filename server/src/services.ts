@@ -5,6 +5,7 @@ import type { SecondFactorState } from '@philanthropy/core/second-factor/state';
 import type { Cipher } from './adapters/cipher';
 import type { Clock } from './adapters/clock';
 import type { Mailer } from './adapters/mailer';
+import type { Pusher } from './adapters/pusher';
 import type { Tokens } from './adapters/tokens';
 import type { Database } from './db/connect';
 
@@ -20,6 +21,7 @@ export interface Services {
   db: Database;
   clock: Clock;
   mailer: Mailer;
+  pusher: Pusher;
   tokens: Tokens;
   cipher: Cipher;
   config: Config;

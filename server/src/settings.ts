@@ -14,6 +14,8 @@ interface Settings {
   TIME_ZONE: string;
   STAFF_SECOND_FACTOR: 'required' | 'optional';
   TRUSTED_PROXY_COUNT: number;
+  /** Needed only where the Expo project has enhanced push security switched on. */
+  EXPO_ACCESS_TOKEN?: string;
 }
 
 function resolveTimeZone(timeZone: string): string {
@@ -38,6 +40,7 @@ const SETTING_SCHEMAS: Record<keyof Settings, Joi.Schema> = {
   TIME_ZONE: Joi.string().custom(resolveTimeZone).default('UTC'),
   STAFF_SECOND_FACTOR: Joi.string().valid('required', 'optional').default('required'),
   TRUSTED_PROXY_COUNT: Joi.number().integer().min(0).default(0),
+  EXPO_ACCESS_TOKEN: Joi.string(),
 };
 
 /** Reads the named settings, and throws an OperatorError that names each missing or invalid one. */

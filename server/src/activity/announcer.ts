@@ -18,6 +18,13 @@ export interface Announcement {
   body: string;
   /** The screen that the notification opens, such as `/fund?id=...`. */
   path: string;
+  /**
+   * Only people who can still read this fund see the notification. The default is the activity's
+   * fund. Null is for a recipient outside it, such as an invitee.
+   */
+  fundId?: string | null;
+  /** An address with no inbox, which gets the mail alone. */
+  nonMemberEmail?: string;
 }
 
 export type Announcer = (services: Services, activity: Activity) => Promise<Announcement[]>;

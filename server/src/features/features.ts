@@ -10,6 +10,8 @@ import { fundsFeature } from './funds/routes';
 import { grantsFeature } from './grants/routes';
 import { membersFeature } from './members/routes';
 import { nonprofitsFeature } from './nonprofits/routes';
+import { createAnnounceActivityJob } from './notifications/announce-activity';
+import { notificationsFeature } from './notifications/routes';
 import { outcomesFeature } from './outcomes/routes';
 import { queuesFeature } from './queues/routes';
 import { systemFeature } from './system/routes';
@@ -24,6 +26,7 @@ export const features: readonly Feature[] = [
   grantsFeature,
   membersFeature,
   nonprofitsFeature,
+  notificationsFeature,
   outcomesFeature,
   queuesFeature,
   systemFeature,
@@ -31,5 +34,6 @@ export const features: readonly Feature[] = [
 
 export const jobs: readonly Job[] = [
   sendMailJob,
+  createAnnounceActivityJob(features),
   ...features.flatMap((feature) => feature.jobs ?? []),
 ];

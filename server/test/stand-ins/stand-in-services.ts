@@ -4,10 +4,12 @@ import type { Database } from '../../src/db/connect';
 import type { Config, Services } from '../../src/services';
 import { createAdjustableClock, type AdjustableClock } from './adjustable-clock';
 import { createMailbox, type Mailbox } from './mailbox';
+import { createPushLog, type PushLog } from './push-log';
 
 export interface StandInServices extends Services {
   clock: AdjustableClock;
   mailer: Mailbox;
+  pusher: PushLog;
 }
 
 /** The services that the tests and the dev entry point hand to `buildServer`. */
@@ -21,6 +23,7 @@ export function createStandInServices(
     config,
     clock: createAdjustableClock(),
     mailer: createMailbox(),
+    pusher: createPushLog(),
     tokens: createJwtTokens(tokenSecret),
     cipher: createCipher(tokenSecret),
   };

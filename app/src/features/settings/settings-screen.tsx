@@ -1,12 +1,63 @@
+import { useAtom } from 'jotai';
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { SignOutButton } from '@/features/auth/sign-out-button';
+import { useSelectedFund } from '@/features/funds/selected-fund';
 import { useCurrentUser } from '@/session/current-user';
-import { Screen } from '@/ui/screen';
+import { areAmountsHiddenAtom } from '@/ui/amount';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { ListScreen } from '@/ui/screen';
+import { SwitchRow } from '@/ui/switch-row';
+import { useLayout } from '@/ui/use-layout';
+import { ListDetail, useSelection } from '@/views/list-detail';
+import { SETTINGS_PANES } from './settings-panes';
+
+function HideAmountsSwitch(): ReactNode {
+  const [areAmountsHidden, setAreAmountsHidden] = useAtom(areAmountsHiddenAtom);
+  return (
+    <SwitchRow
+      label="Hide amounts"
+      description="For when others can see this screen"
+      value={areAmountsHidden}
+      onChange={setAreAmountsHidden}
+    />
+  );
+}
 
 export function SettingsScreen(): ReactNode {
+  const { email } = useCurrentUser();
+  const isOwner = useSelectedFund()?.my_role === 'owner';
+  const isPhone = useLayout() === 'phone';
+  const { selectedId, selectRecord } = useSelection();
+
+  const panes = SETTINGS_PANES.filter(({ isForOwner }) => isOwner || !isForOwner);
+  const currentPane = panes.find(({ id }) => id === selectedId) ?? panes[0];
+  const detail = currentPane && <currentPane.Pane />;
+
   return (
-    <Screen title="Settings" subtitle={useCurrentUser().email}>
-      <SignOutButton />
-    </Screen>
+    <ListDetail renderDetail={() => detail} placeholder={detail}>
+      <ListScreen
+        title="Settings"
+        subtitle={email}
+        actions={<SignOutButton />}
+        toolbar={<HideAmountsSwitch />}
+      >
+        <ScrollView>
+          <Column gap="none">
+            {panes.map((pane) => (
+              <ListRow
+                key={pane.id}
+                icon={pane.icon}
+                title={pane.title}
+                subtitle={pane.description}
+                isSelected={!isPhone && pane === currentPane}
+                onPress={() => selectRecord(pane.id)}
+              />
+            ))}
+          </Column>
+        </ScrollView>
+      </ListScreen>
+    </ListDetail>
   );
 }

@@ -1,0 +1,30 @@
+import type { PersonalData } from '../feature';
+import { selectInbox } from './inbox';
+import { getPreferences } from './preferences';
+
+export const notificationPersonalData: PersonalData = {
+  async exportData(db, userId) {
+    const notifications = await selectInbox(db, userId)
+      .select(['title', 'body', 'is_read', 'notifications.created_at'])
+      .orderBy('activity_id')
+      .execute();
+    const { categories } = await getPreferences(db, userId);
+    return { notifications, notification_preferences: categories };
+  },
+
+  async eraseData(transaction, { caller }) {
+    await transaction.deleteFrom('notifications').where('user_id', '=', caller.id).execute();
+    await transaction
+      .deleteFrom('notification_opt_outs')
+      .where('user_id', '=', caller.id)
+      .execute();
+    // What others were told about a member's actions can name the member. Staff are never named.
+    if (caller.role !== 'member') return;
+    await transaction
+      .deleteFrom('notifications')
+      .using('activity')
+      .whereRef('activity.id', '=', 'notifications.activity_id')
+      .where('activity.actor_id', '=', caller.id)
+      .execute();
+  },
+};

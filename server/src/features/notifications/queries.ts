@@ -1,0 +1,41 @@
+import type { NotificationChannel } from '@philanthropy/core/notifications/endpoints';
+import type { Database } from '../../db/connect';
+
+/**
+ * The notifications that their users may read now. The inbox, mail and push all start here, so a
+ * suspension or a lost role in a fund also stops what was queued before it.
+ */
+export function selectReadableNotifications(db: Database) {
+  return db
+    .selectFrom('notifications')
+    .innerJoin('users', 'users.id', 'notifications.user_id')
+    .where((where) =>
+      where('users.status', '=', 'approved').or('notifications.category', '=', 'account'),
+    )
+    .where((where) =>
+      where.or([
+        where('notifications.fund_id', 'is', null),
+        where('users.role', '<>', 'member'),
+        where.exists(
+          where
+            .selectFrom('fund_access')
+            .whereRef('fund_access.user_id', '=', 'notifications.user_id')
+            .whereRef('fund_access.fund_id', '=', 'notifications.fund_id'),
+        ),
+      ]),
+    );
+}
+
+/** The readable notifications whose users have not switched `channel` off for their category. */
+export function selectDeliverableNotifications(db: Database, channel: NotificationChannel) {
+  return selectReadableNotifications(db).where(({ not, exists, selectFrom }) =>
+    not(
+      exists(
+        selectFrom('notification_opt_outs as opt_outs')
+          .whereRef('opt_outs.user_id', '=', 'notifications.user_id')
+          .whereRef('opt_outs.category', '=', 'notifications.category')
+          .where('opt_outs.channel', '=', channel),
+      ),
+    ),
+  );
+}
