@@ -17,9 +17,12 @@ function describeDelay(seconds: number): string {
 const REFUSAL_SENTENCES: Sentences = {
   already_exists: 'That already exists.',
   already_introduced: 'These two have already been introduced, or are still deciding.',
+  already_reversed: 'This contribution has already been reversed.',
   below_minimum: ({ minimum_minor, currency }) =>
     `The smallest grant is ${formatVisibleAmount(minimum_minor, currency)}.`,
   cannot_introduce: 'These two members can’t be introduced.',
+  closing_grant_unavailable:
+    'A closing grant is for a balance below the smallest grant, once no grant or pledge is open.',
   email_in_use:
     'That address already has an account. Delete that account first, or use another address.',
   feature_off: 'This part of the membership is switched off at the moment.',
@@ -35,6 +38,7 @@ const REFUSAL_SENTENCES: Sentences = {
   fund_still_open:
     'Your fund is still open. It must first be closed or handed over, which the advisory team will arrange with you.',
   grant_not_paid: 'This grant hasn’t been paid.',
+  held_by_payment_run: 'This grant is in a payment run. Mark it paid there, or release it first.',
   idempotency_mismatch:
     'Your earlier attempt did go through, before you changed the details. Check it before you send another.',
   insufficient_available: ({ available_minor, currency }) =>
@@ -46,6 +50,7 @@ const REFUSAL_SENTENCES: Sentences = {
   locked: ({ retry_after_seconds }) =>
     `Too many wrong codes. Try again in ${describeDelay(retry_after_seconds)}.`,
   no_contact_email: 'This nonprofit has no contact e-mail. Add one to its record first.',
+  no_contributions: 'There were no contributions in that year.',
   nonprofit_already_listed: 'This nonprofit is already listed, and eligible for grants.',
   nonprofit_not_eligible: 'This nonprofit isn’t eligible for grants at the moment.',
   not_approved: 'Your membership isn’t active.',
@@ -55,7 +60,10 @@ const REFUSAL_SENTENCES: Sentences = {
   occasion_full: 'Every seat has been taken.',
   rate_limited: ({ retry_after_seconds }) =>
     `That’s too many for now. Try again in ${describeDelay(retry_after_seconds)}.`,
+  return_exceeds_grant: ({ returnable_minor, currency }) =>
+    `At most ${getAmountFormatter()(returnable_minor, currency)} of this grant can still come back.`,
   second_factor_required: 'Enter the code from your authenticator app to continue.',
+  second_person_required: 'You approved this grant, and at this size a colleague has to pay it.',
   too_large: 'That’s too large to send.',
   unauthorized: 'You’ve been signed out. Sign in again.',
 };

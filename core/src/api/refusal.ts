@@ -20,8 +20,10 @@ export type RequestRefusal =
 export type RuleRefusal =
   | { error: 'already_exists' }
   | { error: 'already_introduced' }
+  | { error: 'already_reversed' }
   | { error: 'below_minimum'; minimum_minor: Minor; currency: string }
   | { error: 'cannot_introduce' }
+  | { error: 'closing_grant_unavailable' }
   | { error: 'email_in_use' }
   | { error: 'fund_already_open' }
   | { error: 'fund_limit_reached' }
@@ -30,15 +32,19 @@ export type RuleRefusal =
   | { error: 'fund_overdrawn' }
   | { error: 'fund_still_open' }
   | { error: 'grant_not_paid' }
+  | { error: 'held_by_payment_run' }
   | { error: 'insufficient_available'; available_minor: Minor; currency: string }
   | { error: 'invalid_transition'; status: string }
   | { error: 'last_staff' }
   | { error: 'no_contact_email' }
+  | { error: 'no_contributions' }
   | { error: 'nonprofit_already_listed'; nonprofit_id: string }
   | { error: 'nonprofit_not_eligible' }
   | { error: 'occasion_cancelled' }
   | { error: 'occasion_ended' }
-  | { error: 'occasion_full' };
+  | { error: 'occasion_full' }
+  | { error: 'return_exceeds_grant'; returnable_minor: Minor; currency: string }
+  | { error: 'second_person_required' };
 
 export type Refusal = RequestRefusal | RuleRefusal;
 

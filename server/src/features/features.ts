@@ -12,8 +12,10 @@ import { membersFeature } from './members/routes';
 import { nonprofitsFeature } from './nonprofits/routes';
 import { createAnnounceActivityJob } from './notifications/announce-activity';
 import { notificationsFeature } from './notifications/routes';
+import { organisationFeature } from './organisation/routes';
 import { outcomesFeature } from './outcomes/routes';
 import { queuesFeature } from './queues/routes';
+import { returnsFeature } from './returns/routes';
 import { systemFeature } from './system/routes';
 
 export const features: readonly Feature[] = [
@@ -27,8 +29,10 @@ export const features: readonly Feature[] = [
   membersFeature,
   nonprofitsFeature,
   notificationsFeature,
+  organisationFeature,
   outcomesFeature,
   queuesFeature,
+  returnsFeature,
   systemFeature,
 ];
 

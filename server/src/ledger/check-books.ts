@@ -18,6 +18,13 @@ export interface BookDifference {
 const RECORD_ENTRIES = sql`
   SELECT fund_id, 'available' AS account, amount_minor AS amount FROM contributions
   UNION ALL
+  SELECT fund_id, 'available', -amount_minor FROM contributions
+  WHERE id IN (SELECT contribution_id FROM contribution_reversals)
+  UNION ALL
+  SELECT fund_id, 'available', amount_minor FROM grant_returns
+  UNION ALL
+  SELECT fund_id, 'paid', -amount_minor FROM grant_returns
+  UNION ALL
   SELECT fund_id, 'available', -amount_minor FROM grants WHERE status NOT IN ('declined', 'cancelled')
   UNION ALL
   SELECT fund_id, 'reserved', amount_minor FROM grants WHERE status = 'submitted'

@@ -9,11 +9,13 @@ import type { LedgerAccount } from '../db/tables';
 /** Every way in which money can move: the account that it leaves, and the one that it enters. */
 const MOVEMENTS = {
   receiveContribution: ['outside', 'available'],
+  reverseContribution: ['available', 'outside'],
   reserveGrant: ['available', 'reserved'],
   releaseGrant: ['reserved', 'available'],
   approveGrant: ['reserved', 'approved'],
   withdrawApproval: ['approved', 'reserved'],
   payGrant: ['approved', 'paid'],
+  returnPayment: ['paid', 'available'],
 } as const satisfies Record<string, readonly [LedgerAccount, LedgerAccount]>;
 
 export type MovementKind = keyof typeof MOVEMENTS;

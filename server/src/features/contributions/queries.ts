@@ -4,18 +4,32 @@ import { createNotFoundError } from '@philanthropy/core/api/refusal';
 import type {
   Contribution,
   contributionEndpoints,
+  PayInDetails,
 } from '@philanthropy/core/contributions/endpoints';
+import { sql } from 'kysely';
 import type { Database } from '../../db/connect';
 import { isInPeriod } from '../../db/expressions';
 import { fetchPage } from '../../db/fetch-page';
 import type { FundContext } from '../../services';
 
-function selectContributions(db: Database) {
+export function selectContributions(db: Database) {
   return db
     .selectFrom('contributions')
     .innerJoin('funds', 'funds.id', 'contributions.fund_id')
+    .leftJoin(
+      'contribution_reversals as reversals',
+      'reversals.contribution_id',
+      'contributions.id',
+    )
     .selectAll('contributions')
-    .select('funds.currency');
+    .select([
+      'funds.currency',
+      // Padded to at least six digits.
+      sql<string>`'R-' || to_char(contributions.sequence, 'FM9999000000')`.as('receipt_number'),
+      'reversals.reversed_on',
+      'reversals.reason as reversal_reason',
+      'reversals.replacement_id',
+    ]);
 }
 
 export function getContribution(db: Database, contributionId: string): Promise<Contribution> {
@@ -35,4 +49,16 @@ export function listContributions(
     direction: 'desc',
     keys: { 'contributions.received_on': 'day', 'contributions.sequence': 'integer' },
   });
+}
+
+export function getPayInDetails({ db, fundId }: FundContext): Promise<PayInDetails> {
+  return db
+    .selectFrom(['funds', 'organisation'])
+    .select([
+      'funds.reference',
+      'organisation.legal_name as payee_name',
+      'organisation.pay_in_instructions as instructions',
+    ])
+    .where('funds.id', '=', fundId)
+    .executeTakeFirstOrThrow(createNotFoundError);
 }
