@@ -18,9 +18,16 @@ await runEntryPoint(async () => {
       // These match the type parsers in src/db/connect.ts.
       typeMapping: { int8: 'Minor', date: 'string', timestamptz: 'string' },
       overrides: {
-        columns: { 'activity.kind': 'ActivityKind', 'activity.details': 'ActivityDetails' },
+        columns: {
+          'activity.kind': 'ActivityKind',
+          'activity.details': 'ActivityDetails',
+          'imports.options': 'ImportOptions',
+          'imports.report': 'ImportReport | null',
+        },
       },
       customImports: {
+        ImportOptions: '@philanthropy/core/imports/schemas',
+        ImportReport: '@philanthropy/core/imports/schemas',
         Minor: '@philanthropy/core/money/minor',
         ActivityKind: '@philanthropy/core/activity/activity-kinds',
         ActivityDetails: '@philanthropy/core/activity/activity-kinds',

@@ -1,5 +1,9 @@
 import { buildRequest } from '@philanthropy/core/api/build-request';
-import type { Endpoint, FileOutput } from '@philanthropy/core/api/endpoint';
+import {
+  UPLOAD_CONTENT_TYPE,
+  type Endpoint,
+  type FileOutput,
+} from '@philanthropy/core/api/endpoint';
 import { RefusalError, type Refusal } from '@philanthropy/core/api/refusal';
 import { onlineManager } from '@tanstack/react-query';
 import type { SharedFile } from '@/platform/shared-file';
@@ -9,6 +13,7 @@ export const API_URL = process.env.EXPO_PUBLIC_API_URL ?? '/api';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const DOWNLOAD_TIMEOUT_MS = 120_000;
+const UPLOAD_TIMEOUT_MS = 600_000;
 
 /** The request got no answer from the API. A write may or may not have been applied. */
 export class ConnectionError extends Error {
@@ -43,8 +48,9 @@ async function fetchEndpoint<Input, Result>(
 
   const { method, path, body } = buildRequest(endpoint, input);
   const sentCredentials = credentials;
+  const contentType = endpoint.maxUploadBytes ? UPLOAD_CONTENT_TYPE : 'application/json';
   const headers = {
-    ...(body && { 'content-type': 'application/json' }),
+    ...(body && { 'content-type': contentType }),
     ...(sentCredentials && { authorization: `Bearer ${sentCredentials.token}` }),
     ...(options.idempotencyKey && { 'idempotency-key': options.idempotencyKey }),
   };
@@ -80,7 +86,7 @@ export function sendRequest<Input, Output>(
   idempotencyKey?: string,
 ): Promise<Output> {
   return fetchEndpoint(endpoint, input, {
-    timeoutMs: REQUEST_TIMEOUT_MS,
+    timeoutMs: endpoint.maxUploadBytes ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
     idempotencyKey,
     readResponse: (response) => response.json() as Promise<Output>,
   });

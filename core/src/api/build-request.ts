@@ -1,13 +1,13 @@
-import { getPathParameterNames, hasRequestBody, PATH_PARAMETER, type Endpoint } from './endpoint';
+import { getPathParameterNames, hasJsonBody, PATH_PARAMETER, type Endpoint } from './endpoint';
 
 export interface ApiRequest {
   method: Endpoint['method'];
   /** Below `/api`, with the query string. */
   path: string;
-  body?: string;
+  body?: string | Uint8Array<ArrayBuffer>;
 }
 
-/** Splits `input` into the path, the query and the JSON body of a call to `endpoint`. */
+/** Splits `input` into the path, the query and the body of a call to `endpoint`. */
 export function buildRequest<Input>(endpoint: Endpoint<Input>, input: Input): ApiRequest {
   const values = input as Record<string, string | number | boolean | undefined>;
   const parameterNames = getPathParameterNames(endpoint);
@@ -19,11 +19,15 @@ export function buildRequest<Input>(endpoint: Endpoint<Input>, input: Input): Ap
     ([name, value]) => value !== undefined && !parameterNames.includes(name),
   );
 
-  if (hasRequestBody(endpoint)) {
+  if (hasJsonBody(endpoint)) {
     return { method, path, body: JSON.stringify(Object.fromEntries(entries)) };
   }
+  const file = endpoint.maxUploadBytes
+    ? (input as { file: Uint8Array<ArrayBuffer> }).file
+    : undefined;
   const query = entries
+    .filter(([name]) => !(file && name === 'file'))
     .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`)
     .join('&');
-  return { method, path: query ? `${path}?${query}` : path };
+  return { method, path: query ? `${path}?${query}` : path, body: file };
 }

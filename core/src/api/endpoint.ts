@@ -1,3 +1,4 @@
+import Joi from 'joi';
 import type { Access } from './access';
 import * as schema from './schema';
 
@@ -23,6 +24,8 @@ export interface Endpoint<Input = unknown, Output = unknown, Who extends Access 
   status?: 201;
   /** Honours the `Idempotency-Key` header, which the app then sends. */
   isIdempotent?: boolean;
+  /** Makes the body the raw bytes of the input's `uploadField`. Other fields go in the query. */
+  maxUploadBytes?: number;
   /** The server answers `feature_off` while this flag is off. */
   flag?: FlagName;
   /** The app keeps the response on the device for offline reading. */
@@ -48,14 +51,21 @@ export const idSchema = schema.object({ id: schema.uuid() });
 /** The input field of an endpoint that falls back to the caller's default fund. */
 export const fundIdField = { fund_id: schema.optional(schema.uuid()) };
 
+export const UPLOAD_CONTENT_TYPE = 'application/octet-stream';
+
+/** The input field of an endpoint with `maxUploadBytes`. */
+export const uploadField: { file: schema.Schema<Uint8Array<ArrayBuffer>> } = {
+  file: { joi: Joi.any().required() },
+};
+
 export const PATH_PARAMETER = /\{(\w+)\}/g;
 
 export function getPathParameterNames(endpoint: Endpoint): string[] {
   return Array.from(endpoint.path.matchAll(PATH_PARAMETER), (match) => String(match[1]));
 }
 
-export function hasRequestBody({ method }: Endpoint): boolean {
-  return method !== 'GET' && method !== 'DELETE';
+export function hasJsonBody({ method, maxUploadBytes }: Endpoint): boolean {
+  return method !== 'GET' && method !== 'DELETE' && !maxUploadBytes;
 }
 
 /** `GET /grants/{id}`. */

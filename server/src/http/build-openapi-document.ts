@@ -1,7 +1,8 @@
 import type { Access } from '@philanthropy/core/api/access';
 import {
   getPathParameterNames,
-  hasRequestBody,
+  hasJsonBody,
+  UPLOAD_CONTENT_TYPE,
   type Endpoint,
 } from '@philanthropy/core/api/endpoint';
 import { toJsonSchema, type JsonSchema } from './json-schema';
@@ -25,10 +26,10 @@ function describeContent(schema: JsonSchema, contentType = 'application/json'): 
 function describeOperation(endpoint: Endpoint): object {
   const { properties = {}, required = [] } = toJsonSchema(endpoint.input);
   const pathNames = getPathParameterNames(endpoint);
-  const isInBody = (name: string): boolean => hasRequestBody(endpoint) && !pathNames.includes(name);
+  const isInBody = (name: string): boolean => hasJsonBody(endpoint) && !pathNames.includes(name);
 
   const parameters = Object.entries(properties)
-    .filter(([name]) => !isInBody(name))
+    .filter(([name]) => !isInBody(name) && !(endpoint.maxUploadBytes && name === 'file'))
     .map(([name, schema]) => ({
       name,
       in: pathNames.includes(name) ? 'path' : 'query',
@@ -41,13 +42,14 @@ function describeOperation(endpoint: Endpoint): object {
     properties: Object.fromEntries(bodyEntries),
     required: required.filter(isInBody),
   };
+  const jsonBody = bodyEntries.length > 0 ? describeContent(bodySchema) : undefined;
 
   return {
     summary: endpoint.summary,
     description: describeAccess(endpoint.access),
     security: endpoint.access === 'anyone' ? [] : [{ bearer: [] }],
     parameters: endpoint.isIdempotent ? [...parameters, IDEMPOTENCY_PARAMETER] : parameters,
-    requestBody: bodyEntries.length > 0 ? describeContent(bodySchema) : undefined,
+    requestBody: endpoint.maxUploadBytes ? describeContent({}, UPLOAD_CONTENT_TYPE) : jsonBody,
     responses: {
       [endpoint.status ?? 200]: {
         description: 'Success',

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { getEndpointKey, hasRequestBody, type Endpoint } from '@philanthropy/core/api/endpoint';
+import { getEndpointKey, hasJsonBody, type Endpoint } from '@philanthropy/core/api/endpoint';
 import { createFieldRefusal, RefusalError } from '@philanthropy/core/api/refusal';
 import { validateInput } from '@philanthropy/core/api/validate-input';
 import type { FastifyRequest } from 'fastify';
@@ -8,13 +8,14 @@ import type { Idempotency } from '../services';
 const MAX_IDEMPOTENCY_KEY_LENGTH = 255;
 
 export function readInput(endpoint: Endpoint, request: FastifyRequest): object {
-  const body = (hasRequestBody(endpoint) ? request.body : undefined) ?? {};
+  const body = (hasJsonBody(endpoint) ? request.body : undefined) ?? {};
   if (typeof body !== 'object' || Array.isArray(body)) {
     throw new RefusalError(createFieldRefusal('body', 'Send a JSON object.'));
   }
   const result = validateInput(endpoint.input, {
     ...(request.query as object),
     ...body,
+    ...(endpoint.maxUploadBytes ? { file: request.body } : {}),
     ...(request.params as object),
   });
   if (result.fields) throw new RefusalError({ error: 'invalid_input', fields: result.fields });

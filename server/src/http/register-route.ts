@@ -52,7 +52,7 @@ async function runUseCase(
   return route.handle({ ...context, fundId }, input);
 }
 
-export function registerRoute(server: FastifyInstance, services: Services, route: Route): void {
+function addRoute(server: FastifyInstance, services: Services, route: Route): void {
   const { endpoint } = route;
   if (!endpoint.access) throw new Error(`${getEndpointKey(endpoint)} declares no access`);
 
@@ -62,6 +62,7 @@ export function registerRoute(server: FastifyInstance, services: Services, route
   server.route({
     method: endpoint.method,
     url: `/api${endpoint.path.replace(PATH_PARAMETER, ':$1')}`,
+    bodyLimit: endpoint.maxUploadBytes,
     // This hook runs before the body is read, so an unauthenticated body is never parsed.
     onRequest: (request) => admitRequest(services, endpoint, request),
     async handler(request, reply) {
@@ -79,5 +80,18 @@ export function registerRoute(server: FastifyInstance, services: Services, route
       serialize ??= compileSerializer(toJsonSchema(endpoint.output) as SerializerSchema);
       return reply.type('application/json; charset=utf-8').send(serialize(output ?? {}));
     },
+  });
+}
+
+export function registerRoute(server: FastifyInstance, services: Services, route: Route): void {
+  if (!route.endpoint.maxUploadBytes) return addRoute(server, services, route);
+
+  // Body parsers are scoped to a plugin, so no other route accepts raw bytes.
+  void server.register(async (scope) => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
+      done(null, body),
+    );
+    addRoute(scope, services, route);
   });
 }
