@@ -16,7 +16,9 @@ function describeDelay(seconds: number): string {
 /** Sorted by code. */
 const REFUSAL_SENTENCES: Sentences = {
   already_exists: 'That already exists.',
+  already_in_fund: 'You already have access to this fund.',
   already_introduced: 'These two have already been introduced, or are still deciding.',
+  already_invited: 'You’ve already invited this address.',
   already_reversed: 'This contribution has already been reversed.',
   below_minimum: ({ minimum_minor, currency }) =>
     `The smallest grant is ${formatVisibleAmount(minimum_minor, currency)}.`,

@@ -19,7 +19,9 @@ export type RequestRefusal =
 /** A valid request breaks a business rule. The HTTP status is 409. */
 export type RuleRefusal =
   | { error: 'already_exists' }
+  | { error: 'already_in_fund' }
   | { error: 'already_introduced' }
+  | { error: 'already_invited' }
   | { error: 'already_reversed' }
   | { error: 'below_minimum'; minimum_minor: Minor; currency: string }
   | { error: 'cannot_introduce' }

@@ -3,9 +3,11 @@ import type { Pool } from 'pg';
 import { jobs } from '../../src/features/features';
 import { runDueJobs } from '../../src/jobs/worker';
 import type { RunningServer } from '../../test/support/account-factories';
+import { seedDelegates } from './delegates';
 import { HISTORY_DAYS, type Demo } from './demo';
 import { createDemoFunds } from './funds';
 import { seedGiving } from './giving';
+import { limitInboxHistory, markOlderNotificationsRead } from './inboxes';
 import { seedNonprofits } from './nonprofits';
 import { seedOutcomes } from './outcomes';
 import { createDemoPeople, seedApplications } from './people';
@@ -16,6 +18,8 @@ const SEEDERS: readonly ((demo: Demo) => void)[] = [
   seedApplications,
   seedNonprofits,
   seedGiving,
+  seedDelegates,
+  limitInboxHistory,
   seedOutcomes,
 ];
 
@@ -49,6 +53,7 @@ export async function seedDemo(app: RunningServer, pool: Pool): Promise<void> {
 
   setClock(0);
   await runDueJobs(pool, app, jobs);
+  await markOlderNotificationsRead(app);
   app.mailer.messages.length = 0;
   await app.db.deleteFrom('sessions').execute();
 }

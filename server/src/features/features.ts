@@ -3,6 +3,7 @@ import { sendMailJob } from '../jobs/send-mail';
 import { authFeature } from './auth/routes';
 import { causesFeature } from './causes/routes';
 import { contributionsFeature } from './contributions/routes';
+import { delegatesFeature } from './delegates/routes';
 import { favoritesFeature } from './favorites/routes';
 import type { Feature } from './feature';
 import { flagsFeature } from './flags/routes';
@@ -16,12 +17,15 @@ import { organisationFeature } from './organisation/routes';
 import { outcomesFeature } from './outcomes/routes';
 import { queuesFeature } from './queues/routes';
 import { returnsFeature } from './returns/routes';
+import { settingsFeature } from './settings/routes';
+import { successionFeature } from './succession/routes';
 import { systemFeature } from './system/routes';
 
 export const features: readonly Feature[] = [
   authFeature,
   causesFeature,
   contributionsFeature,
+  delegatesFeature,
   favoritesFeature,
   flagsFeature,
   fundsFeature,
@@ -33,6 +37,8 @@ export const features: readonly Feature[] = [
   outcomesFeature,
   queuesFeature,
   returnsFeature,
+  settingsFeature,
+  successionFeature,
   systemFeature,
 ];
 

@@ -4,6 +4,7 @@ import {
   contributionEndpoints,
   type Contribution,
 } from '@philanthropy/core/contributions/endpoints';
+import { delegateEndpoints } from '@philanthropy/core/delegates/endpoints';
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
 import type { Fund } from '@philanthropy/core/funds/schemas';
 import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
@@ -11,7 +12,7 @@ import type { Grant } from '@philanthropy/core/grants/schemas';
 import { toMinor } from '@philanthropy/core/money/minor';
 import { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
 import type { Nonprofit } from '@philanthropy/core/nonprofits/schemas';
-import { getNow, getToday } from '../../src/services';
+import { getToday } from '../../src/services';
 import { createMember, type Account, type StaffedServer } from './account-factories';
 
 export interface OwnedFund {
@@ -68,16 +69,12 @@ export async function createDelegate(
   account?: Account,
 ): Promise<Account> {
   const delegate = account ?? (await createMember(app));
-  await app.db
-    .insertInto('fund_access')
-    .values({
-      fund_id: fund.id,
-      user_id: delegate.id,
-      invited_email: delegate.email,
-      role,
-      created_at: getNow(app),
-    })
-    .execute();
+  const { id } = await fund.owner.call(delegateEndpoints.inviteDelegate, {
+    id: fund.id,
+    email: delegate.email,
+    role,
+  });
+  await delegate.call(delegateEndpoints.acceptInvitation, { id });
   return delegate;
 }
 

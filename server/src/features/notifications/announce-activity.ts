@@ -25,7 +25,7 @@ async function insertNotifications(
       (user_id, activity_id, announcement_index, fund_id, category, title, body, path, created_at)
     SELECT id, ${activity.id}, ${announcementIndex}, ${fundId}, ${category}, ${title}, ${body},
       ${path}, ${activity.created_at}
-    FROM users WHERE id = ANY(${recipientIds}::uuid[])
+    FROM users WHERE id = ANY(${recipientIds}::uuid[]) AND status <> 'deleted'
     ON CONFLICT DO NOTHING
     RETURNING id
   `.execute(transaction);

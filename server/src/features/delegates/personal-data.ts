@@ -1,0 +1,32 @@
+import type { PersonalData } from '../feature';
+import { selectInvitations } from './queries';
+import { leaveFund } from './revoke-access';
+
+export const delegatePersonalData: PersonalData = {
+  async exportData(db, userId) {
+    // No fund is named: a suspended user can download their data, and may not read a fund.
+    const delegate_roles = await db
+      .selectFrom('fund_access')
+      .select(['fund_id', 'role', 'invited_email', 'created_at'])
+      .where('user_id', '=', userId)
+      .where('role', '<>', 'owner')
+      .orderBy('sequence')
+      .execute();
+    return { delegate_roles };
+  },
+
+  async eraseData(transaction, context) {
+    const { caller } = context;
+    const roles = await selectInvitations(transaction, caller)
+      .where('fund_access.user_id', '=', caller.id)
+      .orderBy('fund_access.fund_id')
+      .execute();
+    for (const { fund_id } of roles) await leaveFund(transaction, context, fund_id);
+
+    await transaction
+      .deleteFrom('fund_access')
+      .where('invited_email', '=', caller.email)
+      .where('user_id', 'is', null)
+      .execute();
+  },
+};
