@@ -22,9 +22,12 @@ const REFUSAL_SENTENCES: Sentences = {
   already_reversed: 'This contribution has already been reversed.',
   below_minimum: ({ minimum_minor, currency }) =>
     `The smallest grant is ${formatVisibleAmount(minimum_minor, currency)}.`,
+  campaign_ended: 'That campaign has ended.',
   cannot_introduce: 'These two members can’t be introduced.',
   closing_grant_unavailable:
     'A closing grant is for a balance below the smallest grant, once no grant or pledge is open.',
+  currency_mismatch: ({ currency }) =>
+    `This pool is in ${currency}, so only funds in ${currency} can take part.`,
   email_in_use:
     'That address already has an account. Delete that account first, or use another address.',
   feature_off: 'This part of the membership is switched off at the moment.',
@@ -60,6 +63,7 @@ const REFUSAL_SENTENCES: Sentences = {
   occasion_cancelled: 'This has been cancelled.',
   occasion_ended: 'This has already taken place.',
   occasion_full: 'Every seat has been taken.',
+  pool_closed: 'This pool has closed.',
   rate_limited: ({ retry_after_seconds }) =>
     `That’s too many for now. Try again in ${describeDelay(retry_after_seconds)}.`,
   return_exceeds_grant: ({ returnable_minor, currency }) =>

@@ -17,7 +17,7 @@ export type UserStatus = (typeof USER_STATUSES)[number];
 export type FundRole = (typeof FUND_ROLES)[number];
 
 /** The kinds of record whose `id` identifies a fund. */
-export type FundRecordKind = 'fund' | 'grant' | 'contribution' | 'delegate';
+export type FundRecordKind = 'fund' | 'grant' | 'contribution' | 'delegate' | 'schedule';
 
 export interface FundAccess {
   /** The lowest role in the fund that may call. */

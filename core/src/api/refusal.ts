@@ -24,8 +24,10 @@ export type RuleRefusal =
   | { error: 'already_invited' }
   | { error: 'already_reversed' }
   | { error: 'below_minimum'; minimum_minor: Minor; currency: string }
+  | { error: 'campaign_ended' }
   | { error: 'cannot_introduce' }
   | { error: 'closing_grant_unavailable' }
+  | { error: 'currency_mismatch'; currency: string }
   | { error: 'email_in_use' }
   | { error: 'fund_already_open' }
   | { error: 'fund_limit_reached' }
@@ -45,6 +47,7 @@ export type RuleRefusal =
   | { error: 'occasion_cancelled' }
   | { error: 'occasion_ended' }
   | { error: 'occasion_full' }
+  | { error: 'pool_closed' }
   | { error: 'return_exceeds_grant'; returnable_minor: Minor; currency: string }
   | { error: 'second_person_required' };
 

@@ -2,6 +2,7 @@ import { defineEndpoint, fundIdField } from '../api/endpoint';
 import { createPageSchema, pageFields, searchField } from '../api/page';
 import * as schema from '../api/schema';
 import { reasonSchema } from '../api/transition';
+import { grantPreferenceFields } from '../grants/schemas';
 import { CURRENCY_CODES } from '../money/currencies';
 import { editableFundFields, FUND_STATUSES, fundSchema } from './schemas';
 
@@ -46,7 +47,11 @@ export const fundEndpoints = {
     path: '/funds/{id}',
     summary: 'Edit a fund',
     access: { fundRole: 'owner', fundOf: 'fund' },
-    input: schema.object({ id: schema.uuid(), ...schema.partial(editableFundFields) }),
+    input: schema.object({
+      id: schema.uuid(),
+      ...schema.partial(editableFundFields),
+      ...schema.partial(grantPreferenceFields),
+    }),
     output: fundSchema,
   }),
   setFundStatus: defineEndpoint({

@@ -2,8 +2,9 @@ import type { FundRole } from '../api/access';
 import { createFieldRefusal, type Refusal } from '../api/refusal';
 import type { Transition } from '../api/transition';
 import type { Day } from '../calendar/day';
+import type { Minor } from '../money/minor';
 import type { Position } from './position';
-import type { FundStatus } from './schemas';
+import type { Fund, FundStatus } from './schemas';
 
 /** The status changes that staff can make. */
 export const FUND_TRANSITIONS: readonly Transition<FundStatus>[] = [
@@ -18,6 +19,18 @@ export function isFundOpen(fund: { status: FundStatus }): boolean {
 
 export function checkFundActive(fund: { status: FundStatus }): Refusal | undefined {
   return fund.status === 'active' ? undefined : { error: 'fund_not_active' };
+}
+
+/** What the money rules need to know about a fund. */
+export type FundFacts = Pick<Fund, 'status' | 'currency' | 'available_minor'>;
+
+export function checkAvailable(
+  { available_minor, currency }: Omit<FundFacts, 'status'>,
+  amount: Minor,
+): Refusal | undefined {
+  return amount > available_minor
+    ? { error: 'insufficient_available', available_minor, currency }
+    : undefined;
 }
 
 export function checkFundCanClose(position: Position): Refusal | undefined {

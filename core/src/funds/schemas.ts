@@ -1,6 +1,7 @@
 import { FUND_ROLES } from '../api/access';
 import * as schema from '../api/schema';
 import { causeSlugSchema } from '../causes/endpoints';
+import { grantPreferenceFields } from '../grants/schemas';
 
 export const FUND_STATUSES = ['pending', 'active', 'declined', 'closed'] as const;
 export type FundStatus = (typeof FUND_STATUSES)[number];
@@ -25,6 +26,7 @@ const fundFields = {
   status_reason: schema.nullable(schema.string()),
   currency: schema.string(),
   created_at: schema.timestamp(),
+  ...grantPreferenceFields,
   balance_minor: schema.minor(),
   available_minor: schema.minor(),
   pledged_minor: schema.minor(),

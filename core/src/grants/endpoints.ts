@@ -4,13 +4,7 @@ import * as schema from '../api/schema';
 import { reasonSchema } from '../api/transition';
 import { causeSlugSchema } from '../causes/endpoints';
 import { GRANT_STATUSES } from './lifecycle';
-import {
-  grantDetailSchema,
-  grantSchema,
-  MAX_PURPOSE_LENGTH,
-  queuedGrantSchema,
-  RESTRICTIONS,
-} from './schemas';
+import { grantDetailSchema, grantInputFields, grantSchema, queuedGrantSchema } from './schemas';
 
 export const grantEndpoints = {
   recommendGrant: defineEndpoint({
@@ -22,11 +16,10 @@ export const grantEndpoints = {
     isIdempotent: true,
     input: schema.object({
       ...fundIdField,
-      nonprofit_id: schema.uuid(),
-      amount_minor: schema.amount(),
-      purpose: schema.text({ max: MAX_PURPOSE_LENGTH }),
-      restriction: schema.oneOf(RESTRICTIONS),
-      cause: schema.optional(causeSlugSchema),
+      ...grantInputFields,
+      /** Ignored with `pool_id`: a pool grant belongs to the pool's campaign. */
+      campaign_id: schema.optional(schema.nullable(schema.uuid())),
+      pool_id: schema.optional(schema.nullable(schema.uuid())),
     }),
     output: grantSchema,
   }),
@@ -58,8 +51,16 @@ export const grantEndpoints = {
   cancelGrant: defineEndpoint({
     method: 'POST',
     path: '/grants/{id}/cancel',
-    summary: 'Cancel a submitted grant, as its recommender or the owner',
+    summary: 'Cancel a grant that awaits sign-off or review, as its recommender or the owner',
     access: { fundRole: 'recommend', fundOf: 'grant' },
+    input: schema.object({ id: schema.uuid(), reason: schema.optional(reasonSchema) }),
+    output: grantSchema,
+  }),
+  signOffGrant: defineEndpoint({
+    method: 'POST',
+    path: '/grants/{id}/sign-off',
+    summary: 'Agree to a delegate’s grant, which submits it to staff',
+    access: { fundRole: 'owner', fundOf: 'grant' },
     input: idSchema,
     output: grantSchema,
   }),

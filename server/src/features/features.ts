@@ -1,6 +1,7 @@
 import type { Job } from '../jobs/job';
 import { sendMailJob } from '../jobs/send-mail';
 import { authFeature } from './auth/routes';
+import { campaignsFeature } from './campaigns/routes';
 import { causesFeature } from './causes/routes';
 import { contributionsFeature } from './contributions/routes';
 import { delegatesFeature } from './delegates/routes';
@@ -15,14 +16,17 @@ import { createAnnounceActivityJob } from './notifications/announce-activity';
 import { notificationsFeature } from './notifications/routes';
 import { organisationFeature } from './organisation/routes';
 import { outcomesFeature } from './outcomes/routes';
+import { poolsFeature } from './pools/routes';
 import { queuesFeature } from './queues/routes';
 import { returnsFeature } from './returns/routes';
+import { schedulesFeature } from './schedules/routes';
 import { settingsFeature } from './settings/routes';
 import { successionFeature } from './succession/routes';
 import { systemFeature } from './system/routes';
 
 export const features: readonly Feature[] = [
   authFeature,
+  campaignsFeature,
   causesFeature,
   contributionsFeature,
   delegatesFeature,
@@ -35,8 +39,10 @@ export const features: readonly Feature[] = [
   notificationsFeature,
   organisationFeature,
   outcomesFeature,
+  poolsFeature,
   queuesFeature,
   returnsFeature,
+  schedulesFeature,
   settingsFeature,
   successionFeature,
   systemFeature,

@@ -12,6 +12,7 @@ const TABLES_BY_RECORD_KIND = {
   grant: 'grants',
   contribution: 'contributions',
   delegate: 'fund_access',
+  schedule: 'grant_schedules',
 } as const satisfies Record<Exclude<FundRecordKind, 'fund'>, string>;
 
 export interface FundInput {
@@ -44,6 +45,20 @@ async function resolveFundId(
   return record.fund_id;
 }
 
+async function isHiddenFromStaff(
+  db: Database,
+  { fundOf }: FundAccess,
+  { id }: FundInput,
+): Promise<boolean> {
+  if (fundOf !== 'grant' || !id) return false;
+  const grant = await db
+    .selectFrom('grants')
+    .select('is_hidden_from_staff')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return grant.is_hidden_from_staff;
+}
+
 /** Returns the ID of the fund that the request is about. Someone else's fund is `not_found`. */
 export async function authorizeFund(
   db: Database,
@@ -52,7 +67,8 @@ export async function authorizeFund(
   input: FundInput,
 ): Promise<string> {
   const fundId = await resolveFundId(db, caller, access, input);
-  if (access.allowsStaff && caller.role !== 'member') return fundId;
+  const isStaffRead = access.allowsStaff && caller.role !== 'member';
+  if (isStaffRead && !(await isHiddenFromStaff(db, access, input))) return fundId;
 
   const role = getFundRole(caller, fundId);
   if (role === null) throw createNotFoundError();

@@ -2,11 +2,12 @@ import type { Minor } from '@philanthropy/core/money/minor';
 import { sql } from 'kysely';
 import type { Database } from '../db/connect';
 import type { LedgerAccount } from '../db/tables';
+import { PLEDGE_ENTRIES } from './pledge-entries';
 
 export interface BookDifference {
   fund_id: string;
   account: LedgerAccount;
-  /** Recomputed from contributions and grants. */
+  /** Recomputed from contributions, grants and pledges. */
   records_minor: Minor;
   /** Summed from the ledger's movements. */
   ledger_minor: Minor;
@@ -27,7 +28,9 @@ const RECORD_ENTRIES = sql`
   UNION ALL
   SELECT fund_id, 'available', -amount_minor FROM grants WHERE status NOT IN ('declined', 'cancelled')
   UNION ALL
-  SELECT fund_id, 'reserved', amount_minor FROM grants WHERE status = 'submitted'
+  SELECT fund_id, 'reserved', amount_minor FROM grants WHERE status IN ('awaiting_owner', 'submitted')
+  UNION ALL
+  ${PLEDGE_ENTRIES}
   UNION ALL
   SELECT fund_id, status::text, amount_minor FROM grants WHERE status IN ('approved', 'paid')
 `;

@@ -1,6 +1,7 @@
 import { createNotFoundError } from '@philanthropy/core/api/refusal';
 import type { Position } from '@philanthropy/core/funds/position';
 import type { FundStatus } from '@philanthropy/core/funds/schemas';
+import type { Recognition } from '@philanthropy/core/grants/schemas';
 import type { Minor } from '@philanthropy/core/money/minor';
 import { sql } from 'kysely';
 import type { Transaction } from '../db/connect';
@@ -16,6 +17,10 @@ const MOVEMENTS = {
   withdrawApproval: ['approved', 'reserved'],
   payGrant: ['approved', 'paid'],
   returnPayment: ['paid', 'available'],
+  makePledge: ['available', 'pledged'],
+  releasePledge: ['pledged', 'available'],
+  drawPledge: ['pledged', 'reserved'],
+  restorePledge: ['reserved', 'pledged'],
 } as const satisfies Record<string, readonly [LedgerAccount, LedgerAccount]>;
 
 export type MovementKind = keyof typeof MOVEMENTS;
@@ -31,6 +36,8 @@ export interface LockedFund extends Position {
   owner_id: string;
   currency: string;
   status: FundStatus;
+  default_recognition: Recognition;
+  sign_off_above_minor: Minor | null;
   /** Appends one movement for each record. A trigger updates the fund's position. */
   moveMoney(kind: MovementKind, records: readonly MoneyRecord[]): Promise<void>;
 }
@@ -42,7 +49,7 @@ export interface LockedFund extends Position {
 export async function lockFund(transaction: Transaction, fundId: string): Promise<LockedFund> {
   const fund = await transaction
     .selectFrom('funds')
-    .select(['id', 'owner_id', 'currency', 'status'])
+    .select(['id', 'owner_id', 'currency', 'status', 'default_recognition', 'sign_off_above_minor'])
     .select(['available_minor', 'pledged_minor', 'reserved_minor', 'approved_minor', 'paid_minor'])
     .where('id', '=', fundId)
     .forNoKeyUpdate()

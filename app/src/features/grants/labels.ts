@@ -6,6 +6,7 @@ import type { ListRowProps } from '@/ui/list-row';
 import type { Status } from '@/ui/status-chip';
 
 export const GRANT_STATUS_CHIPS: Record<GrantStatus, Status> = {
+  awaiting_owner: { label: 'Awaiting owner', tone: 'brass' },
   submitted: { label: 'Submitted', tone: 'caution' },
   approved: { label: 'Approved', tone: 'accent' },
   paid: { label: 'Paid', tone: 'positive' },

@@ -1,10 +1,17 @@
 import type { ActivityKind } from '@philanthropy/core/activity/activity-kinds';
-import type { GrantDetail, TimelineEntry } from '@philanthropy/core/grants/schemas';
+import type { GrantDetail, GrantOrigin, TimelineEntry } from '@philanthropy/core/grants/schemas';
+import type { Database } from '../../db/connect';
 import type { CallerContext } from '../../services';
 import { getGrant } from './queries';
 
 /** The activity that a grant's timeline shows, by who performs it. Members see no staff names. */
-const MEMBER_STEPS: ActivityKind[] = ['grant.submitted', 'grant.cancelled'];
+const MEMBER_STEPS: ActivityKind[] = [
+  'grant.sign_off_requested',
+  'grant.signed_off',
+  'grant.sign_off_cancelled',
+  'grant.submitted',
+  'grant.cancelled',
+];
 const STAFF_STEPS: ActivityKind[] = [
   'grant.approved',
   'grant.approval_withdrawn',
@@ -33,10 +40,32 @@ async function getTimeline(
   }));
 }
 
+function getGrantOrigin(db: Database, grantId: string): Promise<GrantOrigin> {
+  return db
+    .selectFrom('grants')
+    .leftJoin('users', 'users.id', 'grants.recommended_by')
+    .leftJoin('campaigns', 'campaigns.id', 'grants.campaign_id')
+    .leftJoin('pools', 'pools.id', 'grants.pool_id')
+    .leftJoin('schedule_occurrences', 'schedule_occurrences.grant_id', 'grants.id')
+    .select([
+      'users.display_name as recommender_name',
+      'grants.affirmation',
+      'campaigns.title as campaign_title',
+      'pools.name as pool_name',
+      'schedule_occurrences.schedule_id',
+    ])
+    .where('grants.id', '=', grantId)
+    .executeTakeFirstOrThrow();
+}
+
 export async function getGrantDetail(
   context: CallerContext,
   { id }: { id: string },
 ): Promise<GrantDetail> {
-  const [grant, timeline] = await Promise.all([getGrant(context.db, id), getTimeline(context, id)]);
-  return { ...grant, timeline };
+  const [grant, origin, timeline] = await Promise.all([
+    getGrant(context.db, id),
+    getGrantOrigin(context.db, id),
+    getTimeline(context, id),
+  ]);
+  return { ...grant, origin, timeline };
 }

@@ -6,7 +6,7 @@ import type { Grant, QueuedGrant } from '@philanthropy/core/grants/schemas';
 import type { Database } from '../../db/connect';
 import { isInPeriod } from '../../db/expressions';
 import { fetchPage } from '../../db/fetch-page';
-import type { FundContext, Services } from '../../services';
+import { getFundRole, type FundContext, type Services } from '../../services';
 
 export function selectGrants(db: Database) {
   return db
@@ -24,10 +24,11 @@ export function getGrant(db: Database, grantId: string): Promise<Grant> {
 }
 
 export function listGrants(
-  { db, fundId }: FundContext,
+  { db, caller, fundId }: FundContext,
   input: InputOf<typeof grantEndpoints.listGrants>,
 ): Promise<Page<Grant>> {
   let query = selectGrants(db).where('grants.fund_id', '=', fundId);
+  if (!getFundRole(caller, fundId)) query = query.where('is_hidden_from_staff', '=', false);
   if (input.year) query = query.where(isInPeriod('grants.history_on', { year: input.year }));
   if (input.status) query = query.where('grants.status', '=', input.status);
   if (input.cause) query = query.where('grants.cause', '=', input.cause);
@@ -44,7 +45,8 @@ export function listGrantQueue(
 ): Promise<Page<QueuedGrant>> {
   const query = selectGrants(db)
     .select('funds.name as fund_name')
-    .where('grants.status', '=', status);
+    .where('grants.status', '=', status)
+    .where('is_hidden_from_staff', '=', false);
   const isOpen = status === 'submitted' || status === 'approved';
   return fetchPage(query, page, {
     direction: isOpen ? 'asc' : 'desc',

@@ -6,6 +6,8 @@ import { getGrantDetail } from './get-grant-detail';
 import { listGrantQueue, listGrants } from './queries';
 import { recommendGrant } from './recommend-grant';
 import { reviewGrant, withdrawApproval } from './review-grant';
+import { signOffAnnouncers } from './sign-off-announcers';
+import { signOffGrant } from './sign-off-grant';
 
 export const grantsFeature: Feature = {
   routes: [
@@ -13,8 +15,10 @@ export const grantsFeature: Feature = {
     defineRoute(grantEndpoints.listGrants, listGrants),
     defineRoute(grantEndpoints.getGrant, getGrantDetail),
     defineRoute(grantEndpoints.cancelGrant, cancelGrant),
+    defineRoute(grantEndpoints.signOffGrant, signOffGrant),
     defineRoute(grantEndpoints.listGrantQueue, listGrantQueue),
     defineRoute(grantEndpoints.reviewGrant, reviewGrant),
     defineRoute(grantEndpoints.withdrawApproval, withdrawApproval),
   ],
+  announcers: signOffAnnouncers,
 };

@@ -1,29 +1,20 @@
 import { createNotFoundError, enforceRule } from '@philanthropy/core/api/refusal';
 import { checkReason } from '@philanthropy/core/api/transition';
 import type { Day } from '@philanthropy/core/calendar/day';
-import { GRANT_TRANSITIONS } from '@philanthropy/core/grants/lifecycle';
+import { GRANT_TRANSITIONS, type GrantTransitionName } from '@philanthropy/core/grants/lifecycle';
 import { checkGrantCanProceed, checkGrantTransition } from '@philanthropy/core/grants/rules';
 import type { Grant } from '@philanthropy/core/grants/schemas';
 import { recordActivity } from '../../activity/record-activity';
 import type { Transaction } from '../../db/connect';
-import { lockFund, type LockedFund, type MovementKind } from '../../ledger/lock-fund';
+import { lockFund, type LockedFund } from '../../ledger/lock-fund';
 import { getFundRole, getToday, type CallerContext } from '../../services';
 import { getRecipientFacts } from '../nonprofits/queries';
+import { moveGrantMoney } from './move-grant-money';
 import { getGrant } from './queries';
-
-type TransitionName = keyof typeof GRANT_TRANSITIONS;
-
-const MOVEMENTS_BY_TRANSITION: Record<TransitionName, MovementKind> = {
-  approve: 'approveGrant',
-  decline: 'releaseGrant',
-  cancel: 'releaseGrant',
-  withdrawApproval: 'withdrawApproval',
-  pay: 'payGrant',
-};
 
 export interface GrantChange {
   grantId: string;
-  transition: TransitionName;
+  transition: GrantTransitionName;
   reason?: string;
   paidOn?: Day;
 }
@@ -57,7 +48,7 @@ export async function transitionGrant(
     checkGrantTransition(transition, grant, { ...caller, fundRole: getFundRole(caller, fund.id) }),
   );
   enforceRule(checkReason(transition, reason));
-  if (transition.to === 'approved' || transition.to === 'paid') {
+  if (['signOff', 'approve', 'pay'].includes(change.transition)) {
     enforceRule(
       checkGrantCanProceed(
         fund,
@@ -78,7 +69,7 @@ export async function transitionGrant(
     .where('status', '=', transition.from)
     .returning('id')
     .executeTakeFirstOrThrow();
-  await fund.moveMoney(MOVEMENTS_BY_TRANSITION[change.transition], [grant]);
+  await moveGrantMoney(transaction, fund, grant, change.transition);
   await recordActivity(transaction, context, {
     kind: transition.activity,
     subjectId: grant.id,

@@ -13,7 +13,11 @@ interface GrantMessage {
   shouldNameActor?: boolean;
 }
 
-function createGrantAnnouncer({ title, predicate, shouldNameActor }: GrantMessage): Announcer {
+export function createGrantAnnouncer({
+  title,
+  predicate,
+  shouldNameActor,
+}: GrantMessage): Announcer {
   return async ({ db }, activity) => {
     const { name, recipientIds } = await getActivityFund(db, activity);
     const grant = await getGrant(db, String(activity.subject_id));

@@ -1,0 +1,73 @@
+CREATE TABLE campaigns (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  sequence integer GENERATED ALWAYS AS IDENTITY,
+  title text NOT NULL,
+  theme text NOT NULL,
+  description text NOT NULL DEFAULT '',
+  starts_on date NOT NULL,
+  ends_on date NOT NULL CHECK (ends_on >= starts_on),
+  goal_minor bigint NOT NULL CHECK (goal_minor > 0),
+  currency text NOT NULL
+);
+CREATE INDEX ON campaigns (ends_on, sequence);
+
+CREATE TYPE pool_status AS ENUM ('open', 'closed');
+
+CREATE TABLE pools (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  sequence integer GENERATED ALWAYS AS IDENTITY UNIQUE,
+  campaign_id uuid REFERENCES campaigns,
+  name text NOT NULL,
+  description text NOT NULL DEFAULT '',
+  causes text[] NOT NULL DEFAULT '{}',
+  currency text NOT NULL,
+  target_minor bigint NOT NULL CHECK (target_minor > 0),
+  status pool_status NOT NULL DEFAULT 'open'
+);
+CREATE INDEX ON pools (status, sequence);
+CREATE INDEX ON pools (campaign_id, sequence);
+CREATE TRIGGER final_status BEFORE UPDATE OF status ON pools
+  FOR EACH ROW WHEN (OLD.status = 'closed') EXECUTE FUNCTION reject_change();
+
+-- A fund that leaves a pool and joins again gets a new row, so earlier grants never touch it.
+CREATE TABLE pool_pledges (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  sequence integer GENERATED ALWAYS AS IDENTITY,
+  pool_id uuid NOT NULL REFERENCES pools,
+  fund_id uuid NOT NULL REFERENCES funds,
+  created_at timestamptz(3) NOT NULL,
+  ended_at timestamptz(3)
+);
+CREATE UNIQUE INDEX pool_pledges_open ON pool_pledges (fund_id, pool_id) WHERE ended_at IS NULL;
+CREATE INDEX ON pool_pledges (pool_id, sequence);
+CREATE TRIGGER final_status BEFORE UPDATE ON pool_pledges
+  FOR EACH ROW WHEN (OLD.ended_at IS NOT NULL) EXECUTE FUNCTION reject_change();
+
+-- One row for joining, and one for each increase. The pledge is their sum.
+CREATE TABLE pledge_amounts (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  pledge_id uuid NOT NULL REFERENCES pool_pledges,
+  amount_minor bigint NOT NULL CHECK (amount_minor > 0),
+  pledged_by uuid NOT NULL REFERENCES users,
+  pledged_at timestamptz(3) NOT NULL
+);
+CREATE INDEX ON pledge_amounts (pledge_id);
+CREATE INDEX ON pledge_amounts (pledged_by);
+CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON pledge_amounts
+  FOR EACH STATEMENT EXECUTE FUNCTION reject_change();
+
+ALTER TABLE grants
+  ADD campaign_id uuid REFERENCES campaigns,
+  ADD pool_id uuid REFERENCES pools,
+  ADD pledge_id uuid REFERENCES pool_pledges,
+  -- The part of amount_minor that the grant drew from pledge_id at submission.
+  ADD drawn_minor bigint NOT NULL DEFAULT 0 CHECK (drawn_minor BETWEEN 0 AND amount_minor),
+  ADD CHECK ((pledge_id IS NULL) = (drawn_minor = 0));
+CREATE INDEX grants_by_pledge ON grants (pledge_id) WHERE pledge_id IS NOT NULL;
+CREATE INDEX grants_by_pool ON grants (pool_id, status, fund_id) INCLUDE (amount_minor, id)
+  WHERE pool_id IS NOT NULL;
+CREATE INDEX grants_by_campaign ON grants (campaign_id, status, fund_id) INCLUDE (amount_minor, id)
+  WHERE campaign_id IS NOT NULL;
+CREATE TRIGGER fixed_pool_terms
+  BEFORE UPDATE OF campaign_id, pool_id, pledge_id, drawn_minor ON grants
+  FOR EACH STATEMENT EXECUTE FUNCTION reject_change();

@@ -1,0 +1,66 @@
+import type { InputOf } from '@philanthropy/core/api/endpoint';
+import type { Page } from '@philanthropy/core/api/page';
+import { createNotFoundError } from '@philanthropy/core/api/refusal';
+import type { campaignEndpoints } from '@philanthropy/core/campaigns/endpoints';
+import type { Campaign } from '@philanthropy/core/campaigns/schemas';
+import { ZERO_MINOR } from '@philanthropy/core/money/minor';
+import { sql, type Selectable } from 'kysely';
+import type { Database } from '../../db/connect';
+import { fetchPage } from '../../db/fetch-page';
+import type { DB } from '../../db/tables';
+import { getToday, type CallerContext } from '../../services';
+import { selectPaidByFund } from '../pools/paid-by-fund';
+import { enforcePoolsFlagForMembers } from '../pools/pools-flag';
+
+type CurrencyTotals = Campaign['other_currencies'];
+
+const TOTALS_BY_CURRENCY = sql<CurrencyTotals>`(
+  SELECT coalesce(json_agg(totals ORDER BY totals.currency), '[]') FROM (
+    SELECT funds.currency, sum(paid_by_fund.paid_minor) AS paid_minor
+    FROM ${selectPaidByFund('campaigns')} paid_by_fund
+    JOIN funds ON funds.id = paid_by_fund.fund_id
+    WHERE paid_by_fund.paid_minor > 0
+    GROUP BY funds.currency
+  ) totals
+)`;
+
+function selectCampaigns(db: Database) {
+  return db.selectFrom('campaigns').selectAll().select(TOTALS_BY_CURRENCY.as('totals'));
+}
+
+function toCampaign({
+  totals,
+  ...campaign
+}: Selectable<DB['campaigns']> & { totals: CurrencyTotals }): Campaign {
+  const ownTotal = totals.find(({ currency }) => currency === campaign.currency);
+  return {
+    ...campaign,
+    paid_minor: ownTotal?.paid_minor ?? ZERO_MINOR,
+    other_currencies: totals.filter((total) => total !== ownTotal),
+  };
+}
+
+export async function getCampaign(
+  context: CallerContext,
+  { id }: { id: string },
+): Promise<Campaign> {
+  await enforcePoolsFlagForMembers(context);
+  const query = selectCampaigns(context.db).where('id', '=', id);
+  return toCampaign(await query.executeTakeFirstOrThrow(createNotFoundError));
+}
+
+export async function listCampaigns(
+  context: CallerContext,
+  { has_ended, ...pageInput }: InputOf<typeof campaignEndpoints.listCampaigns>,
+): Promise<Page<Campaign>> {
+  await enforcePoolsFlagForMembers(context);
+  let query = selectCampaigns(context.db);
+  if (has_ended !== undefined) {
+    query = query.where('ends_on', has_ended ? '<' : '>=', getToday(context));
+  }
+  const page = await fetchPage(query, pageInput, {
+    direction: 'desc',
+    keys: { 'campaigns.ends_on': 'day', 'campaigns.sequence': 'integer' },
+  });
+  return { ...page, items: page.items.map(toCampaign) };
+}

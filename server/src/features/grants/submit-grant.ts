@@ -1,0 +1,116 @@
+import type { InputOf } from '@philanthropy/core/api/endpoint';
+import { createNotFoundError, enforceRule } from '@philanthropy/core/api/refusal';
+import type { Day } from '@philanthropy/core/calendar/day';
+import { checkCampaignAcceptsGrants } from '@philanthropy/core/campaigns/rules';
+import type { grantEndpoints } from '@philanthropy/core/grants/endpoints';
+import { buildDonorCredit } from '@philanthropy/core/grants/recognition';
+import {
+  checkGrantAmount,
+  checkGrantParties,
+  needsOwnerSignOff,
+} from '@philanthropy/core/grants/rules';
+import type { Recognition } from '@philanthropy/core/grants/schemas';
+import { toMinor } from '@philanthropy/core/money/minor';
+import { checkPoolAcceptsFund } from '@philanthropy/core/pools/rules';
+import { recordActivity } from '../../activity/record-activity';
+import type { Transaction } from '../../db/connect';
+import { lockFund } from '../../ledger/lock-fund';
+import { getNow, getToday, type Services } from '../../services';
+import { getRecipientFacts } from '../nonprofits/queries';
+import { lockPool } from '../pools/lock-pool';
+import { findOpenPledge } from '../pools/pledge-queries';
+import { reserveGrantMoney } from './move-grant-money';
+import { pickCause } from './pick-cause';
+
+export interface NewGrant extends InputOf<typeof grantEndpoints.recommendGrant> {
+  id: string;
+  fund_id: string;
+  recommended_by: string;
+  affirmation: string;
+}
+
+async function enforceCampaignAcceptsGrants(
+  transaction: Transaction,
+  campaignId: string,
+  today: Day,
+): Promise<void> {
+  const campaign = await transaction
+    .selectFrom('campaigns')
+    .select(['starts_on', 'ends_on'])
+    .where('id', '=', campaignId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  enforceRule(checkCampaignAcceptsGrants(campaign, today));
+}
+
+async function getDonorCredit(
+  transaction: Transaction,
+  fundId: string,
+  recognition: Recognition,
+): Promise<string | null> {
+  // The usual case needs no names, which saves a query under the fund's lock.
+  if (recognition === 'anonymous') return null;
+  const names = await transaction
+    .selectFrom('funds')
+    .innerJoin('users', 'users.id', 'funds.owner_id')
+    .select(['funds.name', 'users.display_name as owner_name'])
+    .where('funds.id', '=', fundId)
+    .executeTakeFirstOrThrow();
+  return buildDonorCredit(recognition, names);
+}
+
+/**
+ * Checks and records a recommendation, from a member or from a schedule, and holds its amount.
+ * Every refusal is thrown before the first write, so `transaction` stays usable after one.
+ */
+export async function submitGrant(
+  transaction: Transaction,
+  services: Services,
+  grant: NewGrant,
+  { isScheduled = false } = {},
+): Promise<void> {
+  const { amount_minor, recommended_by } = grant;
+  const today = getToday(services);
+  const nonprofit = await getRecipientFacts(transaction, grant.nonprofit_id, today);
+  const cause = pickCause(nonprofit.causes, grant.cause);
+  if (grant.campaign_id && !grant.pool_id) {
+    await enforceCampaignAcceptsGrants(transaction, grant.campaign_id, today);
+  }
+
+  const pool = grant.pool_id ? await lockPool(transaction, grant.pool_id, 'shared') : undefined;
+  const fund = await lockFund(transaction, grant.fund_id);
+  if (pool) enforceRule(checkPoolAcceptsFund(pool, fund));
+  const pledge = pool && (await findOpenPledge(transaction, pool.id, fund.id));
+  enforceRule(checkGrantParties(fund, nonprofit));
+  enforceRule(checkGrantAmount(fund, amount_minor, pledge?.unfulfilled_minor));
+
+  const drawn_minor = toMinor(Math.min(amount_minor, pledge?.unfulfilled_minor ?? 0));
+  const recognition = grant.recognition ?? fund.default_recognition;
+  const needsSignOff = needsOwnerSignOff(fund, recommended_by, amount_minor);
+  await transaction
+    .insertInto('grants')
+    .values({
+      ...grant,
+      cause,
+      recognition,
+      credited_as: await getDonorCredit(transaction, fund.id, recognition),
+      campaign_id: pool ? pool.campaign_id : grant.campaign_id,
+      pledge_id: drawn_minor > 0 ? pledge?.id : null,
+      drawn_minor,
+      status: needsSignOff ? 'awaiting_owner' : 'submitted',
+      is_hidden_from_staff: needsSignOff,
+      submitted_at: getNow(services),
+      submitted_on: today,
+    })
+    .execute();
+  await reserveGrantMoney(fund, grant, drawn_minor);
+
+  const recommenderContext = { clock: services.clock, caller: { id: recommended_by } };
+  await recordActivity(transaction, recommenderContext, {
+    kind: needsSignOff ? 'grant.sign_off_requested' : 'grant.submitted',
+    subjectId: grant.id,
+    fundId: fund.id,
+    details: { amount_minor },
+    // A schedule announces its own grants.
+    shouldAnnounce: needsSignOff || (!isScheduled && recommended_by !== fund.owner_id),
+  });
+}

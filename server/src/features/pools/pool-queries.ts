@@ -1,0 +1,88 @@
+import type { InputOf } from '@philanthropy/core/api/endpoint';
+import type { Page } from '@philanthropy/core/api/page';
+import { createNotFoundError } from '@philanthropy/core/api/refusal';
+import { pickDefaultFund } from '@philanthropy/core/funds/rules';
+import type { Minor } from '@philanthropy/core/money/minor';
+import type { poolEndpoints } from '@philanthropy/core/pools/endpoints';
+import { getSharePercent } from '@philanthropy/core/pools/rules';
+import type { Pool } from '@philanthropy/core/pools/schemas';
+import { sql } from 'kysely';
+import type { Database } from '../../db/connect';
+import { sumAmounts } from '../../db/expressions';
+import { fetchPage } from '../../db/fetch-page';
+import { authorizeFund } from '../../http/authorize-fund';
+import type { CallerContext } from '../../services';
+import { selectPaidByFund } from './paid-by-fund';
+import { selectOpenPledges } from './pledge-queries';
+import { enforcePoolsFlagForMembers } from './pools-flag';
+
+const PLEDGED_TOTAL = sql<Minor>`(
+  SELECT ${sumAmounts('amount_minor')}
+  FROM pool_pledges JOIN pledge_amounts ON pledge_id = pool_pledges.id
+  WHERE pool_id = pools.id AND ended_at IS NULL
+)`;
+
+/** The `my_` figures are those of `fundId`, and zero where it is null. */
+function selectPools(db: Database, fundId: string | null) {
+  const myPledge = selectOpenPledges(db).where('pool_pledges.fund_id', '=', fundId);
+  const payments = sql<{ paid_minor: Minor; my_paid_minor: Minor }>`(
+    SELECT ${sumAmounts('paid_minor')} AS paid_minor,
+      coalesce(sum(paid_minor) FILTER (WHERE fund_id = ${fundId}), 0)::bigint AS my_paid_minor
+    FROM ${selectPaidByFund('pools')} paid_by_fund
+  )`;
+  return db
+    .selectFrom('pools')
+    .leftJoin('campaigns', 'campaigns.id', 'pools.campaign_id')
+    .leftJoin(myPledge.as('my_pledge'), 'my_pledge.pool_id', 'pools.id')
+    .crossJoinLateral(payments.as('payments'))
+    .selectAll('pools')
+    .select([
+      'campaigns.title as campaign_title',
+      'payments.paid_minor',
+      'payments.my_paid_minor',
+      PLEDGED_TOTAL.as('pledged_minor'),
+      sql<Minor>`coalesce(my_pledge.amount_minor, 0)`.as('my_pledged_minor'),
+      sql<Minor>`coalesce(my_pledge.unfulfilled_minor, 0)`.as('my_unfulfilled_minor'),
+    ]);
+}
+
+function addSharePercent(pool: Omit<Pool, 'my_share_percent'>): Pool {
+  return { ...pool, my_share_percent: getSharePercent(pool.my_paid_minor, pool.paid_minor) };
+}
+
+/** Null for a caller with no default fund, who can still browse pools. */
+async function resolveViewedFundId(
+  { db, caller }: CallerContext,
+  fund_id: string | undefined,
+): Promise<string | null> {
+  if (!fund_id) return pickDefaultFund(caller.funds)?.id ?? null;
+  return authorizeFund(db, caller, { fundRole: 'view', allowsStaff: true }, { fund_id });
+}
+
+export async function getPool(
+  context: CallerContext,
+  { id, fund_id }: InputOf<typeof poolEndpoints.getPool>,
+): Promise<Pool> {
+  const pool = await selectPools(context.db, await resolveViewedFundId(context, fund_id))
+    .where('pools.id', '=', id)
+    .executeTakeFirst();
+  // A fund can always see the pool that holds its pledge.
+  if (!pool?.my_pledged_minor) await enforcePoolsFlagForMembers(context);
+  if (!pool) throw createNotFoundError();
+  return addSharePercent(pool);
+}
+
+export async function listPools(
+  context: CallerContext,
+  input: InputOf<typeof poolEndpoints.listPools>,
+): Promise<Page<Pool>> {
+  await enforcePoolsFlagForMembers(context);
+  let query = selectPools(context.db, await resolveViewedFundId(context, input.fund_id));
+  if (input.status) query = query.where('pools.status', '=', input.status);
+  if (input.campaign_id) query = query.where('pools.campaign_id', '=', input.campaign_id);
+  const page = await fetchPage(query, input, {
+    direction: 'desc',
+    keys: { 'pools.sequence': 'integer' },
+  });
+  return { ...page, items: page.items.map(addSharePercent) };
+}
