@@ -16,7 +16,7 @@ INSERT INTO organisation DEFAULT VALUES;
 ALTER TABLE funds ADD reference text NOT NULL GENERATED ALWAYS AS
   ('F-' || upper(lpad(to_hex(sequence * 2654435761 % 4294967296), 8, '0'))) STORED;
 
--- Null before approval, after a withdrawn approval, and for an imported grant.
+-- Who approved the grant last. Null before its first approval, and for an imported grant.
 ALTER TABLE grants ADD approved_by uuid REFERENCES users;
 CREATE INDEX grants_by_payment_day ON grants (paid_on, sequence) WHERE paid_on IS NOT NULL;
 

@@ -55,7 +55,6 @@ const REFUSAL_SENTENCES: Sentences = {
   locked: ({ retry_after_seconds }) =>
     `Too many wrong codes. Try again in ${describeDelay(retry_after_seconds)}.`,
   no_contact_email: 'This nonprofit has no contact e-mail. Add one to its record first.',
-  no_contributions: 'There were no contributions in that year.',
   nonprofit_already_listed: 'This nonprofit is already listed, and eligible for grants.',
   nonprofit_not_eligible: 'This nonprofit isn’t eligible for grants at the moment.',
   not_approved: 'Your membership isn’t active.',

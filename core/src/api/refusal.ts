@@ -41,7 +41,6 @@ export type RuleRefusal =
   | { error: 'invalid_transition'; status: string }
   | { error: 'last_staff' }
   | { error: 'no_contact_email' }
-  | { error: 'no_contributions' }
   | { error: 'nonprofit_already_listed'; nonprofit_id: string }
   | { error: 'nonprofit_not_eligible' }
   | { error: 'occasion_cancelled' }

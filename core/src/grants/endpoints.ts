@@ -3,6 +3,7 @@ import { createPageSchema, pageFields } from '../api/page';
 import * as schema from '../api/schema';
 import { reasonSchema } from '../api/transition';
 import { causeSlugSchema } from '../causes/endpoints';
+import { CURRENCY_CODES } from '../money/currencies';
 import { GRANT_STATUSES } from './lifecycle';
 import { grantDetailSchema, grantInputFields, grantSchema, queuedGrantSchema } from './schemas';
 
@@ -69,7 +70,11 @@ export const grantEndpoints = {
     path: '/queues/grants',
     summary: 'List the grants of all funds in one status. Open ones come oldest first',
     access: 'staff_read',
-    input: schema.object({ status: schema.optional(schema.oneOf(GRANT_STATUSES)), ...pageFields }),
+    input: schema.object({
+      status: schema.optional(schema.oneOf(GRANT_STATUSES)),
+      currency: schema.optional(schema.oneOf(CURRENCY_CODES)),
+      ...pageFields,
+    }),
     output: createPageSchema(queuedGrantSchema),
   }),
   reviewGrant: defineEndpoint({

@@ -1,8 +1,11 @@
 import type { Job } from '../jobs/job';
 import { sendMailJob } from '../jobs/send-mail';
+import { adjustmentsFeature } from './adjustments/routes';
 import { authFeature } from './auth/routes';
+import { booksFeature } from './books/routes';
 import { campaignsFeature } from './campaigns/routes';
 import { causesFeature } from './causes/routes';
+import { closingFeature } from './closing/routes';
 import { contributionsFeature } from './contributions/routes';
 import { delegatesFeature } from './delegates/routes';
 import { favoritesFeature } from './favorites/routes';
@@ -16,18 +19,24 @@ import { createAnnounceActivityJob } from './notifications/announce-activity';
 import { notificationsFeature } from './notifications/routes';
 import { organisationFeature } from './organisation/routes';
 import { outcomesFeature } from './outcomes/routes';
+import { paymentsFeature } from './payments/routes';
 import { poolsFeature } from './pools/routes';
 import { queuesFeature } from './queues/routes';
+import { receiptsFeature } from './receipts/routes';
 import { returnsFeature } from './returns/routes';
 import { schedulesFeature } from './schedules/routes';
 import { settingsFeature } from './settings/routes';
+import { statementsFeature } from './statements/routes';
 import { successionFeature } from './succession/routes';
 import { systemFeature } from './system/routes';
 
 export const features: readonly Feature[] = [
+  adjustmentsFeature,
   authFeature,
+  booksFeature,
   campaignsFeature,
   causesFeature,
+  closingFeature,
   contributionsFeature,
   delegatesFeature,
   favoritesFeature,
@@ -39,11 +48,14 @@ export const features: readonly Feature[] = [
   notificationsFeature,
   organisationFeature,
   outcomesFeature,
+  paymentsFeature,
   poolsFeature,
   queuesFeature,
+  receiptsFeature,
   returnsFeature,
   schedulesFeature,
   settingsFeature,
+  statementsFeature,
   successionFeature,
   systemFeature,
 ];

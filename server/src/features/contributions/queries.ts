@@ -6,10 +6,10 @@ import type {
   contributionEndpoints,
   PayInDetails,
 } from '@philanthropy/core/contributions/endpoints';
-import { sql } from 'kysely';
 import type { Database } from '../../db/connect';
 import { isInPeriod } from '../../db/expressions';
 import { fetchPage } from '../../db/fetch-page';
+import { RECEIPT_NUMBER } from '../../db/references';
 import type { FundContext } from '../../services';
 
 export function selectContributions(db: Database) {
@@ -24,8 +24,7 @@ export function selectContributions(db: Database) {
     .selectAll('contributions')
     .select([
       'funds.currency',
-      // Padded to at least six digits.
-      sql<string>`'R-' || to_char(contributions.sequence, 'FM9999000000')`.as('receipt_number'),
+      RECEIPT_NUMBER.as('receipt_number'),
       'reversals.reversed_on',
       'reversals.reason as reversal_reason',
       'reversals.replacement_id',

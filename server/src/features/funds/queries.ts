@@ -45,8 +45,12 @@ export function searchFunds(
   if (input.owner_id) query = query.where('funds.owner_id', '=', input.owner_id);
   if (input.q) {
     const pattern = buildContainsPattern(input.q);
+    // Banks often drop the hyphen of a reference.
+    const reference = input.q.toUpperCase().replace(/^F[- ]?/, 'F-');
     query = query.where((where) =>
-      where('funds.search_name', 'like', pattern).or('owners.search_name', 'like', pattern),
+      where('funds.search_name', 'like', pattern)
+        .or('owners.search_name', 'like', pattern)
+        .or('funds.reference', '=', reference),
     );
   }
   // Pending funds are a queue, so the oldest comes first.

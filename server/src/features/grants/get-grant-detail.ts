@@ -13,29 +13,38 @@ const MEMBER_STEPS: ActivityKind[] = [
   'grant.cancelled',
 ];
 const STAFF_STEPS: ActivityKind[] = [
+  'grant.closing_entered',
   'grant.approved',
   'grant.approval_withdrawn',
   'grant.declined',
   'grant.paid',
+  'grant.returned',
 ];
+/** Shown to staff only. */
+const INTERNAL_STEPS: ActivityKind[] = ['grant.held_for_payment', 'grant.released_from_run'];
 
 async function getTimeline(
   { db, caller }: CallerContext,
   grantId: string,
 ): Promise<TimelineEntry[]> {
+  const isStaff = caller.role !== 'member';
   const rows = await db
     .selectFrom('activity')
     .leftJoin('users', 'users.id', 'activity.actor_id')
     .select(['activity.kind', 'activity.created_at', 'activity.details', 'users.display_name'])
     .where('activity.subject_id', '=', grantId)
-    .where('activity.kind', 'in', [...MEMBER_STEPS, ...STAFF_STEPS])
+    .where('activity.kind', 'in', [
+      ...MEMBER_STEPS,
+      ...STAFF_STEPS,
+      ...(isStaff ? INTERNAL_STEPS : []),
+    ])
     .orderBy('activity.id')
     .execute();
 
   return rows.map(({ kind, created_at, details, display_name }) => ({
     kind,
     at: created_at,
-    actor_name: caller.role !== 'member' || MEMBER_STEPS.includes(kind) ? display_name : null,
+    actor_name: isStaff || MEMBER_STEPS.includes(kind) ? display_name : null,
     reason: details.reason ?? null,
   }));
 }

@@ -41,12 +41,13 @@ export function listGrants(
 
 export function listGrantQueue(
   { db }: Services,
-  { status = 'submitted', ...page }: InputOf<typeof grantEndpoints.listGrantQueue>,
+  { status = 'submitted', currency, ...page }: InputOf<typeof grantEndpoints.listGrantQueue>,
 ): Promise<Page<QueuedGrant>> {
-  const query = selectGrants(db)
+  let query = selectGrants(db)
     .select('funds.name as fund_name')
     .where('grants.status', '=', status)
     .where('is_hidden_from_staff', '=', false);
+  if (currency) query = query.where('funds.currency', '=', currency);
   const isOpen = status === 'submitted' || status === 'approved';
   return fetchPage(query, page, {
     direction: isOpen ? 'asc' : 'desc',

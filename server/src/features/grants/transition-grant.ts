@@ -1,14 +1,16 @@
-import { createNotFoundError, enforceRule } from '@philanthropy/core/api/refusal';
+import { createNotFoundError, enforceRule, type Refusal } from '@philanthropy/core/api/refusal';
 import { checkReason } from '@philanthropy/core/api/transition';
 import type { Day } from '@philanthropy/core/calendar/day';
 import { GRANT_TRANSITIONS, type GrantTransitionName } from '@philanthropy/core/grants/lifecycle';
 import { checkGrantCanProceed, checkGrantTransition } from '@philanthropy/core/grants/rules';
 import type { Grant } from '@philanthropy/core/grants/schemas';
+import { checkHold, checkSecondPerson } from '@philanthropy/core/payments/rules';
 import { recordActivity } from '../../activity/record-activity';
 import type { Transaction } from '../../db/connect';
 import { lockFund, type LockedFund } from '../../ledger/lock-fund';
 import { getFundRole, getToday, type CallerContext } from '../../services';
 import { getRecipientFacts } from '../nonprofits/queries';
+import { checkPayment, getPaymentFacts } from '../payments/payment-facts';
 import { moveGrantMoney } from './move-grant-money';
 import { getGrant } from './queries';
 
@@ -17,6 +19,8 @@ export interface GrantChange {
   transition: GrantTransitionName;
   reason?: string;
   paidOn?: Day;
+  /** The payment run through which the grant is paid. */
+  runId?: string;
 }
 
 /** Locks the grant's fund, and then reads the grant, so its status cannot change until the commit. */
@@ -31,6 +35,20 @@ export async function lockGrant(
     .executeTakeFirstOrThrow(createNotFoundError);
   const fund = await lockFund(transaction, fund_id);
   return { fund, grant: await getGrant(transaction, grantId) };
+}
+
+/** For paying an approved grant, or withdrawing its approval. */
+async function checkPaymentControls(
+  transaction: Transaction,
+  context: CallerContext,
+  { grantId, transition, runId }: GrantChange,
+): Promise<Refusal | undefined> {
+  const { caller } = context;
+  const facts = await getPaymentFacts(transaction, grantId, getToday(context));
+  const holdRefusal = checkHold(facts, runId ?? null);
+  if (holdRefusal || transition !== 'pay') return holdRefusal;
+  // A run was checked at its export. Money that the bank has since sent must still be recordable.
+  return runId ? checkSecondPerson(facts, caller.id) : checkPayment(facts, caller);
 }
 
 /** Applies one row of the lifecycle table: the status, the movement and the activity together. */
@@ -48,19 +66,19 @@ export async function transitionGrant(
     checkGrantTransition(transition, grant, { ...caller, fundRole: getFundRole(caller, fund.id) }),
   );
   enforceRule(checkReason(transition, reason));
-  if (['signOff', 'approve', 'pay'].includes(change.transition)) {
-    enforceRule(
-      checkGrantCanProceed(
-        fund,
-        await getRecipientFacts(transaction, grant.nonprofit_id, getToday(context)),
-      ),
-    );
+  if (transition.from === 'approved') {
+    enforceRule(await checkPaymentControls(transaction, context, change));
+  }
+  if (change.transition === 'signOff' || change.transition === 'approve') {
+    const nonprofit = await getRecipientFacts(transaction, grant.nonprofit_id, getToday(context));
+    enforceRule(checkGrantCanProceed(fund, nonprofit));
   }
 
   const columns = {
     status: transition.to,
     decline_reason: transition.to === 'declined' ? (reason ?? null) : null,
     paid_on: change.paidOn ?? null,
+    ...(change.transition === 'approve' && { approved_by: caller.id }),
   };
   await transaction
     .updateTable('grants')

@@ -1,23 +1,22 @@
 import { formatAmount } from '@philanthropy/core/money/format-amount';
 import { toMinor } from '@philanthropy/core/money/minor';
-import type { Activity, Announcement } from '../../activity/announcer';
-import type { Services } from '../../services';
-import { listFundUserIds } from '../funds/queries';
+import type { Announcer } from '../../activity/announcer';
 import { getGrant } from '../grants/queries';
+import { appendReason } from '../notifications/announcers/append-reason';
+import { getActivityFund } from '../notifications/announcers/get-activity-fund';
 
-export async function announceReturn(
-  { db }: Services,
-  { subject_id, details }: Activity,
-): Promise<Announcement[]> {
-  const grant = await getGrant(db, String(subject_id));
-  const amountText = formatAmount(toMinor(Number(details.amount_minor)), grant.currency);
+export const announceReturn: Announcer = async ({ db }, activity) => {
+  const { name, recipientIds } = await getActivityFund(db, activity);
+  const grant = await getGrant(db, String(activity.subject_id));
+  const amount = formatAmount(toMinor(Number(activity.details.amount_minor)), grant.currency);
+  const sentence = `${amount} of the grant to ${grant.nonprofit_name} is back in ${name}.`;
   return [
     {
-      recipientIds: await listFundUserIds(db, grant.fund_id),
+      recipientIds,
       category: 'grants',
       title: 'A payment was returned',
-      body: `${amountText} of the grant to ${grant.nonprofit_name} is back in the fund. Reason: ${details.reason}`,
+      body: appendReason(sentence, activity),
       path: `/fund?id=${grant.id}`,
     },
   ];
-}
+};

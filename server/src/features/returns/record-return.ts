@@ -1,5 +1,5 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
-import { enforceRule } from '@philanthropy/core/api/refusal';
+import { createNotFoundError, enforceRule } from '@philanthropy/core/api/refusal';
 import { checkConflictOfInterest } from '@philanthropy/core/funds/rules';
 import type { GrantReturn, returnEndpoints } from '@philanthropy/core/returns/endpoints';
 import { checkReturn } from '@philanthropy/core/returns/rules';
@@ -19,6 +19,7 @@ export async function recordReturn(
   const returnId = await createOnce(context, async (transaction, id) => {
     const { fund, grant } = await lockGrant(transaction, grantId);
     enforceRule(checkConflictOfInterest(getFundRole(context.caller, fund.id)));
+    if (grant.is_hidden_from_staff) throw createNotFoundError();
     const returns = await selectReturns(transaction, grantId).execute();
     enforceRule(checkReturn({ ...grant, returns }, input, getToday(context)));
 

@@ -5,7 +5,7 @@ import { getContribution } from '../../contributions/queries';
 import { appendReason } from './append-reason';
 import { getActivityFund } from './get-activity-fund';
 
-function createStatusAnnouncer(title: string, predicate: string): Announcer {
+export function createStatusAnnouncer(title: string, predicate: string): Announcer {
   return async ({ db }, activity) => {
     const { name, recipientIds } = await getActivityFund(db, activity);
     const body = appendReason(`${name} ${predicate}`, activity);

@@ -1,0 +1,26 @@
+/** Official registers, with their org-id.guide codes and the shape of their numbers. */
+const REGISTERS = [
+  { code: 'AU-ABN', pattern: /^\d{11}$/ },
+  { code: 'CA-CRA_ACR', pattern: /^\d{9}RR\d{4}$/ },
+  { code: 'GB-CHC', pattern: /^[1-9]\d{5,6}$/ },
+  { code: 'GB-SC', pattern: /^SC0\d{5}$/ },
+  { code: 'US-EIN', pattern: /^\d{9}$/ },
+];
+
+interface Registration {
+  country: string | null;
+  registration_id: string | null;
+}
+
+/** Such as `GB-CHC-1070468`. Undefined where the number fits no known register of `country`. */
+export function findOrgIdentifier({ country, registration_id }: Registration): string | undefined {
+  if (!country || !registration_id) return undefined;
+  const isOrgIdentifier = new RegExp(`^${country}-[A-Z_]+-\\S+$`).test(registration_id);
+  if (isOrgIdentifier) return registration_id;
+
+  const number = registration_id.replace(/[\s-]/g, '').toUpperCase();
+  const register = REGISTERS.find(
+    ({ code, pattern }) => code.startsWith(country) && pattern.test(number),
+  );
+  return register && `${register.code}-${number}`;
+}

@@ -1,0 +1,51 @@
+import {
+  createFieldRefusal,
+  createNotFoundError,
+  RefusalError,
+} from '@philanthropy/core/api/refusal';
+import type { Day } from '@philanthropy/core/calendar/day';
+import type { Transaction } from '../../db/connect';
+import { lockFund } from '../../ledger/lock-fund';
+import { selectRunItems } from './run-queries';
+
+/** Locks in ID order, so that two transactions over the same funds cannot deadlock. */
+export async function lockFundsOfGrants(
+  transaction: Transaction,
+  grantIds: string[],
+): Promise<void> {
+  const rows = await transaction
+    .selectFrom('grants')
+    .select('fund_id')
+    .distinct()
+    .where('id', 'in', grantIds)
+    .orderBy('fund_id')
+    .execute();
+  for (const { fund_id } of rows) await lockFund(transaction, fund_id);
+}
+
+/**
+ * Locks the run `id` and returns the items that `grant_ids` names, by default all held ones.
+ * Throws unless there is at least one, and each is held.
+ */
+export async function lockHeldItems(
+  transaction: Transaction,
+  { id, grant_ids }: { id: string; grant_ids?: string[] },
+  today: Day,
+) {
+  await transaction
+    .selectFrom('payment_runs')
+    .select('id')
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(createNotFoundError);
+
+  const allItems = await selectRunItems(transaction, id, today).execute();
+  const items = allItems.filter((item) => grant_ids?.includes(item.id) ?? item.status === 'held');
+  if (grant_ids && items.length < grant_ids.length) {
+    throw new RefusalError(createFieldRefusal('grant_ids', 'Choose grants of this payment run.'));
+  }
+  if (items.length === 0 || items.some((item) => item.status !== 'held')) {
+    throw new RefusalError({ error: 'invalid_transition', status: 'settled' });
+  }
+  return items;
+}
