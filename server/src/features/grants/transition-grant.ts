@@ -76,6 +76,7 @@ export async function transitionGrant(
 
   const columns = {
     status: transition.to,
+    is_hidden_from_staff: change.transition === 'cancelBeforeSignOff',
     decline_reason: transition.to === 'declined' ? (reason ?? null) : null,
     paid_on: change.paidOn ?? null,
     ...(change.transition === 'approve' && { approved_by: caller.id }),
