@@ -12,6 +12,7 @@ import { seedDemo } from './demo/seed-demo';
 import { markDemoSeeded, openDemoDatabase } from './demo-database';
 import { addMailboxPage } from './mailbox-page';
 import { findLanAddress, requireFreePort, runExpo } from './network';
+import { serveDemoClip, updateDemoClipUrl } from './serve-demo-clip';
 
 await runEntryPoint(async () => {
   const { values: options } = parseArgs({
@@ -44,12 +45,14 @@ await runEntryPoint(async () => {
     extraOrigins: [`http://localhost:${appPort}`, `http://127.0.0.1:${appPort}`],
   });
   addMailboxPage(server, services.mailer);
+  await serveDemoClip(server);
 
   if (!isSeeded) {
     console.log('Seeding the demo...');
     await seedDemo({ ...services, server }, pool);
     await markDemoSeeded(pool);
   }
+  await updateDemoClipUrl(db, serverUrl);
 
   services.mailer.onMail = (mail) => {
     const code = extractCode(mail);

@@ -8,7 +8,9 @@ import { HISTORY_DAYS, type Demo } from './demo';
 import { createDemoFunds } from './funds';
 import { seedGiving } from './giving';
 import { limitInboxHistory, markOlderNotificationsRead } from './inboxes';
+import { seedLibrary } from './library';
 import { seedNonprofits } from './nonprofits';
+import { seedOccasions } from './occasions';
 import { seedOutcomes } from './outcomes';
 import { createDemoPeople, seedApplications } from './people';
 import { createRandom } from './random';
@@ -18,6 +20,8 @@ const SEEDERS: readonly ((demo: Demo) => void)[] = [
   seedApplications,
   seedNonprofits,
   seedGiving,
+  seedLibrary,
+  seedOccasions,
   seedDelegates,
   limitInboxHistory,
   seedOutcomes,

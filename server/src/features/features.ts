@@ -8,15 +8,18 @@ import { causesFeature } from './causes/routes';
 import { closingFeature } from './closing/routes';
 import { contributionsFeature } from './contributions/routes';
 import { delegatesFeature } from './delegates/routes';
+import { eventsFeature } from './events/routes';
 import { favoritesFeature } from './favorites/routes';
 import type { Feature } from './feature';
 import { flagsFeature } from './flags/routes';
 import { fundsFeature } from './funds/routes';
 import { grantsFeature } from './grants/routes';
+import { libraryFeature } from './library/routes';
 import { membersFeature } from './members/routes';
 import { nonprofitsFeature } from './nonprofits/routes';
 import { createAnnounceActivityJob } from './notifications/announce-activity';
 import { notificationsFeature } from './notifications/routes';
+import { occasionsFeature } from './occasions/routes';
 import { organisationFeature } from './organisation/routes';
 import { outcomesFeature } from './outcomes/routes';
 import { paymentsFeature } from './payments/routes';
@@ -29,6 +32,7 @@ import { settingsFeature } from './settings/routes';
 import { statementsFeature } from './statements/routes';
 import { successionFeature } from './succession/routes';
 import { systemFeature } from './system/routes';
+import { workshopsFeature } from './workshops/routes';
 
 export const features: readonly Feature[] = [
   adjustmentsFeature,
@@ -39,13 +43,16 @@ export const features: readonly Feature[] = [
   closingFeature,
   contributionsFeature,
   delegatesFeature,
+  eventsFeature,
   favoritesFeature,
   flagsFeature,
   fundsFeature,
   grantsFeature,
+  libraryFeature,
   membersFeature,
   nonprofitsFeature,
   notificationsFeature,
+  occasionsFeature,
   organisationFeature,
   outcomesFeature,
   paymentsFeature,
@@ -58,6 +65,7 @@ export const features: readonly Feature[] = [
   statementsFeature,
   successionFeature,
   systemFeature,
+  workshopsFeature,
 ];
 
 export const jobs: readonly Job[] = [
