@@ -31,6 +31,8 @@ CREATE TABLE nonprofit_suggestions (
   nonprofit_id uuid NOT NULL REFERENCES nonprofits,
   -- False when the suggestion points to a nonprofit that was already on file.
   has_created_nonprofit boolean NOT NULL,
+  -- As the member typed it.
+  name text NOT NULL,
   website text,
   note text NOT NULL,
   status suggestion_status NOT NULL DEFAULT 'pending',

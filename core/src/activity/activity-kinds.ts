@@ -56,6 +56,7 @@ export const ACTIVITY_LABELS = {
   'member.suspended': 'Member suspended',
   'nonprofit.created': 'Nonprofit added',
   'nonprofit.updated': 'Nonprofit edited',
+  'nonprofit.vetted': 'Nonprofit vetted',
   'occasion.cancelled': 'Event or workshop cancelled',
   'occasion.guest_removed': 'Guest removed',
   'occasion.guests_seated': 'Guests seated from the waitlist',

@@ -8,7 +8,10 @@ const queueCountsSchema = schema.object({
   applications: schema.integer(),
   funds: schema.integer(),
   grants: schema.integer(),
+  outcome_reports: schema.integer(),
+  overdue_outcomes: schema.integer(),
   payments: schema.integer(),
+  suggestions: schema.integer(),
   vetting: schema.integer(),
 });
 export type QueueCounts = schema.Infer<typeof queueCountsSchema>;

@@ -5,6 +5,7 @@ import { runDueJobs } from '../../src/jobs/worker';
 import type { RunningServer } from '../../test/support/account-factories';
 import { seedDelegates } from './delegates';
 import { HISTORY_DAYS, type Demo } from './demo';
+import { seedDiscovery } from './discovery';
 import { createDemoFunds } from './funds';
 import { seedGiving } from './giving';
 import { limitInboxHistory, markOlderNotificationsRead } from './inboxes';
@@ -25,6 +26,7 @@ const SEEDERS: readonly ((demo: Demo) => void)[] = [
   seedDelegates,
   limitInboxHistory,
   seedOutcomes,
+  seedDiscovery,
 ];
 
 /** Fills an empty database with invented content, through the API. */

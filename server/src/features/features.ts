@@ -13,14 +13,17 @@ import { favoritesFeature } from './favorites/routes';
 import type { Feature } from './feature';
 import { flagsFeature } from './flags/routes';
 import { fundsFeature } from './funds/routes';
+import { grantLettersFeature } from './grant-letters/routes';
 import { grantsFeature } from './grants/routes';
 import { libraryFeature } from './library/routes';
 import { membersFeature } from './members/routes';
+import { missionMatchesFeature } from './mission-matches/routes';
 import { nonprofitsFeature } from './nonprofits/routes';
 import { createAnnounceActivityJob } from './notifications/announce-activity';
 import { notificationsFeature } from './notifications/routes';
 import { occasionsFeature } from './occasions/routes';
 import { organisationFeature } from './organisation/routes';
+import { outcomeRequestsFeature } from './outcome-requests/routes';
 import { outcomesFeature } from './outcomes/routes';
 import { paymentsFeature } from './payments/routes';
 import { poolsFeature } from './pools/routes';
@@ -29,8 +32,10 @@ import { receiptsFeature } from './receipts/routes';
 import { returnsFeature } from './returns/routes';
 import { schedulesFeature } from './schedules/routes';
 import { settingsFeature } from './settings/routes';
+import { shortlistFeature } from './shortlist/routes';
 import { statementsFeature } from './statements/routes';
 import { successionFeature } from './succession/routes';
+import { suggestionsFeature } from './suggestions/routes';
 import { systemFeature } from './system/routes';
 import { workshopsFeature } from './workshops/routes';
 
@@ -47,13 +52,16 @@ export const features: readonly Feature[] = [
   favoritesFeature,
   flagsFeature,
   fundsFeature,
+  grantLettersFeature,
   grantsFeature,
   libraryFeature,
   membersFeature,
+  missionMatchesFeature,
   nonprofitsFeature,
   notificationsFeature,
   occasionsFeature,
   organisationFeature,
+  outcomeRequestsFeature,
   outcomesFeature,
   paymentsFeature,
   poolsFeature,
@@ -62,8 +70,10 @@ export const features: readonly Feature[] = [
   returnsFeature,
   schedulesFeature,
   settingsFeature,
+  shortlistFeature,
   statementsFeature,
   successionFeature,
+  suggestionsFeature,
   systemFeature,
   workshopsFeature,
 ];

@@ -6,6 +6,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { findListedItem } from '@/api/find-listed-item';
 import { useApiQuery } from '@/api/queries';
+import { GrantLetterButton } from '@/features/grant-letters/grant-letter-button';
+import { GrantOutcomes } from '@/features/outcomes/grant-outcomes';
 import { ActionButton } from '@/forms/action-button';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
@@ -27,6 +29,7 @@ function GrantActions({ grant }: { grant: Grant }): ReactNode {
   const actor = useGrantActor(grant.fund_id);
   return (
     <Row wrap>
+      {grant.status === 'paid' && <GrantLetterButton grantId={grant.id} />}
       <Button
         label="View nonprofit"
         onPress={() => router.push(`/discover?id=${grant.nonprofit_id}`)}
@@ -62,6 +65,7 @@ export function GrantDetail({ id }: { id: string }): ReactNode {
           actions={<StatusChip {...GRANT_STATUS_CHIPS[grant.status]} />}
         >
           <GrantTerms grant={grant} />
+          {grant.status === 'paid' && <GrantOutcomes grant={grant} />}
           <GrantTimeline grant={grant} />
           <GrantActions grant={grant} />
         </Screen>

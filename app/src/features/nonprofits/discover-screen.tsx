@@ -1,42 +1,74 @@
 import { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
 import { useAtom } from 'jotai';
+import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
 import { useCauses } from '@/features/causes/use-causes';
 import { FavoriteButton } from '@/features/favorites/favorite-button';
+import { useSelectedFund } from '@/features/funds/selected-fund';
+import { MissionListHeader } from '@/features/mission-matches/mission-list-header';
+import { MissionPane } from '@/features/mission-matches/mission-pane';
+import { SuggestionPane } from '@/features/suggestions/suggestion-pane';
 import { Button } from '@/ui/button';
+import { useSelection } from '@/views/list-detail';
 import { RecordBrowser } from '@/views/record-browser';
 import { useSearchTerm } from '@/views/use-search-term';
 import { DiscoverFilters, discoverFiltersAtom } from './discover-filters';
 import { describeNonprofitRow } from './labels';
 import { NonprofitDetail } from './nonprofit-detail';
 
+const SUGGESTION_PANE_ID = 'suggest';
+
 export function DiscoverScreen(): ReactNode {
   const [{ searchText, ...filters }, setFilters] = useAtom(discoverFiltersAtom);
   const { getCauseLabel } = useCauses();
+  const { selectRecord } = useSelection();
+  const fund = useSelectedFund();
   const input = { q: useSearchTerm(searchText), ...filters };
   const nonprofits = useApiList(nonprofitEndpoints.searchNonprofits, input);
   const isFiltered = Object.values(input).some(Boolean);
   const clearFilters = (): void => setFilters({});
+  const openSuggestionPane = (): void => selectRecord(SUGGESTION_PANE_ID);
+
+  function renderDetail(id: string): ReactNode {
+    if (id !== SUGGESTION_PANE_ID) return <NonprofitDetail id={id} />;
+    return (
+      <SuggestionPane
+        defaultValues={{ name: input.q, country: input.country, cause: input.cause }}
+      />
+    );
+  }
 
   return (
     <RecordBrowser
       title="Discover"
-      actions={isFiltered && <Button variant="plain" label="Clear" onPress={clearFilters} />}
+      actions={
+        isFiltered ? (
+          <Button variant="plain" label="Clear" onPress={clearFilters} />
+        ) : (
+          <Button variant="plain" icon={Plus} label="Suggest" onPress={openSuggestionPane} />
+        )
+      }
       toolbar={<DiscoverFilters />}
+      header={fund && !isFiltered ? <MissionListHeader fundId={fund.id} /> : undefined}
       list={nonprofits}
       describeRow={(nonprofit) => ({
         ...describeNonprofitRow(nonprofit, getCauseLabel),
         accessory: <FavoriteButton nonprofit={nonprofit} />,
       })}
-      renderDetail={(id) => <NonprofitDetail id={id} />}
-      placeholder="Choose a nonprofit"
+      renderDetail={renderDetail}
+      placeholder={fund ? <MissionPane fund={fund} /> : 'Choose a nonprofit'}
       empty={{
         icon: Search,
         title: 'No nonprofits match',
-        message: 'Try a shorter name or fewer filters.',
-        children: <Button label="Clear filters" onPress={clearFilters} />,
+        message: 'Try a shorter name or fewer filters, or ask us to vet the one you have in mind.',
+        children: (
+          <>
+            <Button label="Clear filters" onPress={clearFilters} />
+            <Button variant="plain" label="Suggest a nonprofit" onPress={openSuggestionPane} />
+          </>
+        ),
       }}
     />
   );

@@ -1,6 +1,8 @@
 import type { QueueCounts } from '@philanthropy/core/queues/endpoints';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Sprout from 'lucide-react-native/icons/sprout';
 import Tags from 'lucide-react-native/icons/tags';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
@@ -45,6 +47,22 @@ export const STAFF_TOOLS: readonly StaffTool[] = [
     description: 'Vet, add and edit nonprofits',
     icon: BadgeCheck,
     queue: 'vetting',
+  },
+  {
+    group: 'Queues',
+    href: '/staff/suggestions',
+    label: 'Suggestions',
+    description: 'Vet the nonprofits that members ask for',
+    icon: Lightbulb,
+    queue: 'suggestions',
+  },
+  {
+    group: 'Queues',
+    href: '/staff/outcomes',
+    label: 'Outcomes',
+    description: 'Publish nonprofits’ reports, and ask for late ones',
+    icon: Sprout,
+    queue: 'outcome_reports',
   },
   {
     group: 'Administration',

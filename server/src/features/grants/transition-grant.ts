@@ -10,6 +10,7 @@ import type { Transaction } from '../../db/connect';
 import { lockFund, type LockedFund } from '../../ledger/lock-fund';
 import { getFundRole, getToday, type CallerContext } from '../../services';
 import { getRecipientFacts } from '../nonprofits/queries';
+import { enqueueGrantLetter } from '../outcome-requests/send-request';
 import { checkPayment, getPaymentFacts } from '../payments/payment-facts';
 import { moveGrantMoney } from './move-grant-money';
 import { getGrant } from './queries';
@@ -96,5 +97,6 @@ export async function transitionGrant(
     details: { amount_minor: grant.amount_minor, reason },
     shouldAnnounce: true,
   });
+  if (transition.to === 'paid') await enqueueGrantLetter(transaction, context, grant.id);
   return { ...grant, ...columns };
 }

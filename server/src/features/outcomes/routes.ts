@@ -1,6 +1,7 @@
 import { outcomeEndpoints } from '@philanthropy/core/outcomes/endpoints';
 import { defineRoute } from '../../http/route';
 import type { Feature } from '../feature';
+import { announceOutcome } from './announce-outcome';
 import { deleteOutcome, updateOutcome } from './correct-outcome';
 import { listOutcomes } from './queries';
 import { recordOutcome } from './record-outcome';
@@ -12,4 +13,5 @@ export const outcomesFeature: Feature = {
     defineRoute(outcomeEndpoints.updateOutcome, updateOutcome),
     defineRoute(outcomeEndpoints.deleteOutcome, deleteOutcome),
   ],
+  announcers: { 'outcome.recorded': announceOutcome },
 };

@@ -5,6 +5,8 @@ import { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
 import { NonprofitFacts } from '@/features/nonprofits/nonprofit-facts';
+import { OutcomeRequestSection } from '@/features/outcome-requests/staff/outcome-request-section';
+import { StaffGrantOutcomes } from '@/features/outcomes/staff/staff-grant-outcomes';
 import { useAmountFormatter } from '@/ui/amount';
 import { Fact } from '@/ui/fact';
 import { Screen } from '@/ui/screen';
@@ -33,6 +35,8 @@ function ReviewPane({ grant }: { grant: GrantDetail }): ReactNode {
       {fundQuery.data && nonprofitQuery.data && (
         <GrantDecisions grant={grant} fund={fundQuery.data} nonprofit={nonprofitQuery.data} />
       )}
+      {grant.status === 'paid' && <StaffGrantOutcomes grant={grant} />}
+      {grant.status === 'paid' && <OutcomeRequestSection grantId={grant.id} />}
       <Section title="Fund">
         <QueryView query={fundQuery}>
           {(fund) => (

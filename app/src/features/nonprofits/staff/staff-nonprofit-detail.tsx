@@ -1,6 +1,7 @@
 import { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
+import { SuggestionReview } from '@/features/suggestions/staff/suggestion-review';
 import { ActionButton } from '@/forms/action-button';
 import { useCanManage } from '@/session/current-user';
 import { DialogButton } from '@/ui/dialog-button';
@@ -45,6 +46,7 @@ export function StaffNonprofitDetail({ id }: { id: string }): ReactNode {
               </DialogButton>
             </Row>
           )}
+          <SuggestionReview nonprofit={nonprofit} />
           <NonprofitProfile nonprofit={nonprofit} />
         </Screen>
       )}

@@ -1,0 +1,1 @@
+export { OutcomeQueueScreen as default } from '@/features/outcome-requests/staff/outcome-queue-screen';

@@ -1,0 +1,1 @@
+export { SuggestionQueueScreen as default } from '@/features/suggestions/staff/suggestion-queue-screen';

@@ -1,0 +1,42 @@
+import { createNotFoundError, enforceRule } from '@philanthropy/core/api/refusal';
+import { formatDay } from '@philanthropy/core/calendar/format-day';
+import {
+  describeGrantToRecipient,
+  type RecipientLine,
+} from '@philanthropy/core/grants/recognition';
+import { checkGrantPaid } from '@philanthropy/core/outcomes/rules';
+import type { Database } from '../../db/connect';
+import { selectGrants } from '../grants/queries';
+import { getOrganisation } from '../organisation/queries';
+
+/** Used until staff set the organisation's legal name. */
+const DEFAULT_ORGANISATION_NAME = 'Philanthropy Membership';
+
+export interface LetterContent {
+  organisation: { name: string; address: string; registrationId: string };
+  nonprofitName: string;
+  terms: RecipientLine[];
+}
+
+/** All that a nonprofit may know of a paid grant. Its PDF, mail and reporting page use only this. */
+export async function getLetterContent(db: Database, grantId: string): Promise<LetterContent> {
+  const grant = await selectGrants(db)
+    .where('grants.id', '=', grantId)
+    .where('grants.is_hidden_from_staff', '=', false)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  enforceRule(checkGrantPaid(grant));
+  const { legal_name, address, registration_id } = await getOrganisation(db);
+
+  return {
+    organisation: {
+      name: legal_name || DEFAULT_ORGANISATION_NAME,
+      address,
+      registrationId: registration_id,
+    },
+    nonprofitName: grant.nonprofit_name,
+    terms: [
+      ...describeGrantToRecipient(grant),
+      { label: 'Paid on', text: formatDay(grant.history_on) },
+    ],
+  };
+}

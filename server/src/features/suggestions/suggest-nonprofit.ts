@@ -1,0 +1,81 @@
+import type { InputOf } from '@philanthropy/core/api/endpoint';
+import { RefusalError } from '@philanthropy/core/api/refusal';
+import { DAY_MS } from '@philanthropy/core/calendar/day';
+import type { suggestionEndpoints } from '@philanthropy/core/suggestions/endpoints';
+import type { Suggestion } from '@philanthropy/core/suggestions/schemas';
+import { recordActivity } from '../../activity/record-activity';
+import type { Transaction } from '../../db/connect';
+import { createOnce } from '../../db/create-once';
+import { enforceRateLimit } from '../../db/enforce-rate-limit';
+import { getNow, type CallerContext } from '../../services';
+import { requireKnownCauses } from '../causes/queries';
+import { buildSearchText } from '../nonprofits/derived-columns';
+import { getDefaultRegion } from '../nonprofits/regions';
+import { lockExactDuplicate } from './find-duplicates';
+import { selectMySuggestions } from './queries';
+
+type SuggestionInput = InputOf<typeof suggestionEndpoints.suggestNonprofit>;
+
+const MAX_SUGGESTIONS_PER_DAY = 20;
+
+async function insertUnvettedNonprofit(
+  transaction: Transaction,
+  { name, country, cause, registration_id }: SuggestionInput,
+): Promise<string> {
+  const registrationId = registration_id || null;
+  const { id } = await transaction
+    .insertInto('nonprofits')
+    .values({
+      name,
+      country,
+      causes: [cause],
+      registration_id: registrationId,
+      region: getDefaultRegion(country),
+      search_text: buildSearchText(name, registrationId),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function suggestNonprofit(
+  context: CallerContext,
+  input: SuggestionInput,
+): Promise<Suggestion> {
+  const { caller } = context;
+  // A suggestion writes to the shared register, and auditors only read.
+  if (caller.role === 'auditor') throw new RefusalError({ error: 'forbidden' });
+  await requireKnownCauses(context.db, 'cause', [input.cause]);
+
+  const suggestionId = await createOnce(context, async (transaction, id) => {
+    await enforceRateLimit(transaction, context, {
+      key: `suggestions:${caller.id}`,
+      maxRequests: MAX_SUGGESTIONS_PER_DAY,
+      windowMs: DAY_MS,
+    });
+    const duplicate = await lockExactDuplicate(transaction, context, input);
+    if (duplicate?.eligible) {
+      throw new RefusalError({ error: 'nonprofit_already_listed', nonprofit_id: duplicate.id });
+    }
+
+    const nonprofitId = duplicate?.id ?? (await insertUnvettedNonprofit(transaction, input));
+    await transaction
+      .insertInto('nonprofit_suggestions')
+      .values({
+        id,
+        user_id: caller.id,
+        nonprofit_id: nonprofitId,
+        has_created_nonprofit: duplicate === undefined,
+        name: input.name,
+        website: input.website,
+        note: input.note ?? '',
+        created_at: getNow(context),
+      })
+      .execute();
+    await recordActivity(transaction, context, {
+      kind: 'suggestion.submitted',
+      subjectId: nonprofitId,
+    });
+  });
+  return selectMySuggestions(context).where('id', '=', suggestionId).executeTakeFirstOrThrow();
+}
