@@ -3,6 +3,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Compass from 'lucide-react-native/icons/compass';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import House from 'lucide-react-native/icons/house';
+import Inbox from 'lucide-react-native/icons/inbox';
 import Landmark from 'lucide-react-native/icons/landmark';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
@@ -32,5 +33,6 @@ export const DESTINATIONS: readonly Destination[] = [
   { group: 'Giving', href: '/fund', label: 'Fund & history', shortLabel: 'Fund', icon: Landmark },
   { group: 'Giving', href: '/discover', label: 'Discover', icon: Compass },
   { group: 'Giving', href: '/favorites', label: 'Favorites', icon: Star },
+  { group: 'Account', href: '/inbox', label: 'Inbox', icon: Inbox },
   { group: 'Account', href: '/settings', label: 'Settings', icon: Settings },
 ];

@@ -1,10 +1,12 @@
 import { Redirect, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { usePushNotifications } from '@/features/notifications/use-push-notifications';
 import { useCurrentUser } from '@/session/current-user';
 import { ToastHost } from '@/ui/toast';
 import { useLayout } from '@/ui/use-layout';
 import { ConnectionBanner } from './connection-banner';
+import { FundSwitcher } from './fund-switcher';
 import { SideNavigation, TabBar } from './navigation-bars';
 import { ScreenStack } from './screen-stack';
 import { useDataRefresh } from './use-data-refresh';
@@ -15,11 +17,13 @@ function Shell(): ReactNode {
   const user = useCurrentUser();
   const pathname = usePathname();
   useDataRefresh();
+  usePushNotifications();
 
   return (
     <View style={{ flex: 1, flexDirection: layout === 'phone' ? 'column' : 'row' }}>
       {layout !== 'phone' && <SideNavigation layout={layout} />}
       <View role="main" style={{ flex: 1 }}>
+        {layout === 'phone' && <FundSwitcher />}
         <ConnectionBanner />
         <ScreenStack />
         <ToastHost />

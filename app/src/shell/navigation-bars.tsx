@@ -6,6 +6,7 @@ import { Emblem } from '@/ui/emblem';
 import { Divider, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { createStyleHook, space } from '@/ui/theme';
+import { FundSwitcher } from './fund-switcher';
 import { NavigationLink } from './navigation-link';
 import { useDestinations } from './use-destinations';
 
@@ -18,7 +19,7 @@ const useStyles = createStyleHook((palette) => ({
   brand: { paddingHorizontal: space.sm, paddingTop: 28, paddingBottom: space.sm },
   brandName: { fontSize: 18, lineHeight: 19 },
   groupHeading: { paddingHorizontal: space.md, paddingTop: space.lg, paddingBottom: space.xs },
-  groupDivider: { padding: space.md },
+  groupDivider: { paddingHorizontal: space.md, paddingVertical: space.xs },
   tabBar: { flexDirection: 'row', borderTopWidth: 1, borderColor: palette.hairline },
   tab: { flex: 1 },
 }));
@@ -41,6 +42,7 @@ export function SideNavigation({ layout }: { layout: 'rail' | 'sidebar' }): Reac
             </Text>
           )}
         </Row>
+        <FundSwitcher />
         {destinations.map((destination, index) => (
           <Fragment key={destination.href}>
             {destination.group !== destinations[index - 1]?.group && (

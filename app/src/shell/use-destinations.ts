@@ -1,6 +1,7 @@
 import { usePathname } from 'expo-router';
 import { useFlags } from '@/features/flags/use-flags';
 import { useMyFunds } from '@/features/funds/selected-fund';
+import { useUnreadCount } from '@/features/notifications/use-unread-count';
 import { useQueueCounts } from '@/features/queues/use-queue-counts';
 import { useCurrentUser } from '@/session/current-user';
 import { DESTINATIONS, type Destination } from './destinations';
@@ -13,6 +14,7 @@ export interface VisibleDestination extends Destination {
 function useCountsByHref(): Record<string, number | undefined> {
   const queues = useQueueCounts();
   return {
+    '/inbox': useUnreadCount(),
     '/staff/applications': queues?.applications,
     '/staff/funds': queues?.funds,
     '/staff/grants': queues && queues.grants + queues.payments,

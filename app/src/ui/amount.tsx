@@ -8,11 +8,13 @@ import { Text, type TextProps } from './text';
 
 export const areAmountsHiddenAtom = createStoredAtom('are-amounts-hidden', false);
 
+export const HIDDEN_AMOUNT = '••••••';
+
 export type AmountFormatter = (amount: Minor, currency: string) => string;
 
 export const formatVisibleAmount: AmountFormatter = (amount, currency) =>
   formatAmount(amount, currency, DEVICE_LOCALE);
-const formatHiddenAmount: AmountFormatter = () => '••••••';
+const formatHiddenAmount: AmountFormatter = () => HIDDEN_AMOUNT;
 
 const amountFormatterAtom = atom((get) =>
   get(areAmountsHiddenAtom) ? formatHiddenAmount : formatVisibleAmount,

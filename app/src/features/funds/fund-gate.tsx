@@ -1,13 +1,56 @@
 import type { Fund } from '@philanthropy/core/funds/schemas';
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
+import { InvitationPanels } from '@/features/delegates/invitation-panels';
+import { OwnFundButton } from '@/features/delegates/own-fund-button';
+import { useInvitations } from '@/features/delegates/use-invitations';
+import { useCurrentUser } from '@/session/current-user';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
+import { Skeleton } from '@/ui/skeleton';
 import { QueryView } from '@/views/query-view';
 import { useMyFunds, useSelectedFund } from './selected-fund';
 
-/** Gives the selected fund to a screen that needs one, or prompts the member to set one up. */
+/** An invitee or an advisor came to help with someone else's fund, so is not told to set one up. */
+function FirstStep(): ReactNode {
+  const { member_type, email } = useCurrentUser();
+  const { data: invitations = [], isLoading } = useInvitations();
+
+  if (isLoading) return <Skeleton />;
+  if (invitations.length > 0) {
+    return (
+      <>
+        <InvitationPanels invitations={invitations} />
+        <OwnFundButton />
+      </>
+    );
+  }
+  if (member_type === 'advisor') {
+    return (
+      <EmptyState
+        title="No funds to advise yet"
+        message={`Ask a fundholder to invite ${email} from their Settings. The invitation appears here.`}
+      >
+        <OwnFundButton />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      title="Your giving starts here"
+      message="Name your fund, say what it’s for and choose your causes. It takes about two minutes."
+    >
+      <Button
+        variant="filled"
+        label="Set up your fund"
+        onPress={() => router.push('/fund-setup')}
+      />
+    </EmptyState>
+  );
+}
+
+/** Gives the selected fund to a screen that needs one, or shows how to come by one. */
 export function FundGate({
   title,
   children,
@@ -21,20 +64,7 @@ export function FundGate({
   if (fund) return <Fragment key={fund.id}>{children(fund)}</Fragment>;
   return (
     <Screen isWide title={title}>
-      <QueryView query={fundsQuery}>
-        {() => (
-          <EmptyState
-            title="Your giving starts here"
-            message="Name your fund, say what it’s for and choose your causes. It takes about two minutes."
-          >
-            <Button
-              variant="filled"
-              label="Set up your fund"
-              onPress={() => router.push('/fund-setup')}
-            />
-          </EmptyState>
-        )}
-      </QueryView>
+      <QueryView query={fundsQuery}>{() => <FirstStep />}</QueryView>
     </Screen>
   );
 }

@@ -26,3 +26,11 @@ export function useSelectedFund(): Fund | undefined {
 export function canRecommend(fund: Fund | undefined): fund is Fund {
   return fund !== undefined && hasFundRole(fund.my_role, 'recommend');
 }
+
+/** The user's own funds first, and then by name. */
+export function sortFunds(funds: readonly Fund[]): Fund[] {
+  const getRank = (fund: Fund): number => (fund.my_role === 'owner' ? 0 : 1);
+  return [...funds].sort(
+    (left, right) => getRank(left) - getRank(right) || left.name.localeCompare(right.name),
+  );
+}

@@ -1,7 +1,17 @@
-import Eye from 'lucide-react-native/icons/eye';
+import Bell from 'lucide-react-native/icons/bell';
+import Handshake from 'lucide-react-native/icons/handshake';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import TreeDeciduous from 'lucide-react-native/icons/tree-deciduous';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ComponentType } from 'react';
+import { AdvisedFundsPane } from '@/features/delegates/advised-funds-pane';
+import { DelegatesPane } from '@/features/delegates/delegates-pane';
+import { NotificationPreferencesPane } from '@/features/notifications/preferences-pane';
+import { SuccessionPane } from '@/features/succession/succession-pane';
 import type { Glyph } from '@/ui/icon';
-import { DiscretionPane } from './discretion-pane';
+import { DevicesPane } from './devices-pane';
+import { ProfilePane } from './profile-pane';
 
 export interface SettingsPane {
   /** The pane's address is `/settings?id=ID`. */
@@ -18,10 +28,47 @@ export interface SettingsPane {
 /** In the order of the list. */
 export const SETTINGS_PANES: readonly SettingsPane[] = [
   {
-    id: 'discretion',
-    title: 'Discretion',
-    description: 'Hide amounts on this device',
-    icon: Eye,
-    Pane: DiscretionPane,
+    id: 'profile',
+    title: 'Profile',
+    description: 'Your name, sector and region',
+    icon: UserRound,
+    Pane: ProfilePane,
+  },
+  {
+    id: 'delegates',
+    title: 'Delegates',
+    description: 'Who helps with your fund',
+    icon: UsersRound,
+    Pane: DelegatesPane,
+    isForOwner: true,
+  },
+  {
+    id: 'succession',
+    title: 'Succession',
+    description: 'Who carries on your fund',
+    icon: TreeDeciduous,
+    Pane: SuccessionPane,
+    isForOwner: true,
+  },
+  {
+    id: 'advised-funds',
+    title: 'Funds you advise',
+    description: 'Invitations and your roles',
+    icon: Handshake,
+    Pane: AdvisedFundsPane,
+  },
+  {
+    id: 'notifications',
+    title: 'Notifications',
+    description: 'E-mail and push',
+    icon: Bell,
+    Pane: NotificationPreferencesPane,
+  },
+  {
+    id: 'devices',
+    title: 'Signed-in devices',
+    description: 'Sign out a device from here',
+    icon: MonitorSmartphone,
+    Pane: DevicesPane,
   },
 ];

@@ -1,10 +1,13 @@
 import { delegateEndpoints } from '@philanthropy/core/delegates/endpoints';
+import { overviewEndpoints } from '@philanthropy/core/delegates/overview-endpoints';
 import { defineRoute } from '../../http/route';
 import type { Feature } from '../feature';
 import { delegateAnnouncers } from './announcers';
 import { acceptInvitation, declineInvitation } from './answer-invitation';
 import { changeDelegateRole } from './change-delegate-role';
+import { downloadCombinedCsv } from './download-combined-csv';
 import { inviteDelegate } from './invite-delegate';
+import { listGrantSummaries } from './list-grant-summaries';
 import { delegatePersonalData } from './personal-data';
 import { listDelegates, listInvitations, listUserInvitations } from './queries';
 import { leaveFund, removeDelegate } from './revoke-access';
@@ -24,6 +27,8 @@ export const delegatesFeature: Feature = {
     defineRoute(delegateEndpoints.acceptInvitation, acceptInvitation),
     defineRoute(delegateEndpoints.declineInvitation, declineInvitation),
     defineRoute(delegateEndpoints.listUserInvitations, listUserInvitations),
+    defineRoute(overviewEndpoints.listGrantSummaries, listGrantSummaries),
+    defineRoute(overviewEndpoints.downloadCombinedCsv, downloadCombinedCsv),
   ],
   announcers: delegateAnnouncers,
   personalData: delegatePersonalData,

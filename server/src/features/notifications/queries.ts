@@ -15,7 +15,6 @@ export function selectReadableNotifications(db: Database) {
     .where((where) =>
       where.or([
         where('notifications.fund_id', 'is', null),
-        where('users.role', '<>', 'member'),
         where.exists(
           where
             .selectFrom('fund_access')

@@ -14,31 +14,52 @@ import { getFund } from '../funds/queries';
 import { getUser, lockUser } from '../members/queries';
 import { deleteSuccessor } from './successor';
 
-/** Delegates stay. Unanswered invitations go, since the new owner did not send them. */
-async function replaceOwnerAccess(
+/** Rows are updated in place, since a person's schedules end when their row is deleted. */
+async function demotePreviousOwner(
+  transaction: Transaction,
+  fund: LockedFund,
+  role: DelegateRole | undefined,
+): Promise<void> {
+  const { id, email, status } = await getUser(transaction, fund.owner_id);
+  const access = { fund_id: fund.id, user_id: id };
+  if (role && status !== 'deleted') {
+    await transaction
+      .updateTable('fund_access')
+      .set({ role, invited_email: email })
+      .where((where) => where.and(access))
+      .execute();
+  } else {
+    await transaction
+      .deleteFrom('fund_access')
+      .where((where) => where.and(access))
+      .execute();
+  }
+}
+
+async function installNewOwner(
   transaction: Transaction,
   context: CallerContext,
-  fund: LockedFund,
+  fundId: string,
   newOwnerId: string,
-  previousOwnerRole: DelegateRole | undefined,
 ): Promise<void> {
+  // Being named to nonprofits is each owner's own choice, so the default is not inherited.
+  await transaction
+    .updateTable('funds')
+    .set({ owner_id: newOwnerId, default_recognition: 'anonymous' })
+    .where('id', '=', fundId)
+    .execute();
+  await transaction
+    .insertInto('fund_access')
+    .values({ fund_id: fundId, user_id: newOwnerId, role: 'owner', created_at: getNow(context) })
+    .onConflict((conflict) =>
+      conflict.columns(['user_id', 'fund_id']).doUpdateSet({ role: 'owner', invited_email: null }),
+    )
+    .execute();
+  // Delegates stay. Unanswered invitations go, since the new owner did not send them.
   await transaction
     .deleteFrom('fund_access')
-    .where('fund_id', '=', fund.id)
-    .where((where) => where('user_id', 'is', null).or('user_id', 'in', [fund.owner_id, newOwnerId]))
-    .execute();
-
-  const access = { fund_id: fund.id, created_at: getNow(context) };
-  await transaction
-    .insertInto('fund_access')
-    .values({ ...access, user_id: newOwnerId, role: 'owner' })
-    .execute();
-
-  const { id, email, status } = await getUser(transaction, fund.owner_id);
-  if (!previousOwnerRole || status === 'deleted') return;
-  await transaction
-    .insertInto('fund_access')
-    .values({ ...access, user_id: id, invited_email: email, role: previousOwnerRole })
+    .where('fund_id', '=', fundId)
+    .where('user_id', 'is', null)
     .execute();
 }
 
@@ -56,12 +77,8 @@ export async function handOverFund(
     const fund = await lockFund(transaction, id);
     enforceRule(checkFundAdmitsPeople(fund) ?? checkNewOwner(fund, newOwner, caller.id));
 
-    await transaction
-      .updateTable('funds')
-      .set({ owner_id: new_owner_id })
-      .where('id', '=', id)
-      .execute();
-    await replaceOwnerAccess(transaction, context, fund, new_owner_id, previous_owner_role);
+    await installNewOwner(transaction, context, id, new_owner_id);
+    await demotePreviousOwner(transaction, fund, previous_owner_role);
     const successorEmail = await deleteSuccessor(transaction, id);
 
     await recordActivity(transaction, context, {

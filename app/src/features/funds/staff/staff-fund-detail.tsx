@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
 import { ContributionsSection } from '@/features/contributions/staff/contributions-section';
 import { GrantsSection } from '@/features/grants/grants-section';
+import { FundPeopleSections } from '@/features/succession/staff/fund-people-sections';
 import { joinDetails } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -39,6 +40,7 @@ export function StaffFundDetail({ id }: { id: string }): ReactNode {
             </>
           )}
           <MissionSection fund={fund} />
+          <FundPeopleSections fund={fund} />
         </Screen>
       )}
     </QueryView>

@@ -4,6 +4,7 @@ import type { User } from '@philanthropy/core/members/schemas';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApiList, useApiQuery } from '@/api/queries';
+import { InvitedBySection } from '@/features/delegates/staff/invited-by-section';
 import { describeFundRow } from '@/features/funds/labels';
 import { formatLocalTimestamp } from '@/platform/locale';
 import { useAmountFormatter } from '@/ui/amount';
@@ -63,6 +64,7 @@ export function MemberDetail({ id }: { id: string }): ReactNode {
             <Fact label="Reason given">{user.status_reason}</Fact>
           </Section>
           {user.status !== 'pending' && <OwnedFunds ownerId={id} />}
+          <InvitedBySection userId={id} />
           <MemberDecisions user={user} />
         </Screen>
       )}

@@ -1,0 +1,1 @@
+export { AllFundsScreen as default } from '@/features/delegates/all-funds-screen';

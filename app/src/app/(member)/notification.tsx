@@ -1,0 +1,1 @@
+export { NotificationLinkScreen as default } from '@/features/notifications/notification-link-screen';

@@ -1,0 +1,29 @@
+import { delegateEndpoints } from '@philanthropy/core/delegates/endpoints';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useApiList } from '@/api/queries';
+import { joinDetails } from '@/ui/list-row';
+import { Section } from '@/ui/section';
+import { InlineList } from '@/views/paged-list';
+import { ROLE_LABELS } from '../labels';
+
+/** The fundholders who have invited a user as their delegate. */
+export function InvitedBySection({ userId }: { userId: string }): ReactNode {
+  const invitations = useApiList(delegateEndpoints.listUserInvitations, { id: userId });
+  return (
+    <Section title="Invited by">
+      <InlineList
+        list={invitations}
+        emptyMessage="No fundholder has invited them."
+        describeRow={({ owner_name, fund_id, fund_name, role, accepted }) => ({
+          title: owner_name,
+          subtitle: joinDetails(fund_name, ROLE_LABELS[role]),
+          status: accepted
+            ? { label: 'Accepted', tone: 'positive' }
+            : { label: 'Invited', tone: 'caution' },
+          onPress: () => router.push(`/staff/funds?id=${fund_id}`),
+        })}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,91 @@
+import type { Fund } from '@philanthropy/core/funds/schemas';
+import { usePathname } from 'expo-router';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { FundMonogram } from '@/features/delegates/fund-monogram';
+import { ALL_FUNDS_PATH, FundSwitcherDialog } from '@/features/delegates/fund-switcher-dialog';
+import { useInvitations } from '@/features/delegates/use-invitations';
+import { sortFunds, useMyFunds, useSelectedFund } from '@/features/funds/selected-fund';
+import { Icon } from '@/ui/icon';
+import { CountBadge } from '@/ui/status-chip';
+import { Text } from '@/ui/text';
+import { createStyleHook, LIST_GUTTER, radius, space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { useLayout } from '@/ui/use-layout';
+import { useDestinations } from './use-destinations';
+
+const useStyles = createStyleHook((palette) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, borderColor: palette.hairline },
+  sidebar: {
+    marginTop: space.sm,
+    padding: space.sm,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    backgroundColor: palette.surface,
+  },
+  rail: { flexDirection: 'column', gap: space.xs, marginTop: space.sm },
+  phone: { paddingHorizontal: LIST_GUTTER, borderBottomWidth: 1, backgroundColor: palette.surface },
+  name: { flex: 1 },
+  railLabel: { fontSize: 11 },
+  badge: { position: 'absolute', top: -6, right: -8 },
+}));
+
+function SwitcherButton({ funds, selectedFund }: { funds: Fund[]; selectedFund: Fund }): ReactNode {
+  const styles = useStyles();
+  const layout = useLayout();
+  const pathname = usePathname();
+  const currentGroup = useDestinations().find(({ isCurrent }) => isCurrent)?.group;
+  const invitationCount = useInvitations().data?.length ?? 0;
+  const [isOpen, setIsOpen] = useState(false);
+
+  // A phone has no height to spare for it on screens that are about no fund.
+  if (layout === 'phone' && (currentGroup === 'Staff' || currentGroup === 'Network')) return null;
+
+  const name = pathname === ALL_FUNDS_PATH ? 'All funds' : selectedFund.name;
+  return (
+    <>
+      <Touchable
+        aria-label={`Switch fund: ${name}`}
+        onPress={() => setIsOpen(true)}
+        style={[styles.row, styles[layout]]}
+      >
+        <View>
+          <FundMonogram name={name} />
+          <View style={styles.badge}>
+            <CountBadge count={invitationCount} />
+          </View>
+        </View>
+        {layout === 'rail' ? (
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2} style={styles.railLabel}>
+            Switch fund
+          </Text>
+        ) : (
+          <>
+            <Text variant="label" numberOfLines={layout === 'phone' ? 1 : 2} style={styles.name}>
+              {name}
+            </Text>
+            <Icon glyph={ChevronsUpDown} size={16} />
+          </>
+        )}
+      </Touchable>
+      {isOpen && (
+        <FundSwitcherDialog
+          funds={sortFunds(funds)}
+          selectedFundId={selectedFund.id}
+          invitationCount={invitationCount}
+          isOnFundScreen={currentGroup === 'Giving' || pathname === '/settings'}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Draws nothing for someone who has no fund but their own. */
+export function FundSwitcher(): ReactNode {
+  const funds = useMyFunds().data ?? [];
+  const selectedFund = useSelectedFund();
+  if (!selectedFund || (funds.length === 1 && selectedFund.my_role === 'owner')) return null;
+  return <SwitcherButton funds={funds} selectedFund={selectedFund} />;
+}
