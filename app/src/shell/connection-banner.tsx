@@ -17,7 +17,10 @@ function subscribeToQueries(onChange: () => void): () => void {
 function listShownQueries(): Query[] {
   return queryClient
     .getQueryCache()
-    .findAll({ type: 'active', predicate: ({ state }) => state.data !== undefined });
+    .findAll({
+      type: 'active',
+      predicate: (query) => query.state.data !== undefined && !query.isStatic(),
+    });
 }
 
 function findRefreshError(): Error | null | undefined {

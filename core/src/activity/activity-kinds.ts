@@ -30,6 +30,8 @@ export const ACTIVITY_LABELS = {
   'fund.handed_over': 'Fund handed over',
   'fund.reopened': 'Fund reopened',
   'fund.updated': 'Fund edited',
+  'goal.removed': 'Yearly goal removed',
+  'goal.set': 'Yearly goal set',
   'grant.approval_withdrawn': 'Grant approval withdrawn',
   'grant.approved': 'Grant approved',
   'grant.cancelled': 'Grant cancelled',

@@ -35,3 +35,11 @@ export const DARK_PALETTE: Palette = {
   scrim: '#000000B3',
   charts: ['#9FE9C9', '#90630D', '#3A77AE', '#F08B5E', '#E6BBF5', '#7B7975'],
 };
+
+/** For text on the deep green of a cover, in both themes. */
+export const COVER_PALETTE: Palette = {
+  ...DARK_PALETTE,
+  canvas: LIGHT_PALETTE.accent,
+  ink: LIGHT_PALETTE.onAccent,
+  muted: '#DCC79B',
+};

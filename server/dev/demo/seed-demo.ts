@@ -8,6 +8,7 @@ import { HISTORY_DAYS, type Demo } from './demo';
 import { seedDiscovery } from './discovery';
 import { createDemoFunds } from './funds';
 import { seedGiving } from './giving';
+import { seedGoals } from './goals';
 import { limitInboxHistory, markOlderNotificationsRead } from './inboxes';
 import { seedLibrary } from './library';
 import { seedNonprofits } from './nonprofits';
@@ -21,6 +22,7 @@ const SEEDERS: readonly ((demo: Demo) => void)[] = [
   seedApplications,
   seedNonprofits,
   seedGiving,
+  seedGoals,
   seedLibrary,
   seedOccasions,
   seedDelegates,

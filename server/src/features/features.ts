@@ -15,6 +15,7 @@ import { flagsFeature } from './flags/routes';
 import { fundsFeature } from './funds/routes';
 import { grantLettersFeature } from './grant-letters/routes';
 import { grantsFeature } from './grants/routes';
+import { homeFeature } from './home/routes';
 import { libraryFeature } from './library/routes';
 import { membersFeature } from './members/routes';
 import { missionMatchesFeature } from './mission-matches/routes';
@@ -29,6 +30,7 @@ import { paymentsFeature } from './payments/routes';
 import { poolsFeature } from './pools/routes';
 import { queuesFeature } from './queues/routes';
 import { receiptsFeature } from './receipts/routes';
+import { reportsFeature } from './reports/routes';
 import { returnsFeature } from './returns/routes';
 import { schedulesFeature } from './schedules/routes';
 import { settingsFeature } from './settings/routes';
@@ -54,6 +56,7 @@ export const features: readonly Feature[] = [
   fundsFeature,
   grantLettersFeature,
   grantsFeature,
+  homeFeature,
   libraryFeature,
   membersFeature,
   missionMatchesFeature,
@@ -67,6 +70,7 @@ export const features: readonly Feature[] = [
   poolsFeature,
   queuesFeature,
   receiptsFeature,
+  reportsFeature,
   returnsFeature,
   schedulesFeature,
   settingsFeature,

@@ -1,19 +1,22 @@
 import { getTotalReceived } from '@philanthropy/core/funds/position';
 import type { Fund } from '@philanthropy/core/funds/schemas';
+import { homeEndpoints } from '@philanthropy/core/home/endpoints';
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useApiQuery } from '@/api/queries';
 import { FundGate } from '@/features/funds/fund-gate';
 import { canRecommend, useMyFunds } from '@/features/funds/selected-fund';
 import { useCurrentUser } from '@/session/current-user';
-import { useAmountFormatter } from '@/ui/amount';
 import { Button } from '@/ui/button';
-import { Figure } from '@/ui/figure';
-import { Panel, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { QueryView } from '@/views/query-view';
+import { FundFigures } from './fund-figures';
+import { GivingSection } from './giving-section';
+import { ImpactFeed } from './impact-feed';
 import { SetupStatus } from './setup-status';
 
 function FundHome({ fund }: { fund: Fund }): ReactNode {
-  const formatAmount = useAmountFormatter();
+  const dashboardQuery = useApiQuery(homeEndpoints.getDashboard, { fund_id: fund.id });
   const isGiving =
     fund.status === 'active' && (getTotalReceived(fund) > 0 || fund.available_minor < 0);
   const recommendButton = isGiving && canRecommend(fund) && (
@@ -21,22 +24,18 @@ function FundHome({ fund }: { fund: Fund }): ReactNode {
   );
   return (
     <Screen isWide isName eyebrow="Home" title={fund.name} actions={recommendButton}>
-      {fund.status === 'active' && (
-        <Panel>
-          <Row wrap gap="xl" align="flex-end" justify="space-between">
-            <Figure
-              isPrimary
-              label="Balance"
-              value={formatAmount(fund.balance_minor, fund.currency)}
-            />
-            <Figure
-              label="Available to recommend"
-              value={formatAmount(fund.available_minor, fund.currency)}
-            />
-          </Row>
-        </Panel>
-      )}
+      {fund.status === 'active' && <FundFigures fund={fund} dashboardQuery={dashboardQuery} />}
       {!isGiving && <SetupStatus fund={fund} />}
+      {(isGiving || fund.paid_minor > 0) && (
+        <QueryView query={dashboardQuery}>
+          {(dashboard) => (
+            <>
+              <GivingSection dashboard={dashboard} />
+              <ImpactFeed outcomes={dashboard.outcomes} />
+            </>
+          )}
+        </QueryView>
+      )}
     </Screen>
   );
 }
