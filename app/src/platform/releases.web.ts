@@ -23,6 +23,7 @@ export async function watchForRelease(
     if (isUpdate || isExternal) window.location.reload();
   });
   await workbox.register();
+  checkForRelease();
   setInterval(checkForRelease, HOUR_MS);
   document.addEventListener('visibilitychange', checkForRelease);
 }
