@@ -101,7 +101,7 @@ testWithOwnBuild(
     await visitor.page.waitForFunction(() => navigator.serviceWorker.controller);
 
     await appendFile(`${appOptions.webDirectory}/sw.js`, '\n// The next release.');
-    await visitor.page.reload();
+    await visitor.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     await expect(visitor.getText('A new version is ready.')).toBeVisible();
     await Promise.all([visitor.page.waitForEvent('load'), visitor.pressButton('Reload')]);
 

@@ -14,8 +14,6 @@ CREATE INDEX ON vettings (nonprofit_id, sequence);
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON vettings
   FOR EACH STATEMENT EXECUTE FUNCTION reject_change();
 
-CREATE INDEX nonprofits_by_expiry ON nonprofits (eligible_until, id) WHERE eligible_until IS NOT NULL;
-
 -- The audit log's order, alone and under each of its filters.
 CREATE INDEX ON activity (created_at, id);
 CREATE INDEX ON activity (kind, created_at, id);

@@ -3,7 +3,7 @@ import { Column } from '@/ui/layout';
 import { OptionRow, type Option } from '@/ui/option';
 import { OptionDialog, SelectButton } from '@/ui/select';
 import { SwitchRow } from '@/ui/switch-row';
-import { FieldFrame, useField, type FieldProps } from './field';
+import { FieldError, FieldFrame, useField, type FieldProps } from './field';
 
 interface ChoiceFieldProps<Values, Value> extends FieldProps<Values> {
   options: readonly Option<Value>[];
@@ -111,5 +111,22 @@ export function SwitchField<Values>(props: FieldProps<Values>): ReactNode {
       value={value}
       onChange={setValue}
     />
+  );
+}
+
+/** A statement that the user confirms. */
+export function CheckboxField<Values>(props: FieldProps<Values>): ReactNode {
+  const { value = false, setValue, error } = useField<boolean>(props);
+  return (
+    <Column gap="none">
+      <OptionRow
+        role="checkbox"
+        label={props.label}
+        description={props.hint}
+        isChecked={value}
+        onPress={() => setValue(!value)}
+      />
+      <FieldError message={error} />
+    </Column>
   );
 }

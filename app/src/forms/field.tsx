@@ -44,6 +44,15 @@ export function useField<Value>({
   };
 }
 
+export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  if (message === undefined) return null;
+  return (
+    <Text variant="small" tone="danger" role="alert">
+      {message}
+    </Text>
+  );
+}
+
 interface FieldFrameProps extends Pick<FieldProps<unknown>, 'label' | 'hint' | 'isOptional'> {
   error?: string;
   /** Short text at the right of the label, such as a character count. */
@@ -68,11 +77,7 @@ export function FieldFrame({
         </Text>
       </Row>
       {children}
-      {error !== undefined && (
-        <Text variant="small" tone="danger" role="alert">
-          {error}
-        </Text>
-      )}
+      <FieldError message={error} />
       {hint !== undefined && (
         <Text variant="small" tone="muted">
           {hint}

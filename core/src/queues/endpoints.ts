@@ -13,6 +13,7 @@ const queueCountsSchema = schema.object({
   payments: schema.integer(),
   suggestions: schema.integer(),
   vetting: schema.integer(),
+  expiring: schema.integer(),
 });
 export type QueueCounts = schema.Infer<typeof queueCountsSchema>;
 

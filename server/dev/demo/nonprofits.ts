@@ -1,7 +1,8 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
 import { favoriteEndpoints } from '@philanthropy/core/favorites/endpoints';
 import { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
-import { createNonprofit } from '../../test/support/giving-factories';
+import type { Nonprofit } from '@philanthropy/core/nonprofits/schemas';
+import { vettingEndpoints } from '@philanthropy/core/vetting/endpoints';
 import { HISTORY_DAYS, type Demo } from './demo';
 import { PLACES, PROGRAMMES } from './programmes';
 
@@ -28,18 +29,37 @@ function composeNonprofits({ random }: Demo): NonprofitInput[] {
   );
 }
 
+function vetNonprofit(demo: Demo, id: string, eligible: boolean): Promise<unknown> {
+  const basis = eligible
+    ? 'In good standing on the national register. Latest audited accounts reviewed.'
+    : 'The last two annual returns have not been filed.';
+  return demo.staff.call(vettingEndpoints.vetNonprofits, {
+    nonprofit_ids: [id],
+    eligible,
+    basis,
+    sanctions_checked: true,
+  });
+}
+
+async function addNonprofit(
+  demo: Demo,
+  { eligible, ...input }: NonprofitInput,
+): Promise<Nonprofit> {
+  const nonprofit = await demo.staff.call(nonprofitEndpoints.createNonprofit, input);
+  if (eligible !== undefined) await vetNonprofit(demo, nonprofit.id, eligible);
+  return nonprofit;
+}
+
 function seedRecipient(demo: Demo, input: NonprofitInput): void {
   demo.scheduleStep(HISTORY_DAYS + 5, async () => {
-    const nonprofit = await createNonprofit(demo, input);
+    const nonprofit = await addNonprofit(demo, { ...input, eligible: true });
     demo.recipients.push(nonprofit);
     for (
       let daysAgo = HISTORY_DAYS - REVETTING_INTERVAL_DAYS;
       daysAgo > 0;
       daysAgo -= REVETTING_INTERVAL_DAYS
     ) {
-      demo.scheduleStep(daysAgo, () =>
-        demo.staff.call(nonprofitEndpoints.updateNonprofit, { id: nonprofit.id, eligible: true }),
-      );
+      demo.scheduleStep(daysAgo, () => vetNonprofit(demo, nonprofit.id, true));
     }
   });
 }
@@ -49,12 +69,10 @@ export function seedNonprofits(demo: Demo): void {
     if (index % 3 === 0) {
       seedRecipient(demo, input);
     } else if (index % 29 === 0) {
-      demo.scheduleStep(demo.random.drawInteger(1, 9), () =>
-        createNonprofit(demo, { ...input, eligible: undefined }),
-      );
+      demo.scheduleStep(demo.random.drawInteger(1, 9), () => addNonprofit(demo, input));
     } else {
       demo.scheduleStep(demo.random.drawInteger(10, 355), () =>
-        createNonprofit(demo, { ...input, eligible: index % 7 !== 1 }),
+        addNonprofit(demo, { ...input, eligible: index % 7 !== 1 }),
       );
     }
   });

@@ -4,6 +4,7 @@ import { jobs } from '../../src/features/features';
 import { runDueJobs } from '../../src/jobs/worker';
 import type { RunningServer } from '../../test/support/account-factories';
 import { seedDelegates } from './delegates';
+import { seedAuditor } from './controls';
 import { HISTORY_DAYS, type Demo } from './demo';
 import { seedDiscovery } from './discovery';
 import { createDemoFunds } from './funds';
@@ -20,6 +21,7 @@ import { createRandom } from './random';
 const SEEDERS: readonly ((demo: Demo) => void)[] = [
   // Each feature adds its own.
   seedApplications,
+  seedAuditor,
   seedNonprofits,
   seedGiving,
   seedGoals,

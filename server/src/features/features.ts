@@ -1,6 +1,7 @@
 import type { Job } from '../jobs/job';
 import { sendMailJob } from '../jobs/send-mail';
 import { adjustmentsFeature } from './adjustments/routes';
+import { auditFeature } from './audit/routes';
 import { authFeature } from './auth/routes';
 import { booksFeature } from './books/routes';
 import { campaignsFeature } from './campaigns/routes';
@@ -32,17 +33,21 @@ import { queuesFeature } from './queues/routes';
 import { receiptsFeature } from './receipts/routes';
 import { reportsFeature } from './reports/routes';
 import { returnsFeature } from './returns/routes';
+import { reviewFlagsFeature } from './review-flags/routes';
 import { schedulesFeature } from './schedules/routes';
 import { settingsFeature } from './settings/routes';
 import { shortlistFeature } from './shortlist/routes';
+import { staffAccountsFeature } from './staff-accounts/routes';
 import { statementsFeature } from './statements/routes';
 import { successionFeature } from './succession/routes';
 import { suggestionsFeature } from './suggestions/routes';
 import { systemFeature } from './system/routes';
+import { vettingFeature } from './vetting/routes';
 import { workshopsFeature } from './workshops/routes';
 
 export const features: readonly Feature[] = [
   adjustmentsFeature,
+  auditFeature,
   authFeature,
   booksFeature,
   campaignsFeature,
@@ -72,13 +77,16 @@ export const features: readonly Feature[] = [
   receiptsFeature,
   reportsFeature,
   returnsFeature,
+  reviewFlagsFeature,
   schedulesFeature,
   settingsFeature,
   shortlistFeature,
+  staffAccountsFeature,
   statementsFeature,
   successionFeature,
   suggestionsFeature,
   systemFeature,
+  vettingFeature,
   workshopsFeature,
 ];
 

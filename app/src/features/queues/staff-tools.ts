@@ -3,6 +3,8 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Sprout from 'lucide-react-native/icons/sprout';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import ShieldUser from 'lucide-react-native/icons/shield-user';
 import Tags from 'lucide-react-native/icons/tags';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
@@ -77,5 +79,19 @@ export const STAFF_TOOLS: readonly StaffTool[] = [
     label: 'Causes',
     description: 'Extend the list of causes',
     icon: Tags,
+  },
+  {
+    group: 'Administration',
+    href: '/staff/team',
+    label: 'Team',
+    description: 'Staff and auditors',
+    icon: ShieldUser,
+  },
+  {
+    group: 'Administration',
+    href: '/staff/audit',
+    label: 'Audit log',
+    description: 'Who did what, and when',
+    icon: ScrollText,
   },
 ];

@@ -1,6 +1,7 @@
 import type { User } from '@philanthropy/core/members/schemas';
 import { recordActivity, type ActorContext } from '../../activity/record-activity';
 import { getNow, type Services } from '../../services';
+import { lockStaff, requireOtherStaff } from './require-other-staff';
 
 /** Makes the account of `email` an approved staff account, creating it if need be. */
 export function addStaff(
@@ -8,6 +9,7 @@ export function addStaff(
   { email, role }: { email: string; role: 'staff' | 'auditor' },
 ): Promise<User> {
   return context.db.transaction().execute(async (transaction) => {
+    await lockStaff(transaction);
     const rights = { role, status: 'approved', status_reason: null } as const;
     const user = await transaction
       .insertInto('users')
@@ -15,10 +17,13 @@ export function addStaff(
       .onConflict((conflict) => conflict.column('email').doUpdateSet(rights))
       .returningAll()
       .executeTakeFirstOrThrow();
+    if (role === 'auditor') await requireOtherStaff(transaction, user.id);
     await recordActivity(transaction, context, {
       kind: 'staff.added',
       subjectId: user.id,
       details: { role },
+      // The operator's command prints its own confirmation.
+      shouldAnnounce: context.caller !== undefined,
     });
     return user;
   });

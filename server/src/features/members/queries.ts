@@ -3,6 +3,7 @@ import type { Page } from '@philanthropy/core/api/page';
 import { createNotFoundError } from '@philanthropy/core/api/refusal';
 import type { memberEndpoints } from '@philanthropy/core/members/endpoints';
 import type { CurrentUser, User } from '@philanthropy/core/members/schemas';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database, Transaction } from '../../db/connect';
 import { buildContainsPattern } from '../../db/expressions';
 import { fetchPage } from '../../db/fetch-page';
@@ -55,4 +56,12 @@ export function searchUsers(
     direction: input.status === 'pending' ? 'asc' : 'desc',
     keys: { sequence: 'integer' },
   });
+}
+
+/** For staff screens: the name of the user in `idColumn`, or their address while they have none. */
+export function selectUserName(idColumn: string): RawBuilder<string | null> {
+  return sql<string | null>`(
+    SELECT coalesce(nullif(named.display_name, ''), named.email)
+    FROM users named WHERE named.id = ${sql.ref(idColumn)}
+  )`;
 }

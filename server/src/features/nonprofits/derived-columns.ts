@@ -1,8 +1,6 @@
 import { addMonths, type Day } from '@philanthropy/core/calendar/day';
 import { normalizeForSearch } from '@philanthropy/core/text/normalize-for-search';
 
-const VETTING_VALIDITY_MONTHS = 12;
-
 // Decomposition can multiply the length of a name, and a btree entry holds about 2,700 bytes.
 const MAX_SEARCH_TEXT_CHARACTERS = 600;
 
@@ -15,9 +13,10 @@ export function buildSearchText(name: string, registrationId: string | null): st
 export function buildVettingColumns(
   isEligible: boolean,
   today: Day,
+  validityMonths: number,
 ): { vetted_on: Day; eligible_until: Day | null } {
   return {
     vetted_on: today,
-    eligible_until: isEligible ? addMonths(today, VETTING_VALIDITY_MONTHS) : null,
+    eligible_until: isEligible ? addMonths(today, validityMonths) : null,
   };
 }

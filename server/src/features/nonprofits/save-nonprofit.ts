@@ -1,65 +1,64 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
 import { createNotFoundError } from '@philanthropy/core/api/refusal';
-import type { Day } from '@philanthropy/core/calendar/day';
 import type { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
 import type { Nonprofit } from '@philanthropy/core/nonprofits/schemas';
-import { sql, type Insertable } from 'kysely';
+import type { Insertable } from 'kysely';
 import { recordActivity } from '../../activity/record-activity';
 import type { Transaction } from '../../db/connect';
 import type { DB } from '../../db/tables';
-import { getToday, type CallerContext } from '../../services';
+import type { CallerContext } from '../../services';
 import { requireKnownCauses } from '../causes/queries';
-import { buildSearchText, buildVettingColumns } from './derived-columns';
+import { recordVetting } from '../vetting/vet-nonprofits';
+import { buildSearchText } from './derived-columns';
+import { publishThemes } from './publish-themes';
 import { getNonprofit } from './queries';
 import { canonicalizeRegion, getDefaultRegion } from './regions';
 
 type NonprofitInput = InputOf<typeof nonprofitEndpoints.createNonprofit>;
 
-function buildRow(
-  { eligible, ...input }: NonprofitInput,
-  today: Day,
-): Insertable<DB['nonprofits']> {
+function buildRow(input: Omit<NonprofitInput, 'eligible'>): Insertable<DB['nonprofits']> {
   const registration_id = input.registration_id || null;
   return {
     ...input,
-    ...(eligible === undefined ? {} : buildVettingColumns(eligible, today)),
     registration_id,
     region: input.region ? canonicalizeRegion(input.region) : getDefaultRegion(input.country),
     search_text: buildSearchText(input.name, registration_id),
   };
 }
 
-/** Adds the themes of those `nonprofitIds` that are vetted to the theme filter. */
-export async function publishThemes(
+/** `eligible` on a create or an edit counts as a vetting, with no basis or sanctions check recorded. */
+async function applyEligibility(
   transaction: Transaction,
-  nonprofitIds: readonly string[],
+  context: CallerContext,
+  id: string,
+  eligible: boolean | undefined,
 ): Promise<void> {
-  await sql`
-    INSERT INTO themes
-    SELECT DISTINCT unnest(themes) FROM nonprofits
-    WHERE id = ANY(${nonprofitIds}) AND vetted_on IS NOT NULL ORDER BY 1
-    ON CONFLICT DO NOTHING
-  `.execute(transaction);
+  if (eligible === undefined) return;
+  await recordVetting(transaction, context, {
+    nonprofit_ids: [id],
+    eligible,
+    basis: '',
+    sanctions_checked: false,
+  });
 }
 
 export async function createNonprofit(
   context: CallerContext,
-  input: NonprofitInput,
+  { eligible, ...input }: NonprofitInput,
 ): Promise<Nonprofit> {
   await requireKnownCauses(context.db, 'causes', input.causes);
 
   const nonprofit = await context.db.transaction().execute(async (transaction) => {
     const { id } = await transaction
       .insertInto('nonprofits')
-      .values(buildRow(input, getToday(context)))
+      .values(buildRow(input))
       .returning('id')
       .executeTakeFirstOrThrow();
-    await publishThemes(transaction, [id]);
     await recordActivity(transaction, context, {
       kind: 'nonprofit.created',
       subjectId: id,
-      details: { eligible: input.eligible },
     });
+    await applyEligibility(transaction, context, id, eligible);
     return { id };
   });
   return getNonprofit(context, nonprofit);
@@ -67,7 +66,7 @@ export async function createNonprofit(
 
 export async function updateNonprofit(
   context: CallerContext,
-  { id, ...changes }: InputOf<typeof nonprofitEndpoints.updateNonprofit>,
+  { id, eligible, ...changes }: InputOf<typeof nonprofitEndpoints.updateNonprofit>,
 ): Promise<Nonprofit> {
   await requireKnownCauses(context.db, 'causes', changes.causes);
 
@@ -88,15 +87,16 @@ export async function updateNonprofit(
 
     await transaction
       .updateTable('nonprofits')
-      .set(buildRow(merged, getToday(context)))
+      .set(buildRow(merged))
       .where('id', '=', id)
       .execute();
     await publishThemes(transaction, [id]);
     await recordActivity(transaction, context, {
       kind: 'nonprofit.updated',
       subjectId: id,
-      details: { fields: Object.keys(changes), eligible: changes.eligible },
+      details: { fields: Object.keys(changes) },
     });
+    await applyEligibility(transaction, context, id, eligible);
   });
   return getNonprofit(context, { id });
 }

@@ -7,6 +7,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { defineRoute } from '../../http/route';
 import { getToday, type Services } from '../../services';
 import type { Feature } from '../feature';
+import { isVettingExpiring } from '../vetting/queries';
 
 function countRows(rows: RawBuilder<unknown>): RawBuilder<number> {
   return sql<number>`(SELECT count(*) FROM (SELECT FROM ${rows} LIMIT ${MAX_QUEUE_COUNT}) waiting)`;
@@ -28,6 +29,7 @@ function getQueueCounts(services: Services): Promise<QueueCounts> {
         'suggestions',
       ),
       countRows(sql`nonprofits WHERE vetted_on IS NULL`).as('vetting'),
+      countRows(sql`nonprofits WHERE ${isVettingExpiring(services)}`).as('expiring'),
     ])
     .executeTakeFirstOrThrow();
 }

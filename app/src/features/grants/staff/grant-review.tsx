@@ -7,6 +7,7 @@ import { useApiQuery } from '@/api/queries';
 import { NonprofitFacts } from '@/features/nonprofits/nonprofit-facts';
 import { OutcomeRequestSection } from '@/features/outcome-requests/staff/outcome-request-section';
 import { StaffGrantOutcomes } from '@/features/outcomes/staff/staff-grant-outcomes';
+import { ReviewFlags } from '@/features/review-flags/review-flags';
 import { useAmountFormatter } from '@/ui/amount';
 import { Fact } from '@/ui/fact';
 import { Screen } from '@/ui/screen';
@@ -32,6 +33,9 @@ function ReviewPane({ grant }: { grant: GrantDetail }): ReactNode {
       actions={<StatusChip {...GRANT_STATUS_CHIPS[grant.status]} />}
     >
       <GrantTerms grant={grant} />
+      {(grant.status === 'submitted' || grant.status === 'approved') && (
+        <ReviewFlags grantId={grant.id} />
+      )}
       {fundQuery.data && nonprofitQuery.data && (
         <GrantDecisions grant={grant} fund={fundQuery.data} nonprofit={nonprofitQuery.data} />
       )}

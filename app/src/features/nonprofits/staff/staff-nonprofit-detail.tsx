@@ -2,7 +2,8 @@ import { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
 import { SuggestionReview } from '@/features/suggestions/staff/suggestion-review';
-import { ActionButton } from '@/forms/action-button';
+import { VettingButton } from '@/features/vetting/vetting-button';
+import { VettingHistory } from '@/features/vetting/vetting-history';
 import { useCanManage } from '@/session/current-user';
 import { DialogButton } from '@/ui/dialog-button';
 import { Row } from '@/ui/layout';
@@ -27,20 +28,7 @@ export function StaffNonprofitDetail({ id }: { id: string }): ReactNode {
         >
           {canManage && (
             <Row wrap>
-              <ActionButton
-                variant="filled"
-                label="Mark eligible"
-                endpoint={nonprofitEndpoints.updateNonprofit}
-                input={{ id, eligible: true }}
-                successMessage="Vetted as eligible."
-              />
-              <ActionButton
-                variant="danger"
-                label="Mark not eligible"
-                endpoint={nonprofitEndpoints.updateNonprofit}
-                input={{ id, eligible: false }}
-                successMessage="Vetted as not eligible."
-              />
+              <VettingButton label="Vet" nonprofitIds={[id]} />
               <DialogButton label="Edit" title="Edit nonprofit">
                 {(close) => <EditNonprofitForm nonprofit={nonprofit} onSuccess={close} />}
               </DialogButton>
@@ -48,6 +36,7 @@ export function StaffNonprofitDetail({ id }: { id: string }): ReactNode {
           )}
           <SuggestionReview nonprofit={nonprofit} />
           <NonprofitProfile nonprofit={nonprofit} />
+          <VettingHistory nonprofitId={id} />
         </Screen>
       )}
     </QueryView>
