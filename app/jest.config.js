@@ -8,6 +8,8 @@ const ESM_PACKAGES = [
   '@legendapp',
   'lucide-react-native',
   'dinero.js',
+  'marked',
+  'github-slugger',
 ];
 
 function defineProject(platform) {

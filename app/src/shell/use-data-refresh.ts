@@ -2,6 +2,7 @@ import { causeEndpoints } from '@philanthropy/core/causes/endpoints';
 import { contributionEndpoints } from '@philanthropy/core/contributions/endpoints';
 import { favoriteEndpoints } from '@philanthropy/core/favorites/endpoints';
 import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
+import { libraryEndpoints } from '@philanthropy/core/library/endpoints';
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { queryClient } from '@/api/query-client';
@@ -24,6 +25,7 @@ export function useDataRefresh(): void {
 
   useEffect(() => {
     void queryClient.prefetchQuery(buildQueryOptions(causeEndpoints.getCauses, {}));
+    void queryClient.prefetchQuery(buildQueryOptions(libraryEndpoints.getLibrary, {}));
     void queryClient.prefetchInfiniteQuery(buildListOptions(favoriteEndpoints.listFavorites, {}));
   }, []);
 

@@ -27,6 +27,8 @@ export interface ListRowProps {
   status?: Status;
   count?: number;
   icon?: Glyph;
+  /** Content at the left in place of an icon, such as a date. */
+  leading?: ReactNode;
   /** A control of its own at the right, outside the row's touch target. */
   accessory?: ReactNode;
   /** More content below the subtitle. */
@@ -44,10 +46,12 @@ function RowContent({
   status,
   count,
   icon,
+  leading,
   children,
 }: ListRowProps): ReactNode {
   return (
     <>
+      {leading}
       {icon && <Icon glyph={icon} tone="brass" />}
       <Column fill gap="xs">
         <Row justify="space-between" align="flex-start">

@@ -27,7 +27,6 @@ export const libraryEndpoints = {
     access: 'member',
     input: idSchema,
     output: resourceSchema,
-    isStoredOffline: true,
   }),
   getLibrary: defineEndpoint({
     method: 'GET',

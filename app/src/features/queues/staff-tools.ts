@@ -1,7 +1,10 @@
 import type { QueueCounts } from '@philanthropy/core/queues/endpoints';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Library from 'lucide-react-native/icons/library';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Presentation from 'lucide-react-native/icons/presentation';
 import Sprout from 'lucide-react-native/icons/sprout';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldUser from 'lucide-react-native/icons/shield-user';
@@ -65,6 +68,27 @@ export const STAFF_TOOLS: readonly StaffTool[] = [
     description: 'Publish nonprofits’ reports, and ask for late ones',
     icon: Sprout,
     queue: 'outcome_reports',
+  },
+  {
+    group: 'Programme',
+    href: '/staff/library',
+    label: 'Library',
+    description: 'Write and publish guides, case studies and videos',
+    icon: Library,
+  },
+  {
+    group: 'Programme',
+    href: '/staff/workshops',
+    label: 'Workshops',
+    description: 'Plan a series and see who registered',
+    icon: Presentation,
+  },
+  {
+    group: 'Programme',
+    href: '/staff/events',
+    label: 'Events',
+    description: 'Invite members and export guest lists',
+    icon: CalendarDays,
   },
   {
     group: 'Administration',

@@ -1,0 +1,1 @@
+export { StaffEventsScreen as default } from '@/features/events/staff/staff-events-screen';

@@ -1,0 +1,1 @@
+export { StaffWorkshopsScreen as default } from '@/features/workshops/staff/staff-workshops-screen';

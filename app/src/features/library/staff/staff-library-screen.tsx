@@ -1,0 +1,62 @@
+import { libraryEndpoints } from '@philanthropy/core/library/endpoints';
+import { useAtom } from 'jotai';
+import { useState, type ReactNode } from 'react';
+import { useApiList } from '@/api/queries';
+import { createStoredAtom } from '@/platform/stored-atoms';
+import { useCanManage } from '@/session/current-user';
+import { joinDetails } from '@/ui/list-row';
+import { buildOptions } from '@/ui/option';
+import { Tabs } from '@/ui/tabs';
+import { SearchInput } from '@/ui/text-input';
+import { useSelection } from '@/views/list-detail';
+import { RecordBrowser } from '@/views/record-browser';
+import { useSearchTerm } from '@/views/use-search-term';
+import { RESOURCE_KIND_LABELS } from '../labels';
+import { NewResourcePane } from './resource-editor';
+import { StaffResourceDetail } from './staff-resource-detail';
+
+const STATUS_OPTIONS = buildOptions({ published: 'Published', draft: 'Drafts' });
+const statusAtom = createStoredAtom<'published' | 'draft'>('staff-library-status', 'published');
+
+export function StaffLibraryScreen(): ReactNode {
+  const [status, setStatus] = useAtom(statusAtom);
+  const [searchText, setSearchText] = useState('');
+  const { replaceSelection } = useSelection();
+  const canManage = useCanManage();
+  const resources = useApiList(libraryEndpoints.listResources, {
+    status,
+    q: useSearchTerm(searchText),
+  });
+
+  function showDraft({ id }: { id: string }): void {
+    setStatus('draft');
+    replaceSelection(id);
+  }
+
+  return (
+    <RecordBrowser
+      title="Library"
+      backHref="/staff"
+      toolbar={
+        <>
+          <SearchInput label="Search the library" value={searchText} onChange={setSearchText} />
+          <Tabs options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+        </>
+      }
+      list={resources}
+      describeRow={({ title, kind, topics }) => ({
+        title,
+        subtitle: joinDetails(RESOURCE_KIND_LABELS[kind], topics.join(', ')),
+      })}
+      renderDetail={(id) => <StaffResourceDetail id={id} />}
+      create={
+        canManage && {
+          label: 'New resource',
+          render: () => <NewResourcePane onSuccess={showDraft} />,
+        }
+      }
+      placeholder="Choose a resource"
+      empty={{ title: 'No resources here', message: 'Look in the other tab, or write a new one.' }}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import { workshopEndpoints, type Workshop } from '@philanthropy/core/workshops/endpoints';
+import Presentation from 'lucide-react-native/icons/presentation';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useAllItems } from '@/api/queries';
+import { OccasionDetails } from '@/features/occasions/occasion-details';
+import { useDeviceTimeZone } from '@/platform/time-zone';
+import { EmptyState } from '@/ui/empty-state';
+import { ListRow } from '@/ui/list-row';
+import { ListScreen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { LIST_GUTTER, space } from '@/ui/theme';
+import { ListDetail, useSelection } from '@/views/list-detail';
+import { QueryView } from '@/views/query-view';
+import { describeWorkshopRow } from './describe-workshop-row';
+import { RegistrationControls } from './registration-controls';
+import { WorkshopPane } from './workshop-pane';
+
+const styles = StyleSheet.create({
+  seriesTitle: { paddingHorizontal: LIST_GUTTER, paddingTop: space.xl, paddingBottom: space.sm },
+});
+
+/** `workshops` is in time order, so the series that meets next comes first. */
+function SeriesList({ workshops }: { workshops: Workshop[] }): ReactNode {
+  const { selectedId, selectRecord } = useSelection();
+  const timeZone = useDeviceTimeZone();
+  const seriesNames = [...new Set(workshops.map((workshop) => workshop.series))];
+  return (
+    <ScrollView>
+      {workshops.length === 0 && (
+        <EmptyState
+          icon={Presentation}
+          title="No workshops are planned"
+          message="New series appear here. Until then, try a guide."
+        />
+      )}
+      {seriesNames.map((series) => (
+        <View key={series} role="group" aria-label={series}>
+          <Text variant="eyebrow" tone="muted" headingLevel={2} style={styles.seriesTitle}>
+            {series}
+          </Text>
+          {workshops
+            .filter((workshop) => workshop.series === series)
+            .map((workshop) => (
+              <ListRow
+                key={workshop.id}
+                {...describeWorkshopRow(workshop, timeZone)}
+                isSelected={workshop.id === selectedId}
+                onPress={() => selectRecord(workshop.id)}
+              />
+            ))}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+export function WorkshopsBrowser({ tabs }: { tabs: ReactNode }): ReactNode {
+  const workshopsQuery = useAllItems(workshopEndpoints.listWorkshops, {});
+
+  function renderDetail(id: string): ReactNode {
+    return (
+      <WorkshopPane id={id} listedWorkshop={workshopsQuery.data?.find((item) => item.id === id)}>
+        {(workshop) => (
+          <OccasionDetails occasion={workshop} location="Online">
+            <RegistrationControls workshop={workshop} />
+          </OccasionDetails>
+        )}
+      </WorkshopPane>
+    );
+  }
+
+  return (
+    <ListDetail renderDetail={renderDetail} placeholder={<EmptyState title="Choose a workshop" />}>
+      <ListScreen title="Learn" toolbar={tabs}>
+        <QueryView query={workshopsQuery}>
+          {(workshops) => <SeriesList workshops={workshops} />}
+        </QueryView>
+      </ListScreen>
+    </ListDetail>
+  );
+}
