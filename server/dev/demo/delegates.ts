@@ -1,11 +1,6 @@
-import { delegateEndpoints, type DelegateRole } from '@philanthropy/core/delegates/endpoints';
 import { successionEndpoints } from '@philanthropy/core/succession/endpoints';
-import type { OwnedFund } from '../../test/support/giving-factories';
+import { inviteDelegate } from '../../test/support/delegate-steps';
 import type { Demo } from './demo';
-
-function inviteDelegate(fund: OwnedFund, email: string, role: DelegateRole): Promise<unknown> {
-  return fund.owner.call(delegateEndpoints.inviteDelegate, { id: fund.id, email, role });
-}
 
 /** Unanswered invitations, to an applicant and to an advisor, and a named successor. */
 export function seedDelegates(demo: Demo): void {
