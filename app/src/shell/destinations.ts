@@ -2,6 +2,7 @@ import type { FlagName } from '@philanthropy/core/api/endpoint';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Compass from 'lucide-react-native/icons/compass';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import House from 'lucide-react-native/icons/house';
@@ -34,6 +35,7 @@ export const DESTINATIONS: readonly Destination[] = [
   { group: 'Giving', href: '/', label: 'Home', icon: House },
   { group: 'Giving', href: '/fund', label: 'Fund & history', shortLabel: 'Fund', icon: Landmark },
   { group: 'Giving', href: '/discover', label: 'Discover', icon: Compass },
+  { group: 'Giving', href: '/reports', label: 'Reports', icon: ChartPie },
   { group: 'Giving', href: '/favorites', label: 'Favorites', icon: Star },
   { group: 'Network', href: '/learn', label: 'Learn', icon: BookOpen },
   { group: 'Network', href: '/events', label: 'Events', icon: CalendarDays },

@@ -27,6 +27,7 @@ const useStyles = createStyleHook((palette) => ({
   },
   phoneSheet: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   tallSheet: { height: 640 },
+  wideSheet: { maxWidth: 760 },
   header: { paddingLeft: space.xl, paddingRight: space.md, paddingVertical: space.md },
   body: { gap: space.lg, paddingHorizontal: space.xl, paddingBottom: space.xl },
   toolbar: { paddingHorizontal: space.xl, paddingBottom: space.md },
@@ -45,10 +46,19 @@ export interface DialogProps {
   /** Fixed above the scrolling content. It also fixes the height, so filtering does not resize the dialog. */
   toolbar?: ReactNode;
   footer?: ReactNode;
+  /** For content in two columns. */
+  isWide?: boolean;
 }
 
 /** A modal that is open while it is mounted: centred on a tablet, a bottom sheet on a phone. */
-export function Dialog({ title, onClose, children, toolbar, footer }: DialogProps): ReactNode {
+export function Dialog({
+  title,
+  onClose,
+  children,
+  toolbar,
+  footer,
+  isWide,
+}: DialogProps): ReactNode {
   const styles = useStyles();
   const isPhone = useLayout() === 'phone';
   const insets = useSafeAreaInsets();
@@ -73,6 +83,7 @@ export function Dialog({ title, onClose, children, toolbar, footer }: DialogProp
         <View
           style={[
             styles.sheet,
+            isWide && styles.wideSheet,
             Boolean(toolbar) && styles.tallSheet,
             isPhone && [styles.phoneSheet, { paddingBottom: insets.bottom }],
           ]}

@@ -2,7 +2,7 @@ import { sumMinor, toMinor, type Minor } from '../money/minor';
 import { getSharePercent } from '../pools/rules';
 import type { GivingSummary, Report } from './schemas';
 
-const NAMED_SLICE_COUNT = 5;
+export const NAMED_SLICE_COUNT = 5;
 const OTHER_CAUSE = 'other';
 
 export interface CauseSlice {

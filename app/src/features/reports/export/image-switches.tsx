@@ -1,0 +1,39 @@
+import type { ImageOptions } from '@philanthropy/core/reports/image-content';
+import type { Report } from '@philanthropy/core/reports/schemas';
+import type { ReactNode } from 'react';
+import { Column } from '@/ui/layout';
+import { SwitchRow } from '@/ui/switch-row';
+
+interface ImageSwitchesProps {
+  report: Report;
+  options: ImageOptions;
+  onChange: (options: ImageOptions) => void;
+}
+
+export function ImageSwitches({ report, options, onChange }: ImageSwitchesProps): ReactNode {
+  const hasAnonymousGrants = report.anonymous_grant_count > 0;
+  const hasAnonymousRecipients =
+    hasAnonymousGrants || report.outcomes.some((outcome) => outcome.is_anonymous);
+  const bindSwitch = (name: keyof ImageOptions) => ({
+    value: options[name],
+    onChange: (value: boolean) => onChange({ ...options, [name]: value }),
+  });
+  return (
+    <Column gap="xs">
+      <SwitchRow label="Fund name" {...bindSwitch('includesFundName')} />
+      <SwitchRow
+        label="Amounts"
+        description={hasAnonymousGrants ? 'A nonprofit may recognise its own.' : undefined}
+        {...bindSwitch('includesAmounts')}
+      />
+      <SwitchRow label="Recipients and outcomes" {...bindSwitch('includesRecipients')} />
+      {hasAnonymousRecipients && options.includesRecipients && (
+        <SwitchRow
+          label="Also of anonymous grants"
+          description="This reveals that you gave to them."
+          {...bindSwitch('includesAnonymousRecipients')}
+        />
+      )}
+    </Column>
+  );
+}
