@@ -11,6 +11,7 @@ const FIELDS_BY_REFUSAL: Partial<Record<Refusal['error'], string>> = {
   below_minimum: 'amount_minor',
   insufficient_available: 'amount_minor',
   invalid_code: 'code',
+  return_exceeds_grant: 'amount_minor',
 };
 
 /** The name under which a form holds a message that belongs to no field. */

@@ -1,4 +1,4 @@
-import { defineEndpoint } from '../api/endpoint';
+import { defineEndpoint, fundIdField } from '../api/endpoint';
 import { createPageSchema, pageFields } from '../api/page';
 import * as schema from '../api/schema';
 import { reasonSchema } from '../api/transition';
@@ -36,5 +36,14 @@ export const returnEndpoints = {
     access: { fundRole: 'view', fundOf: 'grant', allowsStaff: true },
     input: schema.object({ id: schema.uuid(), ...pageFields }),
     output: createPageSchema(grantReturnSchema),
+  }),
+  getReturnedTotal: defineEndpoint({
+    method: 'GET',
+    path: '/fund/returned',
+    summary: 'Read the total of all payments that came back to a fund',
+    access: { fundRole: 'view', allowsStaff: true },
+    input: schema.object(fundIdField),
+    output: schema.object({ returned_minor: schema.minor() }),
+    isStoredOffline: true,
   }),
 };

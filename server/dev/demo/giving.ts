@@ -12,7 +12,7 @@ import { PROGRAMMES } from './programmes';
 
 const GRANT_AMOUNTS_MAJOR = [1500, 2500, 4000, 5000, 7500, 10_000, 12_500, 18_000, 30_000];
 
-async function recommendGrant(
+export async function recommendGrant(
   demo: Demo,
   fund: OwnedFund,
   recommender = fund.owner,
@@ -34,7 +34,7 @@ async function recommendGrant(
   });
 }
 
-function approveGrant(demo: Demo, { id }: Grant): Promise<Grant> {
+export function approveGrant(demo: Demo, { id }: Grant): Promise<Grant> {
   return demo.staff.call(grantEndpoints.reviewGrant, { id, status: 'approved' });
 }
 

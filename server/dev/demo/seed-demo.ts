@@ -3,6 +3,7 @@ import type { Pool } from 'pg';
 import { jobs } from '../../src/features/features';
 import { runDueJobs } from '../../src/jobs/worker';
 import type { RunningServer } from '../../test/support/account-factories';
+import { seedBooks } from './books';
 import { seedDelegates } from './delegates';
 import { seedAuditor } from './controls';
 import { HISTORY_DAYS, type Demo } from './demo';
@@ -24,6 +25,7 @@ const SEEDERS: readonly ((demo: Demo) => void)[] = [
   seedAuditor,
   seedNonprofits,
   seedGiving,
+  seedBooks,
   seedGoals,
   seedLibrary,
   seedOccasions,

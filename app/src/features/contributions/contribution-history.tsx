@@ -1,8 +1,10 @@
 import { contributionEndpoints } from '@philanthropy/core/contributions/endpoints';
+import { CONTRIBUTION_ID_PREFIX } from '@philanthropy/core/contributions/path';
 import type { ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
 import { useAmountFormatter } from '@/ui/amount';
 import { ListRow } from '@/ui/list-row';
+import { useSelection } from '@/views/list-detail';
 import { PagedList } from '@/views/paged-list';
 import { describeContributionRow } from './describe-contribution-row';
 
@@ -14,6 +16,7 @@ export function ContributionHistory({
   year?: number;
 }): ReactNode {
   const formatAmount = useAmountFormatter();
+  const { selectedId, selectRecord } = useSelection();
   const contributions = useApiList(contributionEndpoints.listContributions, {
     fund_id: fundId,
     year,
@@ -22,11 +25,15 @@ export function ContributionHistory({
     <PagedList
       list={contributions}
       renderItem={(contribution) => (
-        <ListRow {...describeContributionRow(contribution, formatAmount)} />
+        <ListRow
+          {...describeContributionRow(contribution, formatAmount)}
+          isSelected={CONTRIBUTION_ID_PREFIX + contribution.id === selectedId}
+          onPress={() => selectRecord(CONTRIBUTION_ID_PREFIX + contribution.id)}
+        />
       )}
       empty={{
         title: year ? `No contributions in ${year}` : 'No contributions yet',
-        message: 'Money appears here once the advisory team has recorded it.',
+        message: 'The fund’s overview says how to add money. It appears here once it has arrived.',
       }}
     />
   );

@@ -2,6 +2,13 @@ import type { Contribution } from '@philanthropy/core/contributions/endpoints';
 import { formatLocalDay } from '@/platform/locale';
 import type { AmountFormatter } from '@/ui/amount';
 import { joinDetails, type ListRowProps } from '@/ui/list-row';
+import type { Status } from '@/ui/status-chip';
+
+export function getContributionStatus({ reversed_on, replacement_id }: Contribution): Status {
+  if (replacement_id) return { label: 'Replaced', tone: 'muted' };
+  if (reversed_on) return { label: 'Reversed', tone: 'danger' };
+  return { label: 'Received', tone: 'positive' };
+}
 
 export function describeContributionRow(
   contribution: Contribution,
@@ -9,8 +16,11 @@ export function describeContributionRow(
 ): ListRowProps {
   return {
     title: contribution.donor_name,
-    subtitle: joinDetails(formatLocalDay(contribution.received_on), contribution.note),
+    subtitle: joinDetails(
+      formatLocalDay(contribution.received_on),
+      contribution.reversal_reason ?? contribution.note,
+    ),
     value: formatAmount(contribution.amount_minor, contribution.currency),
-    status: { label: 'Received', tone: 'positive' },
+    status: getContributionStatus(contribution),
   };
 }

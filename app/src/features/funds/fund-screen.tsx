@@ -1,7 +1,10 @@
+import { CONTRIBUTION_ID_PREFIX } from '@philanthropy/core/contributions/path';
 import type { Fund } from '@philanthropy/core/funds/schemas';
 import { useAtomValue } from 'jotai';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { AdjustmentHistory } from '@/features/adjustments/adjustment-history';
+import { ContributionDetail } from '@/features/contributions/contribution-detail';
 import { ContributionHistory } from '@/features/contributions/contribution-history';
 import { GrantDetail } from '@/features/grants/grant-detail';
 import { GrantHistory } from '@/features/grants/grant-history';
@@ -41,11 +44,17 @@ function BalanceSummary({ fund }: { fund: Fund }): ReactNode {
 function FundHistory({ fund }: { fund: Fund }): ReactNode {
   const { tab, ...filters } = useAtomValue(historyFiltersAtom);
   const overview = <FundOverview fund={fund} />;
+
+  function renderDetail(id: string): ReactNode {
+    if (id === OVERVIEW_ID) return overview;
+    if (id.startsWith(CONTRIBUTION_ID_PREFIX)) {
+      return <ContributionDetail id={id.slice(CONTRIBUTION_ID_PREFIX.length)} />;
+    }
+    return <GrantDetail id={id} />;
+  }
+
   return (
-    <ListDetail
-      placeholder={overview}
-      renderDetail={(id) => (id === OVERVIEW_ID ? overview : <GrantDetail id={id} />)}
-    >
+    <ListDetail placeholder={overview} renderDetail={renderDetail}>
       <ListScreen
         title={TITLE}
         toolbar={
@@ -57,6 +66,7 @@ function FundHistory({ fund }: { fund: Fund }): ReactNode {
       >
         {tab === 'grants' && <GrantHistory fund={fund} filters={filters} />}
         {tab === 'contributions' && <ContributionHistory fundId={fund.id} year={filters.year} />}
+        {tab === 'adjustments' && <AdjustmentHistory fund={fund} />}
       </ListScreen>
     </ListDetail>
   );

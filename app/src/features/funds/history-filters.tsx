@@ -11,7 +11,7 @@ import { buildOptions, buildPlainOptions } from '@/ui/option';
 import { buildStatusOptions } from '@/ui/status-chip';
 import { Tabs } from '@/ui/tabs';
 
-const TAB_LABELS = { grants: 'Grants', contributions: 'Contributions' };
+const TAB_LABELS = { grants: 'Grants', contributions: 'Contributions', adjustments: 'Adjustments' };
 
 interface HistoryFilterValues {
   tab: keyof typeof TAB_LABELS;
@@ -35,30 +35,32 @@ export function HistoryFilters({ fundId }: { fundId: string }): ReactNode {
         value={filters.tab}
         onChange={(tab) => setFilters({ ...filters, tab })}
       />
-      <FilterBar>
-        <FilterSelect
-          label="Year"
-          options={buildPlainOptions(years)}
-          value={filters.year}
-          onChange={(year) => setFilters({ ...filters, year })}
-        />
-        {filters.tab === 'grants' && (
-          <>
-            <FilterSelect
-              label="Status"
-              options={buildStatusOptions(GRANT_STATUS_CHIPS)}
-              value={filters.status}
-              onChange={(status) => setFilters({ ...filters, status })}
-            />
-            <FilterSelect
-              label="Cause"
-              options={causeOptions}
-              value={filters.cause}
-              onChange={(cause) => setFilters({ ...filters, cause })}
-            />
-          </>
-        )}
-      </FilterBar>
+      {filters.tab !== 'adjustments' && (
+        <FilterBar>
+          <FilterSelect
+            label="Year"
+            options={buildPlainOptions(years)}
+            value={filters.year}
+            onChange={(year) => setFilters({ ...filters, year })}
+          />
+          {filters.tab === 'grants' && (
+            <>
+              <FilterSelect
+                label="Status"
+                options={buildStatusOptions(GRANT_STATUS_CHIPS)}
+                value={filters.status}
+                onChange={(status) => setFilters({ ...filters, status })}
+              />
+              <FilterSelect
+                label="Cause"
+                options={causeOptions}
+                value={filters.cause}
+                onChange={(cause) => setFilters({ ...filters, cause })}
+              />
+            </>
+          )}
+        </FilterBar>
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { Grant } from '@philanthropy/core/grants/schemas';
 import type { ReactNode } from 'react';
 import { useCauses } from '@/features/causes/use-causes';
+import { ReturnFacts } from '@/features/returns/return-facts';
 import { formatLocalDay } from '@/platform/locale';
 import { useAmountFormatter } from '@/ui/amount';
 import { Fact } from '@/ui/fact';
@@ -20,6 +21,7 @@ export function GrantTerms({ grant }: { grant: Grant }): ReactNode {
       <Fact label="Use">{RESTRICTION_LABELS[grant.restriction]}</Fact>
       <Fact label="Cause">{getCauseLabel(grant.cause)}</Fact>
       <Fact label="Paid on">{grant.paid_on && formatLocalDay(grant.paid_on)}</Fact>
+      <ReturnFacts grant={grant} />
     </Column>
   );
 }

@@ -2,6 +2,7 @@ import { isFundOpen } from '@philanthropy/core/funds/rules';
 import type { Fund } from '@philanthropy/core/funds/schemas';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { PayInSection } from '@/features/contributions/pay-in-section';
 import { FUND_STATUS_CHIPS } from '@/features/funds/labels';
 import { Button } from '@/ui/button';
 import { Panel, Row } from '@/ui/layout';
@@ -41,6 +42,7 @@ export function SetupStatus({ fund }: { fund: Fund }): ReactNode {
       </Row>
       {fund.status_reason !== null && <Text>{fund.status_reason}</Text>}
       {isFundOpen(fund) && <Timeline steps={steps} />}
+      <PayInSection fund={fund} />
       <Row wrap>
         {!isFundOpen(fund) && fund.my_role === 'owner' && (
           <Button

@@ -1,7 +1,10 @@
 import type { QueueCounts } from '@philanthropy/core/queues/endpoints';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Building from 'lucide-react-native/icons/building';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Library from 'lucide-react-native/icons/library';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Presentation from 'lucide-react-native/icons/presentation';
@@ -70,6 +73,21 @@ export const STAFF_TOOLS: readonly StaffTool[] = [
     queue: 'outcome_reports',
   },
   {
+    group: 'Books',
+    href: '/staff/books',
+    label: 'The books',
+    description: 'Bank totals, dormant funds and open data',
+    icon: Landmark,
+  },
+  {
+    group: 'Books',
+    href: '/staff/payments',
+    label: 'Payment runs',
+    description: 'Export approved grants and mark them paid',
+    icon: Banknote,
+    queue: 'payments',
+  },
+  {
     group: 'Programme',
     href: '/staff/library',
     label: 'Library',
@@ -96,6 +114,13 @@ export const STAFF_TOOLS: readonly StaffTool[] = [
     label: 'Members',
     description: 'Find, suspend and reinstate',
     icon: Users,
+  },
+  {
+    group: 'Administration',
+    href: '/staff/organisation',
+    label: 'Organisation',
+    description: 'Legal details, pay-in instructions and controls',
+    icon: Building,
   },
   {
     group: 'Administration',

@@ -1,9 +1,11 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
 import type { Page } from '@philanthropy/core/api/page';
+import type { Minor } from '@philanthropy/core/money/minor';
 import type { GrantReturn, returnEndpoints } from '@philanthropy/core/returns/endpoints';
 import type { Database } from '../../db/connect';
+import { sumAmounts } from '../../db/expressions';
 import { fetchPage } from '../../db/fetch-page';
-import type { Services } from '../../services';
+import type { FundContext, Services } from '../../services';
 
 export function selectReturns(db: Database, grantId: string) {
   return db.selectFrom('grant_returns').selectAll().where('grant_id', '=', grantId);
@@ -17,4 +19,12 @@ export function listReturns(
     direction: 'asc',
     keys: { sequence: 'integer' },
   });
+}
+
+export function getReturnedTotal({ db, fundId }: FundContext): Promise<{ returned_minor: Minor }> {
+  return db
+    .selectFrom('grant_returns')
+    .select(sumAmounts('amount_minor').as('returned_minor'))
+    .where('fund_id', '=', fundId)
+    .executeTakeFirstOrThrow();
 }

@@ -1,24 +1,79 @@
-import { contributionEndpoints } from '@philanthropy/core/contributions/endpoints';
-import type { ReactNode } from 'react';
+import {
+  contributionEndpoints,
+  type Contribution,
+} from '@philanthropy/core/contributions/endpoints';
+import type { Fund } from '@philanthropy/core/funds/schemas';
+import { useState, type ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
+import { useCanManageFund } from '@/features/funds/staff/use-can-manage-fund';
 import { useAmountFormatter } from '@/ui/amount';
+import { Button } from '@/ui/button';
+import { Dialog } from '@/ui/dialog';
 import { Section } from '@/ui/section';
 import { InlineList } from '@/views/paged-list';
+import { ContributionFacts } from '../contribution-facts';
 import { describeContributionRow } from '../describe-contribution-row';
+import { CorrectionForm } from './contribution-form';
+import { ReversalForm } from './reversal-form';
 
-export function ContributionsSection({ fundId }: { fundId: string }): ReactNode {
+const STEP_TITLES = {
+  view: 'Contribution',
+  correct: 'Correct contribution',
+  reverse: 'Reverse contribution',
+};
+
+interface ContributionDialogProps {
+  fund: Fund;
+  contribution: Contribution;
+  onClose: () => void;
+}
+
+function ContributionDialog({ fund, contribution, onClose }: ContributionDialogProps): ReactNode {
+  const [step, setStep] = useState<keyof typeof STEP_TITLES>('view');
+  const canChange = useCanManageFund(fund) && contribution.reversed_on === null;
+  const actions = canChange && (
+    <>
+      <Button label="Correct" onPress={() => setStep('correct')} />
+      <Button variant="danger" label="Reverse" onPress={() => setStep('reverse')} />
+    </>
+  );
+  return (
+    <Dialog title={STEP_TITLES[step]} onClose={onClose}>
+      {step === 'view' && <ContributionFacts contribution={contribution} actions={actions} />}
+      {step === 'correct' && (
+        <CorrectionForm fund={fund} original={contribution} onSuccess={onClose} />
+      )}
+      {step === 'reverse' && (
+        <ReversalForm fund={fund} contribution={contribution} onSuccess={onClose} />
+      )}
+    </Dialog>
+  );
+}
+
+export function ContributionsSection({ fund }: { fund: Fund }): ReactNode {
   const formatAmount = useAmountFormatter();
+  const [openContribution, setOpenContribution] = useState<Contribution>();
   const contributions = useApiList(contributionEndpoints.listContributions, {
-    fund_id: fundId,
+    fund_id: fund.id,
     limit: 5,
   });
   return (
     <Section title="Contributions">
       <InlineList
         list={contributions}
-        describeRow={(contribution) => describeContributionRow(contribution, formatAmount)}
+        describeRow={(contribution) => ({
+          ...describeContributionRow(contribution, formatAmount),
+          onPress: () => setOpenContribution(contribution),
+        })}
         emptyMessage="None yet."
       />
+      {openContribution && (
+        <ContributionDialog
+          fund={fund}
+          contribution={openContribution}
+          onClose={() => setOpenContribution(undefined)}
+        />
+      )}
     </Section>
   );
 }

@@ -1,7 +1,9 @@
+import { contributionEndpoints } from '@philanthropy/core/contributions/endpoints';
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
+import { ClosingSection } from '@/features/closing/closing-section';
 import { ContributionsSection } from '@/features/contributions/staff/contributions-section';
 import { GrantsSection } from '@/features/grants/grants-section';
 import { FundPeopleSections } from '@/features/succession/staff/fund-people-sections';
@@ -11,19 +13,21 @@ import { Screen } from '@/ui/screen';
 import { StatusChip } from '@/ui/status-chip';
 import { QueryView } from '@/views/query-view';
 import { BalanceSection } from '../balance-section';
+import { DocumentsSection } from '../documents-section';
 import { FUND_STATUS_CHIPS } from '../labels';
 import { MissionSection } from '../mission-section';
 import { FundActions } from './fund-actions';
 
 export function StaffFundDetail({ id }: { id: string }): ReactNode {
   const fundQuery = useApiQuery(fundEndpoints.getFund, { fund_id: id });
+  const payInDetails = useApiQuery(contributionEndpoints.getPayInDetails, { fund_id: id }).data;
   return (
     <QueryView query={fundQuery}>
       {(fund) => (
         <Screen
           isName
           title={fund.name}
-          subtitle={joinDetails(fund.owner_name, fund.currency)}
+          subtitle={joinDetails(fund.owner_name, fund.currency, payInDetails?.reference)}
           actions={<StatusChip {...FUND_STATUS_CHIPS[fund.status]} />}
         >
           {fund.status_reason !== null && <Notice message={fund.status_reason} />}
@@ -31,7 +35,7 @@ export function StaffFundDetail({ id }: { id: string }): ReactNode {
           {(fund.status === 'active' || fund.status === 'closed') && (
             <>
               <BalanceSection fund={fund} />
-              <ContributionsSection fundId={id} />
+              <ContributionsSection fund={fund} />
               <GrantsSection
                 title="Grants"
                 fundId={id}
@@ -39,8 +43,10 @@ export function StaffFundDetail({ id }: { id: string }): ReactNode {
               />
             </>
           )}
+          <DocumentsSection fund={fund} />
           <MissionSection fund={fund} />
           <FundPeopleSections fund={fund} />
+          <ClosingSection fund={fund} />
         </Screen>
       )}
     </QueryView>

@@ -7,25 +7,24 @@ import type { Grant } from '@philanthropy/core/grants/schemas';
 import type { Nonprofit } from '@philanthropy/core/nonprofits/schemas';
 import type { ReactNode } from 'react';
 import { describeRefusal } from '@/api/describe-error';
+import { RecordReturnButton } from '@/features/returns/staff/record-return-button';
 import { ActionButton } from '@/forms/action-button';
 import { ReasonButton } from '@/forms/reason-button';
-import { DialogButton } from '@/ui/dialog-button';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { useGrantActor } from '../use-grant-actor';
-import { PaymentForm } from './payment-form';
+import { PaymentDecisions } from './payment-decisions';
 
-export function GrantDecisions({
-  grant,
-  fund,
-  nonprofit,
-}: {
+interface GrantDecisionsProps {
   grant: Grant;
   fund: Fund;
   nonprofit: Nonprofit;
-}): ReactNode {
+}
+
+export function GrantDecisions({ grant, fund, nonprofit }: GrantDecisionsProps): ReactNode {
   const actor = useGrantActor(fund.id);
   const { id, status } = grant;
+  if (status === 'paid') return <RecordReturnButton grant={grant} fund={fund} />;
   if (status !== 'submitted' && status !== 'approved') return null;
 
   const isAllowed = (name: keyof typeof GRANT_TRANSITIONS): boolean =>
@@ -36,8 +35,8 @@ export function GrantDecisions({
   return (
     <Column>
       {refusal && <Notice tone="caution" message={describeRefusal(refusal)} />}
-      <Row wrap>
-        {isAllowed('approve') && (
+      {isAllowed('approve') && (
+        <Row wrap>
           <ActionButton
             variant="filled"
             label="Approve"
@@ -46,8 +45,6 @@ export function GrantDecisions({
             input={{ id, status: 'approved' }}
             successMessage="Grant approved."
           />
-        )}
-        {isAllowed('decline') && (
           <ReasonButton
             label="Decline"
             title="Decline grant"
@@ -57,24 +54,9 @@ export function GrantDecisions({
             reasonField="decline_reason"
             successMessage="Grant declined."
           />
-        )}
-        {isAllowed('pay') && (
-          <DialogButton variant="filled" label="Mark paid" isDisabled={isBlocked}>
-            {(close) => <PaymentForm grant={grant} onSuccess={close} />}
-          </DialogButton>
-        )}
-        {isAllowed('withdrawApproval') && (
-          <ReasonButton
-            label="Withdraw approval"
-            title="Withdraw approval"
-            message="The grant goes back to review, where it can be declined. The member will read your reason."
-            endpoint={grantEndpoints.withdrawApproval}
-            input={{ id }}
-            reasonField="reason"
-            successMessage="Approval withdrawn."
-          />
-        )}
-      </Row>
+        </Row>
+      )}
+      {isAllowed('pay') && <PaymentDecisions grantId={id} isBlocked={isBlocked} />}
     </Column>
   );
 }

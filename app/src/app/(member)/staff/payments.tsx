@@ -1,0 +1,1 @@
+export { PaymentRunsScreen as default } from '@/features/payments/payment-runs-screen';

@@ -1,0 +1,70 @@
+import { closingEndpoints } from '@philanthropy/core/closing/endpoints';
+import type { Fund } from '@philanthropy/core/funds/schemas';
+import { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
+import { useState, type ReactNode } from 'react';
+import { useApiList } from '@/api/queries';
+import { RadioField } from '@/forms/choice-fields';
+import { Form } from '@/forms/form';
+import { useApiForm } from '@/forms/use-api-form';
+import { formatVisibleAmount } from '@/ui/amount';
+import { joinDetails } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { SearchInput } from '@/ui/text-input';
+import { QueryView } from '@/views/query-view';
+import { useSearchTerm } from '@/views/use-search-term';
+
+const MAX_OPTION_COUNT = 5;
+
+export function ClosingGrantForm({
+  fund,
+  onSuccess,
+}: {
+  fund: Fund;
+  onSuccess: () => void;
+}): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  const nonprofits = useApiList(nonprofitEndpoints.searchNonprofits, {
+    q: useSearchTerm(searchText),
+  });
+  const options = (nonprofits.data ?? [])
+    .filter((nonprofit) => nonprofit.eligible)
+    .slice(0, MAX_OPTION_COUNT)
+    .map(({ id, name, region, registration_id }) => ({
+      value: id,
+      label: name,
+      description: joinDetails(region, registration_id),
+    }));
+  const form = useApiForm({
+    endpoint: closingEndpoints.enterClosingGrant,
+    defaultValues: { id: fund.id },
+    successMessage: 'Closing grant entered. It now waits for review.',
+    onSuccess,
+  });
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    // A recipient that the new search hides must not stay chosen.
+    form.setValue('nonprofit_id', null);
+  }
+
+  return (
+    <Form form={form} submitLabel="Submit closing grant">
+      <Text>
+        This gives the last {formatVisibleAmount(fund.available_minor, fund.currency)}, anonymously
+        and for general support. Agree the recipient with the owner first.
+      </Text>
+      <SearchInput label="Search nonprofits" value={searchText} onChange={changeSearchText} />
+      <QueryView query={nonprofits}>
+        {() => (
+          <RadioField
+            form={form}
+            name="nonprofit_id"
+            label="Recipient"
+            options={options}
+            hint={options.length === 0 ? 'No eligible nonprofits match.' : undefined}
+          />
+        )}
+      </QueryView>
+    </Form>
+  );
+}

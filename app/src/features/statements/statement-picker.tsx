@@ -1,0 +1,87 @@
+import { addMonths, getQuarter, getYear, type Day } from '@philanthropy/core/calendar/day';
+import { getPeriodRange, type DayRange } from '@philanthropy/core/calendar/period';
+import { statementEndpoints } from '@philanthropy/core/statements/endpoints';
+import { checkStatementDays } from '@philanthropy/core/statements/rules';
+import { useState, type ReactNode } from 'react';
+import { DownloadButton } from '@/forms/download-button';
+import { FieldFrame } from '@/forms/field';
+import { toFieldMessages, validateFormValues } from '@/forms/validate-form';
+import { useToday } from '@/session/current-user';
+import { DateInput } from '@/ui/date-input';
+import { Column, Grid, Row } from '@/ui/layout';
+import { OptionRow } from '@/ui/option';
+
+function listPresets(today: Day): (DayRange & { label: string })[] {
+  const year = getYear(today);
+  const dayInLastQuarter = addMonths(today, -3);
+  const lastQuarter = { year: getYear(dayInLastQuarter), quarter: getQuarter(dayInLastQuarter) };
+  return [
+    { label: 'This year so far', firstDay: `${year}-01-01`, lastDay: today },
+    { label: 'Last quarter', ...getPeriodRange(lastQuarter) },
+    { label: 'Last year', ...getPeriodRange({ year: year - 1 }) },
+  ];
+}
+
+interface DayInputProps {
+  label: string;
+  value: Day;
+  error: string | undefined;
+  onChange: (day: Day) => void;
+}
+
+function DayInput({ error, ...props }: DayInputProps): ReactNode {
+  return (
+    <FieldFrame label={props.label} error={error}>
+      <DateInput mode="date" isInvalid={error !== undefined} {...props} />
+    </FieldFrame>
+  );
+}
+
+export function StatementPicker({ fundId }: { fundId: string }): ReactNode {
+  const { getStatementPdf, getStatementCsv } = statementEndpoints;
+  const today = useToday();
+  const [{ firstDay, lastDay }, setRange] = useState<DayRange>({
+    firstDay: `${getYear(today)}-01-01`,
+    lastDay: today,
+  });
+  const input = { fund_id: fundId, starts_on: firstDay, ends_on: lastDay };
+  const refusal = checkStatementDays(input);
+  const errors =
+    validateFormValues(getStatementPdf.input, input).fields ??
+    (refusal && toFieldMessages(refusal));
+  const buttonProps = { input, isDisabled: errors !== undefined };
+
+  return (
+    <>
+      <Column gap="none" role="radiogroup" aria-label="Period">
+        {listPresets(today).map((preset) => (
+          <OptionRow
+            key={preset.label}
+            role="radio"
+            label={preset.label}
+            isChecked={preset.firstDay === firstDay && preset.lastDay === lastDay}
+            onPress={() => setRange(preset)}
+          />
+        ))}
+      </Column>
+      <Grid minColumnWidth={160} gap="md">
+        <DayInput
+          label="First day"
+          value={firstDay}
+          error={errors?.starts_on}
+          onChange={(day) => setRange({ firstDay: day, lastDay })}
+        />
+        <DayInput
+          label="Last day"
+          value={lastDay}
+          error={errors?.ends_on}
+          onChange={(day) => setRange({ firstDay, lastDay: day })}
+        />
+      </Grid>
+      <Row wrap>
+        <DownloadButton variant="filled" label="PDF" endpoint={getStatementPdf} {...buttonProps} />
+        <DownloadButton label="Spreadsheet (CSV)" endpoint={getStatementCsv} {...buttonProps} />
+      </Row>
+    </>
+  );
+}
