@@ -5,8 +5,9 @@ import { readSettings } from '../settings';
 import { addStaffCommand } from './add-staff';
 import { checkBooksCommand } from './check-books';
 import type { Command } from './command';
+import { importCommand } from './import';
 
-const COMMANDS: readonly Command[] = [addStaffCommand, checkBooksCommand];
+const COMMANDS: readonly Command[] = [addStaffCommand, checkBooksCommand, importCommand];
 
 await runEntryPoint(async () => {
   const [name, ...commandArguments] = process.argv.slice(2);

@@ -17,6 +17,7 @@ import { fundsFeature } from './funds/routes';
 import { grantLettersFeature } from './grant-letters/routes';
 import { grantsFeature } from './grants/routes';
 import { homeFeature } from './home/routes';
+import { importsFeature } from './imports/routes';
 import { libraryFeature } from './library/routes';
 import { membersFeature } from './members/routes';
 import { missionMatchesFeature } from './mission-matches/routes';
@@ -62,6 +63,7 @@ export const features: readonly Feature[] = [
   grantLettersFeature,
   grantsFeature,
   homeFeature,
+  importsFeature,
   libraryFeature,
   membersFeature,
   missionMatchesFeature,

@@ -16,6 +16,7 @@ const MOVEMENTS = {
   approveGrant: ['reserved', 'approved'],
   withdrawApproval: ['approved', 'reserved'],
   payGrant: ['approved', 'paid'],
+  importPaidGrant: ['available', 'paid'],
   returnPayment: ['paid', 'available'],
   makePledge: ['available', 'pledged'],
   releasePledge: ['pledged', 'available'],

@@ -1,0 +1,26 @@
+import { chardet } from 'jschardet';
+import { FileError } from '../problems';
+import { readWorkbook, type WorkbookSheet } from './read-workbook';
+
+/** Plain data, since it can cross a process boundary. */
+export type Inspection = { encoding: string } | { sheets: WorkbookSheet[] } | { problem: string };
+
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+
+export function isWorkbook(bytes: Uint8Array): boolean {
+  return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
+}
+
+/** The one step that needs the whole file at once. It blocks the event loop while it runs. */
+export async function inspectFile(bytes: Uint8Array): Promise<Inspection> {
+  if (!isWorkbook(bytes)) {
+    const options = { includeEncodings: ['utf-8', 'cp1252'], maxBytes: Number.MAX_SAFE_INTEGER };
+    return { encoding: chardet.detect(bytes, options).encoding ?? 'utf-8' };
+  }
+  try {
+    return { sheets: await readWorkbook(bytes) };
+  } catch (error) {
+    if (error instanceof FileError) return { problem: error.message };
+    throw error;
+  }
+}

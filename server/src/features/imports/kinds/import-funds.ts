@@ -1,0 +1,165 @@
+import { editableFundFields } from '@philanthropy/core/funds/schemas';
+import type { ImportFieldName } from '@philanthropy/core/imports/fields';
+import { MEMBER_TYPES, profileFields } from '@philanthropy/core/members/schemas';
+import { normalizeForSearch } from '@philanthropy/core/text/normalize-for-search';
+import { sql } from 'kysely';
+import { recordActivity } from '../../../activity/record-activity';
+import { listCauses } from '../../causes/queries';
+import {
+  createCauseListParser,
+  createChoiceParser,
+  parseCurrency,
+} from '../cells/parse-choice-cell';
+import { createTextParser, parseEmail, validateCell } from '../cells/parse-text-cell';
+import { addRowProblem, type Importer, type ImportPlan, type ImportRun } from '../importer';
+
+const parseFundName = createTextParser(editableFundFields.name);
+const parseMission = createTextParser(editableFundFields.mission);
+const parseOwnerName = createTextParser(profileFields.display_name);
+const parseSector = createTextParser(profileFields.sector);
+const parseRegion = createTextParser(profileFields.region);
+const parseMemberType = createChoiceParser(
+  MEMBER_TYPES.map((type) => [type]),
+  `one of ${MEMBER_TYPES.join(', ')}.`,
+);
+
+const CONFLICTS = {
+  repeated_owner: [
+    'owner_email',
+    'An earlier row has the same owner, and a member has one open fund.',
+  ],
+  other_currency: ['currency', 'This fund already exists, in another currency.'],
+  own_fund: ['owner_email', 'This would be your own fund, so a colleague has to import it.'],
+  inactive_owner: ['owner_email', 'This person was declined or is suspended.'],
+  other_open_fund: ['name', 'This member already has an open fund, under another name.'],
+} satisfies Record<string, [ImportFieldName, string]>;
+
+interface RowOutcome {
+  row_number: number;
+  outcome: 'created' | 'unchanged' | keyof typeof CONFLICTS;
+  is_new_member: boolean;
+}
+
+async function classifyRows({ transaction, actor }: ImportRun): Promise<RowOutcome[]> {
+  // Setting up a fund takes the same lock, so no owner can open another one meanwhile.
+  await sql`
+    SELECT FROM users WHERE email IN (SELECT owner_email FROM import_rows) ORDER BY id FOR NO KEY UPDATE
+  `.execute(transaction);
+  const { rows } = await sql<RowOutcome>`
+    SELECT row_number, users.status IS DISTINCT FROM 'approved' AS is_new_member,
+      CASE
+        WHEN row_number > min(row_number) OVER (PARTITION BY owner_email) THEN 'repeated_owner'
+        WHEN owned.has_same_currency THEN 'unchanged'
+        WHEN NOT owned.has_same_currency THEN 'other_currency'
+        WHEN users.id = ${actor.caller?.id ?? null} THEN 'own_fund'
+        WHEN users.status NOT IN ('new', 'pending', 'approved') THEN 'inactive_owner'
+        WHEN owned.has_open_fund THEN 'other_open_fund'
+        ELSE 'created'
+      END AS outcome
+    FROM import_rows staged LEFT JOIN users ON users.email = owner_email,
+    LATERAL (
+      SELECT bool_or(funds.currency = staged.currency) FILTER (WHERE funds.search_name = staged.search_name)
+          AS has_same_currency,
+        bool_or(funds.status IN ('pending', 'active')) AS has_open_fund
+      FROM funds WHERE funds.owner_id = users.id AND funds.status <> 'declined'
+    ) owned
+    ORDER BY row_number
+  `.execute(transaction);
+  return rows;
+}
+
+async function writeFunds(
+  { transaction, actor, now }: ImportRun,
+  rowNumbers: number[],
+): Promise<void> {
+  const newRows = sql`(SELECT * FROM import_rows WHERE row_number = ANY(${rowNumbers})) staged`;
+  // A profile that the person has already written stays.
+  const members = await sql<{ id: string }>`
+    INSERT INTO users (email, display_name, search_name, member_type, sector, region, status, created_at)
+    SELECT owner_email, owner_name, owner_search_name, coalesce(member_type, 'individual'),
+      coalesce(sector, ''), coalesce(region, ''), 'approved', ${now}
+    FROM ${newRows} ORDER BY row_number
+    ON CONFLICT (email) DO UPDATE SET status = 'approved',
+      display_name = coalesce(nullif(users.display_name, ''), excluded.display_name),
+      search_name = coalesce(nullif(users.search_name, ''), excluded.search_name),
+      member_type = coalesce(users.member_type, excluded.member_type),
+      sector = coalesce(nullif(users.sector, ''), excluded.sector),
+      region = coalesce(nullif(users.region, ''), excluded.region)
+    WHERE users.status <> 'approved' OR users.display_name = ''
+    RETURNING id
+  `.execute(transaction);
+  const funds = await sql<{ fund_id: string }>`
+    WITH created AS (
+      INSERT INTO funds (owner_id, name, search_name, mission, focus_causes, currency, status, created_at)
+      SELECT users.id, name, staged.search_name, coalesce(mission, ''), coalesce(focus_causes, '{}'),
+        currency, 'active', ${now}
+      FROM ${newRows} JOIN users ON users.email = owner_email ORDER BY row_number
+      RETURNING id, owner_id, created_at
+    )
+    INSERT INTO fund_access (fund_id, user_id, role, created_at)
+    SELECT id, owner_id, 'owner', created_at FROM created RETURNING fund_id
+  `.execute(transaction);
+
+  for (const { id } of members.rows) {
+    await recordActivity(transaction, actor, { kind: 'import.member_added', subjectId: id });
+  }
+  for (const { fund_id } of funds.rows) {
+    await recordActivity(transaction, actor, {
+      kind: 'import.fund_added',
+      subjectId: fund_id,
+      fundId: fund_id,
+    });
+  }
+}
+
+async function planFunds(run: ImportRun): Promise<ImportPlan> {
+  const rows = await classifyRows(run);
+  for (const { row_number, outcome } of rows) {
+    if (outcome === 'created' || outcome === 'unchanged') continue;
+    const [field, message] = CONFLICTS[outcome];
+    addRowProblem(run, row_number, field, message);
+  }
+  const newRows = rows.filter((row) => row.outcome === 'created');
+  return {
+    figures: {
+      created: newRows.length,
+      unchanged: rows.filter((row) => row.outcome === 'unchanged').length,
+      related_created: newRows.filter((row) => row.is_new_member).length,
+    },
+    writeRecords: () =>
+      writeFunds(
+        run,
+        newRows.map((row) => row.row_number),
+      ),
+  };
+}
+
+export async function createFundImporter(run: ImportRun): Promise<Importer> {
+  const parseCauseList = createCauseListParser(await listCauses(run.transaction));
+  return {
+    stagingColumns: `name text, search_name text, owner_name text, owner_search_name text, owner_email text,
+      currency text, mission text, focus_causes text[], member_type member_type, sector text, region text`,
+
+    parseRow(row) {
+      const name = row.readRequired('name', parseFundName) ?? '';
+      const owner_name = row.readRequired('owner_name', parseOwnerName) ?? '';
+      return {
+        name,
+        search_name: normalizeForSearch(name),
+        owner_name,
+        owner_search_name: normalizeForSearch(owner_name),
+        owner_email: row.readRequired('owner_email', parseEmail),
+        currency: row.readRequired('currency', parseCurrency),
+        mission: row.readOptional('mission', parseMission),
+        focus_causes: row.readOptional('focus_causes', (text) =>
+          validateCell(editableFundFields.focus_causes, parseCauseList(text)),
+        ),
+        member_type: row.readOptional('member_type', parseMemberType),
+        sector: row.readOptional('sector', parseSector),
+        region: row.readOptional('region', parseRegion),
+      };
+    },
+
+    buildPlan: () => planFunds(run),
+  };
+}
