@@ -53,9 +53,12 @@ function FirstStep(): ReactNode {
 /** Gives the selected fund to a screen that needs one, or shows how to come by one. */
 export function FundGate({
   title,
+  emptyFooter,
   children,
 }: {
   title: string;
+  /** Content that needs no fund, below the prompt for a user who has none. */
+  emptyFooter?: ReactNode;
   children: (fund: Fund) => ReactNode;
 }): ReactNode {
   const fundsQuery = useMyFunds();
@@ -65,6 +68,7 @@ export function FundGate({
   return (
     <Screen isWide title={title}>
       <QueryView query={fundsQuery}>{() => <FirstStep />}</QueryView>
+      {emptyFooter}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { homeEndpoints } from '@philanthropy/core/home/endpoints';
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
+import { UpcomingEvents } from '@/features/events/upcoming-events';
 import { FundGate } from '@/features/funds/fund-gate';
 import { canRecommend, useMyFunds } from '@/features/funds/selected-fund';
 import { useCurrentUser } from '@/session/current-user';
@@ -36,6 +37,7 @@ function FundHome({ fund }: { fund: Fund }): ReactNode {
           )}
         </QueryView>
       )}
+      <UpcomingEvents />
     </Screen>
   );
 }
@@ -44,5 +46,9 @@ export function HomeScreen(): ReactNode {
   const isStaff = useCurrentUser().role !== 'member';
   const fundCount = useMyFunds().data?.length;
   if (isStaff && fundCount === 0) return <Redirect href="/staff" />;
-  return <FundGate title="Welcome">{(fund) => <FundHome fund={fund} />}</FundGate>;
+  return (
+    <FundGate title="Welcome" emptyFooter={<UpcomingEvents />}>
+      {(fund) => <FundHome fund={fund} />}
+    </FundGate>
+  );
 }
