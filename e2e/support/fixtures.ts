@@ -51,6 +51,9 @@ export const test = base.extend<Fixtures>({
       });
       contexts.push(context);
       context.on('weberror', (error) => uncaughtErrors.push(error.error().message));
+      context.on('console', (message) => {
+        if (message.text().includes('Content Security Policy')) uncaughtErrors.push(message.text());
+      });
       const page = await context.newPage();
       await page.goto(path);
       return new AppPage(page);

@@ -5,6 +5,7 @@ import { features } from './features/features';
 import { buildOpenApiDocument } from './http/build-openapi-document';
 import { handleError } from './http/handle-error';
 import { registerRoute } from './http/register-route';
+import { SECURITY_HEADERS } from './http/security-headers';
 import { serveWebApp } from './http/serve-web-app';
 import type { Services } from './services';
 
@@ -46,7 +47,7 @@ export async function buildServer(
   server.setErrorHandler(handleError);
   acceptEmptyJsonBody(server);
 
-  await server.register(helmet, { contentSecurityPolicy: false });
+  await server.register(helmet, SECURITY_HEADERS);
   await server.register(cors, {
     origin: [new URL(services.config.publicUrl).origin, ...extraOrigins],
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

@@ -5,7 +5,9 @@ import { createStyleHook, space } from './theme';
 
 const useStyles = createStyleHook((palette) => ({
   row: { columnGap: space.xl, rowGap: 0 },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  label: { flexGrow: 1, flexShrink: 1 },
+  // A note wraps under its label instead of pushing the value to the next line.
+  labelWithNote: { flexBasis: 130 },
   total: { paddingTop: space.md, borderTopWidth: 1, borderColor: palette.hairline },
 }));
 
@@ -33,7 +35,7 @@ export function Fact({ label, note, children, isTotal, isNumeric }: FactProps): 
       aria-label={label}
       style={[styles.row, isTotal && styles.total]}
     >
-      <Column gap="none" style={styles.label}>
+      <Column gap="none" style={[styles.label, note !== undefined && styles.labelWithNote]}>
         <Text variant={variant} tone={isTotal ? 'ink' : 'muted'}>
           {label}
         </Text>

@@ -1,0 +1,24 @@
+import type { FastifyHelmetOptions } from '@fastify/helmet';
+
+export const SECURITY_HEADERS: FastifyHelmetOptions = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'none'"],
+      // The chart engine is WebAssembly. No inline or evaluated JavaScript can run.
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+      // react-native-web and the image export write style elements at run time.
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      // Staff link to videos on any host.
+      mediaSrc: ["'self'", 'https:'],
+      connectSrc: ["'self'"],
+      fontSrc: ["'self'"],
+      manifestSrc: ["'self'"],
+      workerSrc: ["'self'"],
+      baseUri: ["'self'"],
+      formAction: ["'none'"],
+      frameAncestors: ["'none'"],
+    },
+  },
+};
