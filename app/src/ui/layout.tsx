@@ -38,7 +38,8 @@ export function Column({
     <View
       {...props}
       style={[
-        { gap: space[gap], alignItems: align, justifyContent: justify },
+        // On the web, an inline `gap` would override a `rowGap` or `columnGap` in `style`.
+        { rowGap: space[gap], columnGap: space[gap], alignItems: align, justifyContent: justify },
         fill && styles.fill,
         style,
       ]}
