@@ -1,5 +1,6 @@
 import type { FlagName } from '@philanthropy/core/api/endpoint';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Blend from 'lucide-react-native/icons/blend';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
@@ -37,6 +38,14 @@ export const DESTINATIONS: readonly Destination[] = [
   { group: 'Giving', href: '/discover', label: 'Discover', icon: Compass },
   { group: 'Giving', href: '/reports', label: 'Reports', icon: ChartPie },
   { group: 'Giving', href: '/favorites', label: 'Favorites', icon: Star },
+  {
+    group: 'Giving',
+    href: '/pools',
+    label: 'Campaigns & pools',
+    shortLabel: 'Pools',
+    icon: Blend,
+    flag: 'pools',
+  },
   { group: 'Network', href: '/learn', label: 'Learn', icon: BookOpen },
   { group: 'Network', href: '/events', label: 'Events', icon: CalendarDays },
   { group: 'Account', href: '/inbox', label: 'Inbox', icon: Inbox },

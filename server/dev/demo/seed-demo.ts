@@ -17,7 +17,10 @@ import { seedNonprofits } from './nonprofits';
 import { seedOccasions } from './occasions';
 import { seedOutcomes } from './outcomes';
 import { createDemoPeople, seedApplications } from './people';
+import { seedPools } from './pools';
 import { createRandom } from './random';
+import { seedSchedules } from './schedules';
+import { seedSignOff } from './sign-off';
 
 const SEEDERS: readonly ((demo: Demo) => void)[] = [
   // Each feature adds its own.
@@ -25,6 +28,9 @@ const SEEDERS: readonly ((demo: Demo) => void)[] = [
   seedAuditor,
   seedNonprofits,
   seedGiving,
+  seedPools,
+  seedSchedules,
+  seedSignOff,
   seedBooks,
   seedGoals,
   seedLibrary,

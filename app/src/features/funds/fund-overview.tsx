@@ -1,5 +1,8 @@
 import type { Fund } from '@philanthropy/core/funds/schemas';
 import type { ReactNode } from 'react';
+import { SignOffSection } from '@/features/grants/sign-off-section';
+import { PledgesSection } from '@/features/pools/pledges-section';
+import { SchedulesSection } from '@/features/schedules/schedules-section';
 import { PayInSection } from '@/features/contributions/pay-in-section';
 import { Screen } from '@/ui/screen';
 import { StatusChip } from '@/ui/status-chip';
@@ -16,7 +19,10 @@ export function FundOverview({ fund }: { fund: Fund }): ReactNode {
       subtitle={fund.owner_name}
       actions={<StatusChip {...FUND_STATUS_CHIPS[fund.status]} />}
     >
+      <SignOffSection fund={fund} />
       <BalanceSection fund={fund} />
+      <PledgesSection fund={fund} />
+      {fund.status === 'active' && <SchedulesSection fundId={fund.id} />}
       <DocumentsSection fund={fund} />
       <PayInSection fund={fund} />
       <MissionSection fund={fund} />

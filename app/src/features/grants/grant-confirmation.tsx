@@ -9,13 +9,22 @@ import { Panel, Row } from '@/ui/layout';
 import { goBack, Screen } from '@/ui/screen';
 import { GrantTerms } from './grant-terms';
 
+const SUBMITTED_HEADER = {
+  title: 'Recommendation submitted',
+  subtitle:
+    'The amount is held while the advisory team reviews it. You can cancel until they decide.',
+};
+const SIGN_OFF_HEADER = {
+  title: 'Sent for sign-off',
+  subtitle: 'The amount is held. Once the fund’s owner agrees, the advisory team reviews it.',
+};
+
 export function GrantConfirmation({ grant, fund }: { grant: Grant; fund: Fund }): ReactNode {
   const formatAmount = useAmountFormatter();
   return (
     <Screen
       eyebrow="Thank you"
-      title="Recommendation submitted"
-      subtitle="The amount is held while the advisory team reviews it. You can cancel until they decide."
+      {...(grant.status === 'awaiting_owner' ? SIGN_OFF_HEADER : SUBMITTED_HEADER)}
     >
       <Panel gap="md">
         <GrantTerms grant={grant} />

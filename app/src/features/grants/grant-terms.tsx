@@ -1,4 +1,5 @@
-import type { Grant } from '@philanthropy/core/grants/schemas';
+import type { Grant, GrantOrigin } from '@philanthropy/core/grants/schemas';
+import type { Schedule } from '@philanthropy/core/schedules/schemas';
 import type { ReactNode } from 'react';
 import { useCauses } from '@/features/causes/use-causes';
 import { ReturnFacts } from '@/features/returns/return-facts';
@@ -8,20 +9,46 @@ import { Fact } from '@/ui/fact';
 import { Figure } from '@/ui/figure';
 import { Column, Divider } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { RESTRICTION_LABELS } from './labels';
+import { RECOGNITION_LABELS, RESTRICTION_LABELS } from './labels';
 
-export function GrantTerms({ grant }: { grant: Grant }): ReactNode {
+/** The terms that a grant and a schedule have in common, followed by `children`. */
+export function CommonTerms({
+  terms,
+  children,
+}: {
+  terms: Grant | Schedule;
+  children: ReactNode;
+}): ReactNode {
   const formatAmount = useAmountFormatter();
   const { getCauseLabel } = useCauses();
   return (
     <Column gap="md">
-      <Figure isPrimary label="Amount" value={formatAmount(grant.amount_minor, grant.currency)} />
-      {grant.purpose !== '' && <Text>{grant.purpose}</Text>}
+      <Figure isPrimary label="Amount" value={formatAmount(terms.amount_minor, terms.currency)} />
+      {terms.purpose !== '' && <Text>{terms.purpose}</Text>}
       <Divider />
-      <Fact label="Use">{RESTRICTION_LABELS[grant.restriction]}</Fact>
-      <Fact label="Cause">{getCauseLabel(grant.cause)}</Fact>
+      <Fact label="Use">{RESTRICTION_LABELS[terms.restriction]}</Fact>
+      <Fact label="Cause">{getCauseLabel(terms.cause)}</Fact>
+      <Fact label="Dedication">{terms.dedication}</Fact>
+      <Fact label="Recognition">{RECOGNITION_LABELS[terms.recognition]}</Fact>
+      {children}
+    </Column>
+  );
+}
+
+export function GrantTerms({ grant }: { grant: Grant & { origin?: GrantOrigin } }): ReactNode {
+  const { origin } = grant;
+  return (
+    <CommonTerms terms={grant}>
+      <Fact label="Credited as">{grant.credited_as}</Fact>
+      <Fact label="Pool">{origin?.pool_name}</Fact>
+      <Fact label="Campaign">{origin?.campaign_title}</Fact>
       <Fact label="Paid on">{grant.paid_on && formatLocalDay(grant.paid_on)}</Fact>
       <ReturnFacts grant={grant} />
-    </Column>
+      {origin?.affirmation ? (
+        <Text variant="small" tone="muted">
+          {`${origin.recommender_name} affirmed: “${origin.affirmation}”`}
+        </Text>
+      ) : null}
+    </CommonTerms>
   );
 }

@@ -8,6 +8,7 @@ import { Section } from '@/ui/section';
 import { Timeline } from '@/ui/timeline';
 
 const NEXT_STEPS: Partial<Record<GrantStatus, string[]>> = {
+  awaiting_owner: ['Sign-off by the owner', 'Review by the advisory team', 'Payment'],
   submitted: ['Review by the advisory team', 'Payment'],
   approved: ['Payment'],
 };

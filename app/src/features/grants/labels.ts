@@ -1,5 +1,5 @@
 import type { GrantStatus } from '@philanthropy/core/grants/lifecycle';
-import type { Grant, Restriction } from '@philanthropy/core/grants/schemas';
+import type { Grant, Recognition, Restriction } from '@philanthropy/core/grants/schemas';
 import { formatLocalDay } from '@/platform/locale';
 import type { AmountFormatter } from '@/ui/amount';
 import type { ListRowProps } from '@/ui/list-row';
@@ -17,6 +17,12 @@ export const GRANT_STATUS_CHIPS: Record<GrantStatus, Status> = {
 export const RESTRICTION_LABELS: Record<Restriction, string> = {
   general: 'General support',
   project: 'A specific project',
+};
+
+export const RECOGNITION_LABELS: Record<Recognition, string> = {
+  anonymous: 'Anonymous',
+  fund: 'Fund’s name only',
+  named: 'Owner and fund named',
 };
 
 export function describeGrantRow(grant: Grant, formatAmount: AmountFormatter): ListRowProps {

@@ -1,19 +1,28 @@
 import type { Fund } from '@philanthropy/core/funds/schemas';
-import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
-import { checkGrantAmount, checkGrantParties } from '@philanthropy/core/grants/rules';
-import { MAX_PURPOSE_LENGTH, type Grant } from '@philanthropy/core/grants/schemas';
-import type { Nonprofit } from '@philanthropy/core/nonprofits/schemas';
+import { AFFIRMATION, mentionsPledge } from '@philanthropy/core/grants/recognition';
+import { needsOwnerSignOff } from '@philanthropy/core/grants/rules';
+import { MAX_PURPOSE_LENGTH } from '@philanthropy/core/grants/schemas';
+import { poolEndpoints } from '@philanthropy/core/pools/endpoints';
 import type { ReactNode } from 'react';
+import { useAllItems } from '@/api/queries';
 import { useCauses } from '@/features/causes/use-causes';
+import { useFlags } from '@/features/flags/use-flags';
 import { RadioField, SelectField } from '@/forms/choice-fields';
 import { Form } from '@/forms/form';
 import { AmountField } from '@/forms/parsed-field';
 import { TextField } from '@/forms/text-field';
-import { useApiForm } from '@/forms/use-api-form';
-import { useAmountFormatter } from '@/ui/amount';
-import { Fact } from '@/ui/fact';
-import { Panel } from '@/ui/layout';
+import { useFormValue, type ApiForm } from '@/forms/use-api-form';
+import { useCurrentUser } from '@/session/current-user';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
 import { RESTRICTION_LABELS } from './labels';
+import { MoreOptions } from './more-options';
+import { RecommendLimitPanel } from './recommend-limit-panel';
+import {
+  useRecommendForm,
+  type RecommendFormProps,
+  type RecommendValues,
+} from './use-recommend-form';
 
 const RESTRICTION_OPTIONS = [
   {
@@ -28,41 +37,63 @@ const RESTRICTION_OPTIONS = [
   },
 ];
 
-interface RecommendFormProps {
+function SubmissionNotes({
+  form,
+  fund,
+}: {
+  form: ApiForm<RecommendValues>;
   fund: Fund;
-  nonprofit: Nonprofit;
-  onSuccess: (grant: Grant) => void;
+}): ReactNode {
+  const userId = useCurrentUser().id;
+  const amount = useFormValue(form, 'amount_minor');
+  const purpose = useFormValue(form, 'purpose') ?? '';
+  const dedication = useFormValue(form, 'dedication') ?? '';
+  return (
+    <>
+      {[purpose, dedication].some(mentionsPledge) && (
+        <Notice
+          tone="caution"
+          message="A grant letter can’t mention a pledge, so the nonprofit won’t see that text. Reword it if they should."
+        />
+      )}
+      {typeof amount === 'number' && needsOwnerSignOff(fund, userId, amount) && (
+        <Notice
+          message={`This amount goes to ${fund.owner_name} for sign-off before the advisory team sees it.`}
+        />
+      )}
+      <Text variant="small" tone="muted">
+        {`By submitting, you affirm: “${AFFIRMATION}”`}
+      </Text>
+    </>
+  );
 }
 
-export function RecommendForm({ fund, nonprofit, onSuccess }: RecommendFormProps): ReactNode {
-  const formatAmount = useAmountFormatter();
+export function RecommendForm(props: RecommendFormProps): ReactNode {
+  const { fund, nonprofit } = props;
   const { getCauseLabel } = useCauses();
-  const form = useApiForm({
-    endpoint: grantEndpoints.recommendGrant,
-    defaultValues: {
-      fund_id: fund.id,
-      nonprofit_id: nonprofit.id,
-      restriction: 'general',
-      cause: nonprofit.causes[0],
-    },
-    checkInput: ({ amount_minor }) =>
-      checkGrantParties(fund, nonprofit) ?? checkGrantAmount(fund, amount_minor),
-    onSuccess,
-  });
+  const hasUsablePledge = useFlags().pools && fund.pledged_minor > 0;
+  const pledgesQuery = useAllItems(
+    poolEndpoints.listFundPledges,
+    { fund_id: fund.id },
+    { enabled: hasUsablePledge },
+  );
+  const pledges = hasUsablePledge ? (pledgesQuery.data ?? []) : [];
+
+  const form = useRecommendForm(props, pledges);
+  const isScheduled = useFormValue(form, 'timing') !== 'now';
   const causeOptions = nonprofit.causes.map((cause) => ({
     value: cause,
     label: getCauseLabel(cause),
   }));
 
   return (
-    <Form form={form} submitLabel="Submit recommendation">
-      <Panel gap="md">
-        <Fact label="To">{nonprofit.name}</Fact>
-        <Fact label="From">{fund.name}</Fact>
-        <Fact isNumeric isTotal label="Available to recommend">
-          {formatAmount(fund.available_minor, fund.currency)}
-        </Fact>
-      </Panel>
+    <Form form={form} submitLabel={isScheduled ? 'Schedule grant' : 'Submit recommendation'}>
+      <RecommendLimitPanel
+        form={form}
+        fund={fund}
+        nonprofitName={nonprofit.name}
+        pledges={isScheduled ? [] : pledges}
+      />
       <AmountField form={form} name="amount_minor" label="Amount" currency={fund.currency} />
       <TextField
         form={form}
@@ -70,6 +101,7 @@ export function RecommendForm({ fund, nonprofit, onSuccess }: RecommendFormProps
         label="Purpose"
         kind="paragraph"
         maxLength={MAX_PURPOSE_LENGTH}
+        hint="The nonprofit will read this."
       />
       <RadioField
         form={form}
@@ -86,6 +118,8 @@ export function RecommendForm({ fund, nonprofit, onSuccess }: RecommendFormProps
           hint="Your reports count the grant under this cause."
         />
       )}
+      <MoreOptions form={form} fund={fund} />
+      <SubmissionNotes form={form} fund={fund} />
     </Form>
   );
 }

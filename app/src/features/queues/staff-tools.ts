@@ -1,6 +1,7 @@
 import type { QueueCounts } from '@philanthropy/core/queues/endpoints';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Banknote from 'lucide-react-native/icons/banknote';
+import Blend from 'lucide-react-native/icons/blend';
 import Building from 'lucide-react-native/icons/building';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
@@ -107,6 +108,13 @@ export const STAFF_TOOLS: readonly StaffTool[] = [
     label: 'Events',
     description: 'Invite members and export guest lists',
     icon: CalendarDays,
+  },
+  {
+    group: 'Programme',
+    href: '/staff/pools',
+    label: 'Campaigns & pools',
+    description: 'Edit them, see pledges and close a pool',
+    icon: Blend,
   },
   {
     group: 'Administration',

@@ -1,12 +1,14 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Handshake from 'lucide-react-native/icons/handshake';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import TreeDeciduous from 'lucide-react-native/icons/tree-deciduous';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ComponentType } from 'react';
 import { AdvisedFundsPane } from '@/features/delegates/advised-funds-pane';
 import { DelegatesPane } from '@/features/delegates/delegates-pane';
+import { GrantPreferencesPane } from '@/features/grants/grant-preferences-pane';
 import { NotificationPreferencesPane } from '@/features/notifications/preferences-pane';
 import { SuccessionPane } from '@/features/succession/succession-pane';
 import type { Glyph } from '@/ui/icon';
@@ -40,6 +42,14 @@ export const SETTINGS_PANES: readonly SettingsPane[] = [
     description: 'Who helps with your fund',
     icon: UsersRound,
     Pane: DelegatesPane,
+    isForOwner: true,
+  },
+  {
+    id: 'grants',
+    title: 'Recognition & sign-off',
+    description: 'Your name on grants, and your say on them',
+    icon: PenLine,
+    Pane: GrantPreferencesPane,
     isForOwner: true,
   },
   {

@@ -12,6 +12,7 @@ import { lockFund, type LockedFund } from '../../ledger/lock-fund';
 import { getFundRole, getNow, type CallerContext } from '../../services';
 import { getFund } from '../funds/queries';
 import { getUser, lockUser } from '../members/queries';
+import { anonymizeSchedules } from '../schedules/anonymize-schedules';
 import { deleteSuccessor } from './successor';
 
 /** Rows are updated in place, since a person's schedules end when their row is deleted. */
@@ -74,6 +75,7 @@ export async function handOverFund(
   await context.db.transaction().execute(async (transaction) => {
     // The user before the fund, which is the order in which account deletion locks them.
     const newOwner = await lockUser(transaction, new_owner_id);
+    await anonymizeSchedules(transaction, id);
     const fund = await lockFund(transaction, id);
     enforceRule(checkFundAdmitsPeople(fund) ?? checkNewOwner(fund, newOwner, caller.id));
 

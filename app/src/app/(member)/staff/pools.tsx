@@ -1,0 +1,1 @@
+export { StaffPoolsScreen as default } from '@/features/pools/staff/staff-pools-screen';

@@ -1,0 +1,130 @@
+import { campaignEndpoints } from '@philanthropy/core/campaigns/endpoints';
+import type { Campaign } from '@philanthropy/core/campaigns/schemas';
+import { poolEndpoints } from '@philanthropy/core/pools/endpoints';
+import type { Pool, PoolStatus } from '@philanthropy/core/pools/schemas';
+import { useAtom } from 'jotai';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAllItems, useApiList } from '@/api/queries';
+import { CampaignDetail } from '@/features/campaigns/campaign-detail';
+import { CompactGoalProgress } from '@/features/campaigns/goal-progress';
+import { getCampaignChip } from '@/features/campaigns/labels';
+import { createStoredAtom } from '@/platform/stored-atoms';
+import { useToday } from '@/session/current-user';
+import { ListRow } from '@/ui/list-row';
+import type { HeaderProps } from '@/ui/screen';
+import { Tabs } from '@/ui/tabs';
+import { Text } from '@/ui/text';
+import { LIST_GUTTER, space } from '@/ui/theme';
+import { useSelection } from '@/views/list-detail';
+import { QueryView } from '@/views/query-view';
+import { RecordBrowser } from '@/views/record-browser';
+import { describePoolRow } from './describe-pool-row';
+import { PoolDetail } from './pool-detail';
+
+export const POOLS_TITLE = 'Campaigns & pools';
+
+/** The selection is a pool's ID, or a campaign's ID after this prefix. */
+export const CAMPAIGN_ID_PREFIX = 'campaign-';
+
+const TABS = [
+  { value: 'open', label: 'Current' },
+  { value: 'closed', label: 'Past' },
+] as const;
+
+const statusAtom = createStoredAtom<PoolStatus>('pools-status', 'open');
+
+const styles = StyleSheet.create({
+  groupHeading: { paddingHorizontal: LIST_GUTTER, paddingTop: space.xl, paddingBottom: space.xs },
+});
+
+function GroupHeading({ title }: { title: string }): ReactNode {
+  return (
+    <Text variant="eyebrow" tone="brass" headingLevel={2} style={styles.groupHeading}>
+      {title}
+    </Text>
+  );
+}
+
+function CampaignRows({ campaigns }: { campaigns: Campaign[] }): ReactNode {
+  const today = useToday();
+  const { selectedId, selectRecord } = useSelection();
+  if (campaigns.length === 0) return null;
+  return (
+    <>
+      <GroupHeading title="Campaigns" />
+      {campaigns.map((campaign) => (
+        <ListRow
+          key={campaign.id}
+          title={campaign.title}
+          subtitle={campaign.theme}
+          status={getCampaignChip(campaign, today)}
+          isSelected={selectedId === CAMPAIGN_ID_PREFIX + campaign.id}
+          onPress={() => selectRecord(CAMPAIGN_ID_PREFIX + campaign.id)}
+        >
+          <CompactGoalProgress
+            paid={campaign.paid_minor}
+            goal={campaign.goal_minor}
+            currency={campaign.currency}
+          />
+        </ListRow>
+      ))}
+    </>
+  );
+}
+
+interface PoolsBrowserProps extends Pick<HeaderProps, 'backHref' | 'actions'> {
+  /** The fund whose own figures the pools show. */
+  fundId?: string;
+  placeholder: ReactNode;
+  renderCampaignActions: (campaign: Campaign) => ReactNode;
+  renderPoolSections: (pool: Pool) => ReactNode;
+}
+
+/** Campaigns above pools in one list, for members and for staff. */
+export function PoolsBrowser({
+  fundId,
+  renderCampaignActions,
+  renderPoolSections,
+  ...props
+}: PoolsBrowserProps): ReactNode {
+  const [status, setStatus] = useAtom(statusAtom);
+  const campaignsQuery = useAllItems(campaignEndpoints.listCampaigns, {
+    has_ended: status === 'closed',
+  });
+  const pools = useApiList(poolEndpoints.listPools, { fund_id: fundId, status });
+
+  function renderDetail(id: string): ReactNode {
+    return id.startsWith(CAMPAIGN_ID_PREFIX) ? (
+      <CampaignDetail
+        id={id.slice(CAMPAIGN_ID_PREFIX.length)}
+        renderActions={renderCampaignActions}
+      />
+    ) : (
+      <PoolDetail id={id} fundId={fundId} renderSections={renderPoolSections} />
+    );
+  }
+
+  return (
+    <RecordBrowser
+      {...props}
+      title={POOLS_TITLE}
+      toolbar={<Tabs options={TABS} value={status} onChange={setStatus} />}
+      header={
+        <>
+          <QueryView query={campaignsQuery}>
+            {(campaigns) => <CampaignRows campaigns={campaigns} />}
+          </QueryView>
+          {Boolean(pools.data?.length) && <GroupHeading title="Pools" />}
+        </>
+      }
+      list={pools}
+      describeRow={describePoolRow}
+      renderDetail={renderDetail}
+      empty={{
+        title: `No ${status} pools`,
+        message: 'The advisory team opens pools around shared causes. They appear here.',
+      }}
+    />
+  );
+}
