@@ -16,21 +16,18 @@ interface FormProps<Values> {
   children: ReactNode;
 }
 
-export function Form<Values>({
+/** The refusals that belong to no field on screen, and a failure with its Retry button. */
+export function FormMessages<Values>({
   form,
-  submitLabel,
-  submitVariant = 'filled',
   failureMessage,
-  children,
-}: FormProps<Values>): ReactNode {
+}: Pick<FormProps<Values>, 'form' | 'failureMessage'>): ReactNode {
   const { errors } = useFormState({ control: form.control });
   const otherMessages = Object.entries(errors)
     .filter(([name]) => !form.mountedFieldNames.has(name))
     .map(([, error]) => error?.message as string);
 
   return (
-    <Column gap="xl">
-      {children}
+    <>
       {otherMessages.length > 0 && <Notice tone="danger" message={otherMessages.join(' ')} />}
       {form.failure && (
         <Notice
@@ -39,6 +36,21 @@ export function Form<Values>({
           action={{ label: 'Retry', onPress: form.submit }}
         />
       )}
+    </>
+  );
+}
+
+export function Form<Values>({
+  form,
+  submitLabel,
+  submitVariant = 'filled',
+  failureMessage,
+  children,
+}: FormProps<Values>): ReactNode {
+  return (
+    <Column gap="xl">
+      {children}
+      <FormMessages form={form} failureMessage={failureMessage} />
       <WriteButton
         variant={submitVariant}
         label={submitLabel}

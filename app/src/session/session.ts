@@ -1,5 +1,6 @@
 import type { Refusal } from '@philanthropy/core/api/refusal';
 import { authEndpoints } from '@philanthropy/core/auth/endpoints';
+import { flagEndpoints } from '@philanthropy/core/flags/endpoints';
 import type { CurrentUser } from '@philanthropy/core/members/schemas';
 import { atom, getDefaultStore } from 'jotai';
 import { queryClient } from '@/api/query-client';
@@ -61,8 +62,12 @@ export async function endSession(): Promise<void> {
 
 function handleRefusal({ error }: Refusal): void {
   if (error === 'unauthorized') void endSession();
-  if (error === 'not_approved')
+  if (error === 'not_approved' || error === 'second_factor_required')
     void queryClient.invalidateQueries(currentUserOptions, { cancelRefetch: false });
+  if (error === 'feature_off')
+    void queryClient.invalidateQueries(buildQueryOptions(flagEndpoints.getFlags, {}), {
+      cancelRefetch: false,
+    });
   // The cause may be a lost role in a fund.
   if (error === 'not_found' || error === 'forbidden')
     void queryClient.invalidateQueries(myFundsOptions, { cancelRefetch: false });

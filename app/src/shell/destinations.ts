@@ -10,6 +10,7 @@ import House from 'lucide-react-native/icons/house';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Landmark from 'lucide-react-native/icons/landmark';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -47,6 +48,13 @@ export const DESTINATIONS: readonly Destination[] = [
     flag: 'pools',
   },
   { group: 'Network', href: '/learn', label: 'Learn', icon: BookOpen },
+  {
+    group: 'Network',
+    href: '/community',
+    label: 'Community',
+    icon: MessagesSquare,
+    flag: 'community',
+  },
   { group: 'Network', href: '/events', label: 'Events', icon: CalendarDays },
   { group: 'Account', href: '/inbox', label: 'Inbox', icon: Inbox },
   { group: 'Account', href: '/settings', label: 'Settings', icon: Settings },

@@ -5,6 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { SignInScreen } from '@/features/auth/sign-in-screen';
 import { SignOutButton } from '@/features/auth/sign-out-button';
 import { StatusScreen } from '@/features/members/status-screen';
+import { SecondFactorGate } from '@/features/second-factor/second-factor-gate';
 import { CurrentUserContext } from '@/session/current-user';
 import {
   currentUserOptions,
@@ -34,7 +35,9 @@ function ApprovalGate({ children }: { children: ReactNode }): ReactNode {
       <QueryView query={userQuery}>
         {(user) => (
           <CurrentUserContext value={user}>
-            {user.status === 'approved' ? children : <StatusScreen />}
+            <SecondFactorGate>
+              {user.status === 'approved' ? children : <StatusScreen />}
+            </SecondFactorGate>
           </CurrentUserContext>
         )}
       </QueryView>

@@ -1,4 +1,5 @@
 import { usePathname } from 'expo-router';
+import { useCommunitySummary } from '@/features/community/use-community-summary';
 import { useFlags } from '@/features/flags/use-flags';
 import { useMyFunds } from '@/features/funds/selected-fund';
 import { useUnreadCount } from '@/features/notifications/use-unread-count';
@@ -13,7 +14,9 @@ export interface VisibleDestination extends Destination {
 
 function useCountsByHref(): Record<string, number | undefined> {
   const queues = useQueueCounts();
+  const community = useCommunitySummary();
   return {
+    '/community': community && community.unread_count + community.introduction_count,
     '/inbox': useUnreadCount(),
     '/staff/applications': queues?.applications,
     '/staff/funds': queues?.funds,

@@ -1,5 +1,5 @@
-import { LegendList } from '@legendapp/list/react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { ApiList } from '@/api/queries';
 import { Button } from '@/ui/button';
@@ -36,6 +36,7 @@ export interface PagedListProps<Item> {
   empty: EmptyStateProps;
   /** Scrolls with the rows. */
   header?: ReactElement;
+  listRef?: Ref<LegendListRef>;
 }
 
 /** A virtualized list that fills its pane and loads pages as it scrolls. */
@@ -44,6 +45,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  listRef,
 }: PagedListProps<Item>): ReactNode {
   return (
     <ListQueryView list={list}>
@@ -56,6 +58,7 @@ export function PagedList<Item extends { id: string }>({
         ) : (
           <View testID="paged-list" style={{ flex: 1 }}>
             <LegendList
+              ref={listRef}
               data={items}
               keyExtractor={(item) => item.id}
               renderItem={({ item }) => renderItem(item)}

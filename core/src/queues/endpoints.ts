@@ -8,6 +8,7 @@ const queueCountsSchema = schema.object({
   applications: schema.integer(),
   funds: schema.integer(),
   grants: schema.integer(),
+  moderation: schema.integer(),
   outcome_reports: schema.integer(),
   overdue_outcomes: schema.integer(),
   payments: schema.integer(),

@@ -4,6 +4,7 @@ import { jobs } from '../../src/features/features';
 import { runDueJobs } from '../../src/jobs/worker';
 import type { RunningServer } from '../../test/support/account-factories';
 import { seedBooks } from './books';
+import { seedCommunity } from './community';
 import { seedDelegates } from './delegates';
 import { seedAuditor } from './controls';
 import { HISTORY_DAYS, type Demo } from './demo';
@@ -39,6 +40,7 @@ const SEEDERS: readonly ((demo: Demo) => void)[] = [
   limitInboxHistory,
   seedOutcomes,
   seedDiscovery,
+  seedCommunity,
 ];
 
 /** Fills an empty database with invented content, through the API. */

@@ -6,8 +6,14 @@ import { addStaffCommand } from './add-staff';
 import { checkBooksCommand } from './check-books';
 import type { Command } from './command';
 import { importCommand } from './import';
+import { resetSecondFactorCommand } from './reset-second-factor';
 
-const COMMANDS: readonly Command[] = [addStaffCommand, checkBooksCommand, importCommand];
+const COMMANDS: readonly Command[] = [
+  addStaffCommand,
+  checkBooksCommand,
+  importCommand,
+  resetSecondFactorCommand,
+];
 
 await runEntryPoint(async () => {
   const [name, ...commandArguments] = process.argv.slice(2);

@@ -7,6 +7,7 @@ import { booksFeature } from './books/routes';
 import { campaignsFeature } from './campaigns/routes';
 import { causesFeature } from './causes/routes';
 import { closingFeature } from './closing/routes';
+import { communityFeature } from './community/routes';
 import { contributionsFeature } from './contributions/routes';
 import { delegatesFeature } from './delegates/routes';
 import { eventsFeature } from './events/routes';
@@ -18,6 +19,8 @@ import { grantLettersFeature } from './grant-letters/routes';
 import { grantsFeature } from './grants/routes';
 import { homeFeature } from './home/routes';
 import { importsFeature } from './imports/routes';
+import { introductionsFeature } from './introductions/routes';
+import { createLeavingFeature } from './leaving/routes';
 import { libraryFeature } from './library/routes';
 import { membersFeature } from './members/routes';
 import { missionMatchesFeature } from './mission-matches/routes';
@@ -36,6 +39,7 @@ import { reportsFeature } from './reports/routes';
 import { returnsFeature } from './returns/routes';
 import { reviewFlagsFeature } from './review-flags/routes';
 import { schedulesFeature } from './schedules/routes';
+import { secondFactorFeature } from './second-factor/routes';
 import { settingsFeature } from './settings/routes';
 import { shortlistFeature } from './shortlist/routes';
 import { staffAccountsFeature } from './staff-accounts/routes';
@@ -46,7 +50,7 @@ import { systemFeature } from './system/routes';
 import { vettingFeature } from './vetting/routes';
 import { workshopsFeature } from './workshops/routes';
 
-export const features: readonly Feature[] = [
+const independentFeatures: readonly Feature[] = [
   adjustmentsFeature,
   auditFeature,
   authFeature,
@@ -54,6 +58,7 @@ export const features: readonly Feature[] = [
   campaignsFeature,
   causesFeature,
   closingFeature,
+  communityFeature,
   contributionsFeature,
   delegatesFeature,
   eventsFeature,
@@ -64,6 +69,7 @@ export const features: readonly Feature[] = [
   grantsFeature,
   homeFeature,
   importsFeature,
+  introductionsFeature,
   libraryFeature,
   membersFeature,
   missionMatchesFeature,
@@ -81,6 +87,7 @@ export const features: readonly Feature[] = [
   returnsFeature,
   reviewFlagsFeature,
   schedulesFeature,
+  secondFactorFeature,
   settingsFeature,
   shortlistFeature,
   staffAccountsFeature,
@@ -90,6 +97,11 @@ export const features: readonly Feature[] = [
   systemFeature,
   vettingFeature,
   workshopsFeature,
+];
+
+export const features: readonly Feature[] = [
+  ...independentFeatures,
+  createLeavingFeature(independentFeatures),
 ];
 
 export const jobs: readonly Job[] = [

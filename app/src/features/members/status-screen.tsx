@@ -1,6 +1,7 @@
 import { memberEndpoints } from '@philanthropy/core/members/endpoints';
 import type { ReactNode } from 'react';
 import { SignOutButton } from '@/features/auth/sign-out-button';
+import { LeavingSections } from '@/features/leaving/leaving-sections';
 import { Form } from '@/forms/form';
 import { useApiForm } from '@/forms/use-api-form';
 import { useCurrentUser } from '@/session/current-user';
@@ -54,6 +55,9 @@ export function StatusScreen(): ReactNode {
           <DialogButton label="Apply again">{() => <ApplicationForm />}</DialogButton>
         )}
         <SignOutButton />
+        <DialogButton variant="plain" label="Download data or delete account" title="Your data">
+          {() => <LeavingSections />}
+        </DialogButton>
       </Column>
     </EntryScreen>
   );

@@ -4,15 +4,19 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Blend from 'lucide-react-native/icons/blend';
 import Building from 'lucide-react-native/icons/building';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Flag from 'lucide-react-native/icons/flag';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Handshake from 'lucide-react-native/icons/handshake';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Library from 'lucide-react-native/icons/library';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Presentation from 'lucide-react-native/icons/presentation';
 import Sprout from 'lucide-react-native/icons/sprout';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldUser from 'lucide-react-native/icons/shield-user';
 import Tags from 'lucide-react-native/icons/tags';
+import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -74,6 +78,14 @@ export const STAFF_TOOLS: readonly StaffTool[] = [
     queue: 'outcome_reports',
   },
   {
+    group: 'Queues',
+    href: '/staff/moderation',
+    label: 'Moderation',
+    description: 'Review reported posts',
+    icon: Flag,
+    queue: 'moderation',
+  },
+  {
     group: 'Books',
     href: '/staff/books',
     label: 'The books',
@@ -117,6 +129,20 @@ export const STAFF_TOOLS: readonly StaffTool[] = [
     icon: Blend,
   },
   {
+    group: 'Programme',
+    href: '/staff/groups',
+    label: 'Groups',
+    description: 'Make groups and choose their members',
+    icon: MessagesSquare,
+  },
+  {
+    group: 'Programme',
+    href: '/staff/introductions',
+    label: 'Introductions',
+    description: 'Propose that two members meet',
+    icon: Handshake,
+  },
+  {
     group: 'Administration',
     href: '/staff/members',
     label: 'Members',
@@ -150,5 +176,12 @@ export const STAFF_TOOLS: readonly StaffTool[] = [
     label: 'Audit log',
     description: 'Who did what, and when',
     icon: ScrollText,
+  },
+  {
+    group: 'Administration',
+    href: '/staff/features',
+    label: 'Features',
+    description: 'Switch Community, Pools and video',
+    icon: ToggleRight,
   },
 ];

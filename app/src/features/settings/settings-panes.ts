@@ -1,14 +1,18 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Bell from 'lucide-react-native/icons/bell';
 import Handshake from 'lucide-react-native/icons/handshake';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TreeDeciduous from 'lucide-react-native/icons/tree-deciduous';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ComponentType } from 'react';
+import { SecurityPane } from '@/features/auth/security-pane';
 import { AdvisedFundsPane } from '@/features/delegates/advised-funds-pane';
 import { DelegatesPane } from '@/features/delegates/delegates-pane';
 import { GrantPreferencesPane } from '@/features/grants/grant-preferences-pane';
+import { LeavingPane } from '@/features/leaving/leaving-pane';
 import { NotificationPreferencesPane } from '@/features/notifications/preferences-pane';
 import { SuccessionPane } from '@/features/succession/succession-pane';
 import type { Glyph } from '@/ui/icon';
@@ -75,10 +79,24 @@ export const SETTINGS_PANES: readonly SettingsPane[] = [
     Pane: NotificationPreferencesPane,
   },
   {
+    id: 'security',
+    title: 'Sign-in & security',
+    description: 'E-mail address and two-step sign-in',
+    icon: ShieldCheck,
+    Pane: SecurityPane,
+  },
+  {
     id: 'devices',
     title: 'Signed-in devices',
     description: 'Sign out a device from here',
     icon: MonitorSmartphone,
     Pane: DevicesPane,
+  },
+  {
+    id: 'data',
+    title: 'Your data',
+    description: 'Download it, or delete your account',
+    icon: Archive,
+    Pane: LeavingPane,
   },
 ];

@@ -10,17 +10,20 @@ export const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * MINUTE_MS;
 const MAX_UNUSED_CODES = 5;
 const UNUSED_CODE_WINDOW_MS = 15 * MINUTE_MS;
 
-function hashCode({ cipher }: Services, email: string, code: string): string {
-  return cipher.hashText(`${email} ${code}`);
+function hashCode({ cipher }: Services, scope: string, code: string): string {
+  return cipher.hashText(`${scope} ${code}`);
 }
 
-/** Stores the hash of a new code for `email` and returns the code. Earlier codes stay valid. */
+/**
+ * Stores the hash of a new code and returns the code. Earlier codes stay valid. Codes and their
+ * limits belong to a `scope`, which for sign-in is the e-mail address.
+ */
 export async function issueCode(
   transaction: Transaction,
   services: Services,
-  email: string,
+  scope: string,
 ): Promise<string> {
-  const { email_hash } = await lockSignInAttempts(transaction, services, email);
+  const { email_hash } = await lockSignInAttempts(transaction, services, scope);
 
   const limitingCode = await transaction
     .selectFrom('sign_in_codes')
@@ -41,23 +44,23 @@ export async function issueCode(
     .insertInto('sign_in_codes')
     .values({
       email_hash,
-      code_hash: hashCode(services, email, code),
+      code_hash: hashCode(services, scope, code),
       created_at: getNow(services),
     })
     .execute();
   return code;
 }
 
-/** Uses up every code of `email` if `code` is one of them. Otherwise throws `invalid_code`. */
-export async function redeemCode(services: Services, email: string, code: string): Promise<void> {
+/** Uses up every code of `scope` if `code` is one of them. Otherwise throws `invalid_code`. */
+export async function redeemCode(services: Services, scope: string, code: string): Promise<void> {
   // The refusal is thrown after the commit, since a rollback would forget the wrong attempt.
   const isValid = await services.db.transaction().execute(async (transaction) => {
-    const attempts = await lockSignInAttempts(transaction, services, email);
+    const attempts = await lockSignInAttempts(transaction, services, scope);
     const match = await transaction
       .selectFrom('sign_in_codes')
       .select('created_at')
       .where('email_hash', '=', attempts.email_hash)
-      .where('code_hash', '=', hashCode(services, email, code))
+      .where('code_hash', '=', hashCode(services, scope, code))
       .where('created_at', '>', getNow(services, -CODE_LIFETIME_MS))
       .executeTakeFirst();
 

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@philanthropy/core/calendar/day';
+import type { Database } from '../../db/connect';
 import { getNow, type CallerContext, type Services } from '../../services';
 
 const SESSION_LIFETIME_MS = 30 * DAY_MS;
@@ -27,4 +28,14 @@ export async function startSession(
 
 export async function endSession({ db, caller }: CallerContext): Promise<void> {
   await db.deleteFrom('sessions').where('id', '=', caller.sessionId).execute();
+}
+
+export async function endSessions(
+  db: Database,
+  userId: string,
+  { exceptSessionId }: { exceptSessionId?: string } = {},
+): Promise<void> {
+  let query = db.deleteFrom('sessions').where('user_id', '=', userId);
+  if (exceptSessionId) query = query.where('id', '<>', exceptSessionId);
+  await query.execute();
 }

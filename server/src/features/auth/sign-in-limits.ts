@@ -21,16 +21,16 @@ export function enforceClientRateLimit(context: PublicContext): Promise<void> {
   });
 }
 
-/** Takes the row lock that serializes sign-in for `email`. Throws `locked` during a lockout. */
+/** Takes the row lock that serializes sign-in for `scope`. Throws `locked` during a lockout. */
 export async function lockSignInAttempts(
   transaction: Transaction,
   services: Services,
-  email: string,
+  scope: string,
 ): Promise<SignInAttempts> {
   const now = getNow(services);
   const attempts = await transaction
     .insertInto('sign_in_attempts')
-    .values({ email_hash: services.cipher.hashText(email), updated_at: now })
+    .values({ email_hash: services.cipher.hashText(scope), updated_at: now })
     .onConflict((conflict) => conflict.column('email_hash').doUpdateSet({ updated_at: now }))
     .returningAll()
     .executeTakeFirstOrThrow();

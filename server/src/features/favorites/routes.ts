@@ -6,6 +6,7 @@ import { defineRoute } from '../../http/route';
 import { getNow, type CallerContext } from '../../services';
 import type { Feature } from '../feature';
 import { getNonprofit, selectNonprofits } from '../nonprofits/queries';
+import { favoritePersonalData } from './personal-data';
 
 interface FavoriteInput {
   nonprofit_id: string;
@@ -44,4 +45,5 @@ export const favoritesFeature: Feature = {
     defineRoute(favoriteEndpoints.addFavorite, addFavorite),
     defineRoute(favoriteEndpoints.removeFavorite, removeFavorite),
   ],
+  personalData: favoritePersonalData,
 };

@@ -13,7 +13,8 @@ import { getFund } from './queries';
 
 // Not a unique index: a reopened or inherited fund can leave one owner with two open funds.
 async function requireNoOpenFund(transaction: Transaction, ownerId: string): Promise<void> {
-  await lockUser(transaction, ownerId);
+  const owner = await lockUser(transaction, ownerId);
+  if (owner.status === 'deleted') throw new RefusalError({ error: 'unauthorized' });
   const ownFunds = await transaction
     .selectFrom('funds')
     .select('status')

@@ -3,6 +3,7 @@ import { defineRoute } from '../../http/route';
 import type { Feature } from '../feature';
 import { createFund } from './create-fund';
 import { getFundYears } from './get-fund-years';
+import { fundPersonalData } from './personal-data';
 import { getFund, listMyFunds, searchFunds } from './queries';
 import { setFundStatus } from './set-fund-status';
 import { updateFund } from './update-fund';
@@ -17,4 +18,5 @@ export const fundsFeature: Feature = {
     defineRoute(fundEndpoints.setFundStatus, setFundStatus),
     defineRoute(fundEndpoints.searchFunds, searchFunds),
   ],
+  personalData: fundPersonalData,
 };

@@ -1,6 +1,7 @@
 import { memberEndpoints } from '@philanthropy/core/members/endpoints';
 import { defineRoute } from '../../http/route';
 import type { Feature } from '../feature';
+import { memberPersonalData } from './personal-data';
 import { getUser, searchUsers } from './queries';
 import { setUserStatus } from './set-user-status';
 import { submitApplication } from './submit-application';
@@ -12,4 +13,5 @@ export const membersFeature: Feature = {
     defineRoute(memberEndpoints.getUser, ({ db }, { id }) => getUser(db, id)),
     defineRoute(memberEndpoints.setUserStatus, setUserStatus),
   ],
+  personalData: memberPersonalData,
 };

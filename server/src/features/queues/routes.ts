@@ -20,6 +20,7 @@ function getQueueCounts(services: Services): Promise<QueueCounts> {
       countRows(sql`users WHERE status = 'pending'`).as('applications'),
       countRows(sql`funds WHERE status = 'pending'`).as('funds'),
       countRows(sql`grants WHERE status = 'submitted'`).as('grants'),
+      countRows(sql`posts WHERE has_open_report`).as('moderation'),
       countRows(sql`outcome_requests WHERE status = 'submitted'`).as('outcome_reports'),
       countRows(sql`outcome_requests WHERE status = 'awaiting' AND due_on < ${today}`).as(
         'overdue_outcomes',

@@ -1,0 +1,1 @@
+export { StaffGroupsScreen as default } from '@/features/community/staff/staff-groups-screen';

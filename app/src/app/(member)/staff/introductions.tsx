@@ -1,0 +1,1 @@
+export { StaffIntroductionsScreen as default } from '@/features/introductions/staff/staff-introductions-screen';

@@ -1,0 +1,2 @@
+/** Keeps an open conversation current. */
+export const CONVERSATION_POLLING = { refetchInterval: 20_000 };

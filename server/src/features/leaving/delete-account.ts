@@ -1,0 +1,49 @@
+import { createFieldRefusal, RefusalError } from '@philanthropy/core/api/refusal';
+import { isFundOpen } from '@philanthropy/core/funds/rules';
+import type { DeletionObstacle } from '@philanthropy/core/leaving/endpoints';
+import { recordActivity } from '../../activity/record-activity';
+import type { Database } from '../../db/connect';
+import type { CallerContext } from '../../services';
+import type { PersonalData } from '../feature';
+import { listStaffIds } from '../members/list-staff-ids';
+import { lockUser } from '../members/queries';
+import { requireOtherStaff } from '../members/require-other-staff';
+
+export async function findDeletionObstacle(
+  db: Database,
+  userId: string,
+): Promise<DeletionObstacle | null> {
+  const staffIds = await listStaffIds(db);
+  if (staffIds.length === 1 && staffIds[0] === userId) return 'last_staff';
+
+  const ownFunds = await db
+    .selectFrom('funds')
+    .select('status')
+    .where('owner_id', '=', userId)
+    .execute();
+  return ownFunds.some(isFundOpen) ? 'fund_still_open' : null;
+}
+
+export async function deleteAccount(
+  context: CallerContext,
+  { email }: { email: string },
+  sources: readonly PersonalData[],
+): Promise<void> {
+  const { db, caller } = context;
+  if (email !== caller.email) {
+    throw new RefusalError(createFieldRefusal('email', 'Enter the address that you sign in with.'));
+  }
+
+  await db.transaction().execute(async (transaction) => {
+    // These locks keep a colleague from leaving, and a fund from being set up, in the meantime.
+    if (caller.role === 'staff') await requireOtherStaff(transaction, caller.id);
+    const user = await lockUser(transaction, caller.id);
+    if (user.status === 'deleted') return;
+
+    const obstacle = await findDeletionObstacle(transaction, caller.id);
+    if (obstacle) throw new RefusalError({ error: obstacle });
+
+    for (const source of sources) await source.eraseData?.(transaction, context);
+    await recordActivity(transaction, context, { kind: 'account.deleted', subjectId: caller.id });
+  });
+}
