@@ -39,6 +39,8 @@ CREATE TABLE grants (
 CREATE INDEX grants_history ON grants (fund_id, history_on, sequence);
 CREATE INDEX grants_by_nonprofit ON grants (nonprofit_id, fund_id);
 CREATE INDEX grants_queue ON grants (status, sequence);
+CREATE INDEX grants_awaiting_owner ON grants (fund_id, history_on, sequence)
+  WHERE status = 'awaiting_owner';
 
 CREATE TRIGGER never_deleted BEFORE DELETE OR TRUNCATE ON grants
   FOR EACH STATEMENT EXECUTE FUNCTION reject_change();

@@ -7,6 +7,7 @@ const dashboardSchema = schema.object({
   currency: schema.string(),
   balance_minor: schema.minor(),
   available_minor: schema.minor(),
+  awaiting_owner_count: schema.integer(),
   this_year: givingSummarySchema,
   last_year: givingSummarySchema,
   yearly_goal_minor: schema.nullable(schema.minor()),

@@ -1,17 +1,16 @@
 import type { Fund } from '@philanthropy/core/funds/schemas';
 import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
 import { useAmountFormatter } from '@/ui/amount';
 import { Section } from '@/ui/section';
-import { useSelection } from '@/views/list-detail';
 import { InlineList } from '@/views/paged-list';
 import { describeGrantRow } from './labels';
 
 /** The grants that await the owner. It draws nothing for a delegate, or while there are none. */
 export function SignOffSection({ fund }: { fund: Fund }): ReactNode {
   const formatAmount = useAmountFormatter();
-  const { selectRecord } = useSelection();
   const canHaveRequests = fund.my_role === 'owner' && fund.reserved_minor > 0;
   const grants = useApiList(
     grantEndpoints.listGrants,
@@ -27,7 +26,7 @@ export function SignOffSection({ fund }: { fund: Fund }): ReactNode {
         emptyMessage="Nothing is waiting."
         describeRow={(grant) => ({
           ...describeGrantRow(grant, formatAmount),
-          onPress: () => selectRecord(grant.id),
+          onPress: () => router.push(`/fund?id=${grant.id}`),
         })}
       />
     </Section>

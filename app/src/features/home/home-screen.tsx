@@ -7,6 +7,7 @@ import { useApiQuery } from '@/api/queries';
 import { UpcomingEvents } from '@/features/events/upcoming-events';
 import { FundGate } from '@/features/funds/fund-gate';
 import { canRecommend, useMyFunds } from '@/features/funds/selected-fund';
+import { SignOffSection } from '@/features/grants/sign-off-section';
 import { useCurrentUser } from '@/session/current-user';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
@@ -26,6 +27,7 @@ function FundHome({ fund }: { fund: Fund }): ReactNode {
   return (
     <Screen isWide isName eyebrow="Home" title={fund.name} actions={recommendButton}>
       {fund.status === 'active' && <FundFigures fund={fund} dashboardQuery={dashboardQuery} />}
+      {Boolean(dashboardQuery.data?.awaiting_owner_count) && <SignOffSection fund={fund} />}
       {!isGiving && <SetupStatus fund={fund} />}
       {(isGiving || fund.paid_minor > 0) && (
         <QueryView query={dashboardQuery}>

@@ -13,6 +13,7 @@ import { getToday, type Services } from '../../services';
 const LAST_GRANT_DAY = sql<Day | null>`(
   SELECT max(history_on) FROM grants
   WHERE fund_id = funds.id AND grants.status NOT IN ('declined', 'cancelled')
+    AND NOT is_hidden_from_staff
 )`;
 
 const FIRST_CONTRIBUTION_DAY = sql<Day>`(

@@ -26,6 +26,11 @@ export async function getDashboard(context: FundContext): Promise<Dashboard> {
     .where('grant_returns.fund_id', '=', fundId)
     .where(isInPeriod('returned_on', { year }))
     .where(isInPeriod('history_on', { year }));
+  const awaitingOwnerQuery = db
+    .selectFrom('grants')
+    .select(db.fn.countAll<number>().as('count'))
+    .where('fund_id', '=', fundId)
+    .where('grants.status', '=', 'awaiting_owner');
 
   const { totals, returned_minor, ...fund } = await db
     .selectFrom('funds')
@@ -33,6 +38,7 @@ export async function getDashboard(context: FundContext): Promise<Dashboard> {
     .select([
       jsonArrayFrom(totalsQuery).as('totals'),
       returnedQuery.$asScalar().$notNull().as('returned_minor'),
+      awaitingOwnerQuery.$asScalar().$notNull().as('awaiting_owner_count'),
       jsonArrayFrom(selectReportedOutcomes(db, fundId).limit(FEED_LENGTH)).as('outcomes'),
     ])
     .where('id', '=', fundId)
