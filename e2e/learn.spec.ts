@@ -1,19 +1,13 @@
+import { fileURLToPath } from 'node:url';
 import { flagEndpoints } from '@philanthropy/core/flags/endpoints';
-import fastify from 'fastify';
-import { DEMO_CLIP_PATH, serveDemoClip } from '../server/dev/serve-demo-clip';
 import { createMember } from '../server/test/support/account-factories';
 import { createResource } from '../server/test/support/programme-factories';
-import { expect, test as baseTest } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
-const test = baseTest.extend<{ clipUrl: string }>({
-  async clipUrl({ app }, provide) {
-    const videoHost = fastify({ forceCloseConnections: true });
-    await serveDemoClip(videoHost);
-    const origin = await videoHost.listen({ host: new URL(app.url).hostname, port: 0 });
-    await provide(origin + DEMO_CLIP_PATH);
-    await videoHost.close();
-  },
-});
+const CLIP_URL = 'https://video.example.test/clip.mp4';
+const CLIP_FILE = fileURLToPath(
+  new URL('../server/dev/media/how-a-grant-works.mp4', import.meta.url),
+);
 
 test('staff preview and publish a guide, which a member reads as text only', async ({
   app,
@@ -70,19 +64,21 @@ test('a guide that was never opened is found and read after an offline restart',
   await expect(member.getText('Last updated')).toBeVisible();
 });
 
-test('a video plays until staff switch video off', async ({ app, openApp, clipUrl }) => {
-  await createResource(app, { kind: 'video', title: 'How a grant works', media_url: clipUrl });
+test('a video plays after a retry, until staff switch video off', async ({ app, openApp }) => {
+  await createResource(app, { kind: 'video', title: 'How a grant works', media_url: CLIP_URL });
   const member = await openApp(await createMember(app), '/learn');
+  await member.page.route(CLIP_URL, (route) => route.abort());
   await member.openTab('Videos');
-  const clipResponse = member.page.waitForResponse(clipUrl);
   await member.openRow('How a grant works');
+  await expect(member.getText('This video didn’t load.')).toBeVisible();
 
+  await member.page.route(CLIP_URL, (route) => route.fulfill({ path: CLIP_FILE }));
+  await member.pressButton('Retry');
   const video = member.page.locator('video');
   await video.evaluate((element: HTMLVideoElement) => element.play());
   await expect
     .poll(() => video.evaluate((element: HTMLVideoElement) => element.currentTime))
     .toBeGreaterThan(0.2);
-  expect((await clipResponse).status()).toBe(206);
 
   await app.staff.call(flagEndpoints.updateFlags, { video: false });
   await member.page.reload();

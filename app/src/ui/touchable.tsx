@@ -10,7 +10,7 @@ import { TOUCH_TARGET } from './theme';
 
 const styles = StyleSheet.create({
   base: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
-  hovered: { opacity: 0.92 },
+  hovered: { opacity: 0.96 },
   pressed: { opacity: 0.6 },
 });
 

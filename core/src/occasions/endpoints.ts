@@ -69,6 +69,10 @@ export const occasionEndpoints = {
     summary: 'Read the IANA time zone names',
     access: 'staff_read',
     input: emptySchema,
-    output: schema.object({ time_zones: schema.array(schema.string()) }),
+    output: schema.object({
+      time_zones: schema.array(
+        schema.object({ name: schema.string(), generic_name: schema.string() }),
+      ),
+    }),
   }),
 };

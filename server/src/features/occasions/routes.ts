@@ -3,13 +3,11 @@ import { defineRoute } from '../../http/route';
 import type { Feature } from '../feature';
 import { occasionAnnouncers } from './announcers';
 import { getCalendarFile } from './get-calendar-file';
+import { getTimeZones } from './get-time-zones';
 import { exportGuests, getGuestCounts, listGuests, removeGuest } from './guest-list';
 import { guestPersonalData } from './personal-data';
 import { remindGuestsJob } from './remind-guests';
 import { cancelOccasion } from './save-occasion';
-
-// The app cannot list them itself: Hermes has no Intl.supportedValuesOf.
-const time_zones = [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])];
 
 export const occasionsFeature: Feature = {
   routes: [
@@ -19,7 +17,7 @@ export const occasionsFeature: Feature = {
     defineRoute(occasionEndpoints.getGuestCounts, getGuestCounts),
     defineRoute(occasionEndpoints.exportGuests, exportGuests),
     defineRoute(occasionEndpoints.removeGuest, removeGuest),
-    defineRoute(occasionEndpoints.getTimeZones, async () => ({ time_zones })),
+    defineRoute(occasionEndpoints.getTimeZones, getTimeZones),
   ],
   jobs: [remindGuestsJob],
   announcers: occasionAnnouncers,

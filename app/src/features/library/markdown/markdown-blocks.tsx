@@ -23,7 +23,7 @@ export function MarkdownList({ items, firstNumber, markerStyle }: MarkdownListPr
     <Column gap="xs" role="list">
       {items.map((item, index) => (
         <Row key={index} gap="sm" align="flex-start" role="listitem">
-          <Text tone="brass" isNumeric style={[markerStyle, styles.marker]}>
+          <Text isNumeric style={[markerStyle, styles.marker]}>
             {firstNumber === undefined ? '•' : `${firstNumber + index}.`}
           </Text>
           <Column fill>{item}</Column>

@@ -4,7 +4,7 @@ import { Column } from '@/ui/layout';
 import { createStyleHook, fonts, radius, space } from '@/ui/theme';
 import { TextOnlyRenderer } from './text-only-renderer';
 
-// The library merges these over its own defaults, so each default that is not wanted is reset.
+// The library merges these over its own defaults, so weights, padding and borders are reset.
 const useStyles = createStyleHook((palette) => {
   const body = {
     fontFamily: fonts.regular,

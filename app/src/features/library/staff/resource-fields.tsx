@@ -40,6 +40,7 @@ export function ResourceFields<Values extends ResourceValues>({
         form={form}
         name="summary"
         label="Summary"
+        kind="paragraph"
         maxLength={MAX_SUMMARY_LENGTH}
         isOptional
       />

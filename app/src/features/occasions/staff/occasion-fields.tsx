@@ -13,10 +13,10 @@ import type { OccasionValues } from './occasion-values';
 
 function useTimeZoneOptions(): Option[] {
   const timeZones = useApiQuery(occasionEndpoints.getTimeZones, {}).data?.time_zones ?? [];
-  return timeZones.map((timeZone) => ({
-    value: timeZone,
-    label: getTimeZoneCity(timeZone),
-    description: timeZone.split('/')[0],
+  return timeZones.map(({ name, generic_name }) => ({
+    value: name,
+    label: getTimeZoneCity(name),
+    description: generic_name,
   }));
 }
 
