@@ -1,5 +1,10 @@
 export const IMPORT_KINDS = ['nonprofits', 'funds', 'contributions', 'grants'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
+export type MoneyKind = Extract<ImportKind, 'contributions' | 'grants'>;
+
+export function isMoneyKind(kind: ImportKind): kind is MoneyKind {
+  return kind === 'contributions' || kind === 'grants';
+}
 
 interface FieldDefinition<Name extends string> {
   name: Name;

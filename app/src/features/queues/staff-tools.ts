@@ -5,6 +5,7 @@ import Blend from 'lucide-react-native/icons/blend';
 import Building from 'lucide-react-native/icons/building';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flag from 'lucide-react-native/icons/flag';
+import FileUp from 'lucide-react-native/icons/file-up';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -99,6 +100,13 @@ export const STAFF_TOOLS: readonly StaffTool[] = [
     description: 'Export approved grants and mark them paid',
     icon: Banknote,
     queue: 'payments',
+  },
+  {
+    group: 'Books',
+    href: '/staff/imports',
+    label: 'Import',
+    description: 'Bring records over from a spreadsheet',
+    icon: FileUp,
   },
   {
     group: 'Programme',

@@ -1,7 +1,6 @@
+import type { MoneyKind } from '@philanthropy/core/imports/fields';
 import { sql } from 'kysely';
 import { addRowProblem, type ImportRun } from '../importer';
-
-export type MoneyKind = 'contributions' | 'grants';
 
 async function addKeyProblems(run: ImportRun, kind: MoneyKind): Promise<void> {
   const { rows } = await sql<{ row_number: number; first_row_number: number }>`

@@ -18,9 +18,25 @@ function addMissingCountryProblem(run: ImportRun, rowNumber: number): void {
   });
 }
 
+/** A row without a registration ID takes the one that the file gives its name, if there is exactly one. */
+async function fillRegistrationIds({ transaction }: ImportRun): Promise<void> {
+  await sql`
+    UPDATE import_rows staged
+    SET registration_id = identified.registration_id, search_text = identified.search_text
+    FROM (
+      SELECT name, country, min(registration_id) AS registration_id, min(search_text) AS search_text
+      FROM import_rows WHERE registration_id IS NOT NULL
+      GROUP BY name, country HAVING count(DISTINCT registration_id) = 1
+    ) identified
+    WHERE staged.registration_id IS NULL
+      AND (staged.name, staged.country) = (identified.name, identified.country)
+  `.execute(transaction);
+}
+
 /** Creates the temporary table `import_new_recipients` for the new grants, and returns its row count. */
 export async function matchRecipients(run: ImportRun): Promise<number> {
   const { transaction } = run;
+  await fillRegistrationIds(run);
   await matchNonprofits(run, IS_REGISTER_NUMBER);
 
   const { rows } = await sql<{ row_number: number; is_ambiguous: boolean | null }>`

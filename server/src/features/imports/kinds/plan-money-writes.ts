@@ -1,5 +1,6 @@
 import type { ActivityKind } from '@philanthropy/core/activity/activity-kinds';
 import { checkFundActive } from '@philanthropy/core/funds/rules';
+import type { MoneyKind } from '@philanthropy/core/imports/fields';
 import { MAX_FUND_MINOR, toMinor, type Minor } from '@philanthropy/core/money/minor';
 import { sql } from 'kysely';
 import { recordActivity } from '../../../activity/record-activity';
@@ -11,7 +12,7 @@ import {
 } from '../../../ledger/lock-fund';
 import { addRowProblem, type ImportPlan, type ImportRun } from '../importer';
 import { FileError } from '../problems';
-import { matchMoneyRows, storeImportKeys, type MoneyKind } from './match-money-rows';
+import { matchMoneyRows, storeImportKeys } from './match-money-rows';
 
 const MOVEMENT_BATCH_SIZE = 20_000;
 

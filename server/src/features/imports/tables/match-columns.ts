@@ -25,9 +25,12 @@ export function toHeaderKey(header: string): string {
   return normalizeForSearch(header).replace(/[^\p{L}\p{N}#%]/gu, '');
 }
 
-/** Best first. A bare "Name" comes last, since a more specific header beside it is the one meant. */
+/** The keys of the headers that match a field, best first. */
 export function listHeaderKeys(kind: ImportKind, { name, label }: ImportField): string[] {
   const aliases = HEADER_ALIASES[kind][name]?.split(',') ?? [];
+  // A column called "Fund" holds names, not IDs.
+  if (name === 'fund_id') return [toHeaderKey(name)];
+  // A bare "Name" comes last, since a more specific header beside it is the one meant.
   return (name === 'name' ? [...aliases, label, name] : [name, label, ...aliases]).map(toHeaderKey);
 }
 
