@@ -73,7 +73,7 @@ async function seedRunningCampaign(demo: Demo): Promise<void> {
   seedPaidGrants(demo, { pool_id: pool.id }, [
     [95, 'musician', 'sport', 20_000_00],
     [70, 'owner', 'sport', 12_000_00],
-    [40, 'director', 'equality', 16_000_00],
+    [40, 'director', 'sport', 16_000_00],
   ]);
   seedPaidGrants(demo, { campaign_id: campaign.id }, [
     [60, 'brand', 'sport', 9000_00],
