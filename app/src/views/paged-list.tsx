@@ -1,6 +1,6 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import type { ApiList } from '@/api/queries';
 import { Button } from '@/ui/button';
 import { EmptyState, type EmptyStateProps } from '@/ui/empty-state';
@@ -11,6 +11,11 @@ import { Text } from '@/ui/text';
 import { QueryView } from './query-view';
 
 const ESTIMATED_ROW_HEIGHT = 76;
+
+// On the web, the list would pass these to a DOM element.
+const NATIVE_SCROLL_PROPS = Platform.select({
+  native: { keyboardShouldPersistTaps: 'handled' as const },
+});
 
 function ListQueryView<Item>({
   list,
@@ -70,7 +75,7 @@ export function PagedList<Item extends { id: string }>({
               onEndReachedThreshold={2}
               ListHeaderComponent={header}
               ListFooterComponent={list.isFetchingNextPage ? <Skeleton /> : null}
-              keyboardShouldPersistTaps="handled"
+              {...NATIVE_SCROLL_PROPS}
               style={{ flex: 1 }}
             />
           </View>
