@@ -5,6 +5,8 @@ const matchSchema = schema.object({
   kind: schema.oneOf(['nonprofit', 'pool', 'guide']),
   id: schema.uuid(),
   title: schema.string(),
+  /** The start of its description. */
+  summary: schema.string(),
   /** The cause through which it fits the fund. */
   cause: schema.string(),
   /** `past_region` means that the fund has given to `cause` in `region`. */

@@ -10,7 +10,12 @@ import { useSelection } from '@/views/list-detail';
 import { MissionCarousel } from './mission-carousel';
 
 const useStyles = createStyleHook((palette) => ({
-  row: { paddingHorizontal: LIST_GUTTER, borderBottomWidth: 1, borderColor: palette.hairline },
+  row: {
+    width: '100%',
+    paddingHorizontal: LIST_GUTTER,
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+  },
   selected: { backgroundColor: palette.selected },
 }));
 

@@ -1,4 +1,5 @@
 import { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
+import { checkCanSuggest } from '@philanthropy/core/suggestions/rules';
 import { useAtom } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -10,6 +11,7 @@ import { useSelectedFund } from '@/features/funds/selected-fund';
 import { MissionListHeader } from '@/features/mission-matches/mission-list-header';
 import { MissionPane } from '@/features/mission-matches/mission-pane';
 import { SuggestionPane } from '@/features/suggestions/suggestion-pane';
+import { useCurrentUser } from '@/session/current-user';
 import { Button } from '@/ui/button';
 import { useSelection } from '@/views/list-detail';
 import { RecordBrowser } from '@/views/record-browser';
@@ -25,11 +27,23 @@ export function DiscoverScreen(): ReactNode {
   const { getCauseLabel } = useCauses();
   const { selectRecord } = useSelection();
   const fund = useSelectedFund();
+  const canSuggest = !checkCanSuggest(useCurrentUser());
   const input = { q: useSearchTerm(searchText), ...filters };
   const nonprofits = useApiList(nonprofitEndpoints.searchNonprofits, input);
   const isFiltered = Object.values(input).some(Boolean);
   const clearFilters = (): void => setFilters({});
-  const openSuggestionPane = (): void => selectRecord(SUGGESTION_PANE_ID);
+
+  function renderSuggestButton(label: string): ReactNode {
+    if (!canSuggest) return null;
+    return (
+      <Button
+        variant="plain"
+        icon={Plus}
+        label={label}
+        onPress={() => selectRecord(SUGGESTION_PANE_ID)}
+      />
+    );
+  }
 
   function renderDetail(id: string): ReactNode {
     if (id !== SUGGESTION_PANE_ID) return <NonprofitDetail id={id} />;
@@ -47,7 +61,7 @@ export function DiscoverScreen(): ReactNode {
         isFiltered ? (
           <Button variant="plain" label="Clear" onPress={clearFilters} />
         ) : (
-          <Button variant="plain" icon={Plus} label="Suggest" onPress={openSuggestionPane} />
+          renderSuggestButton('Suggest')
         )
       }
       toolbar={<DiscoverFilters />}
@@ -66,7 +80,7 @@ export function DiscoverScreen(): ReactNode {
         children: (
           <>
             <Button label="Clear filters" onPress={clearFilters} />
-            <Button variant="plain" label="Suggest a nonprofit" onPress={openSuggestionPane} />
+            {renderSuggestButton('Suggest a nonprofit')}
           </>
         ),
       }}

@@ -30,7 +30,11 @@ export function NonprofitFacts({ nonprofit }: { nonprofit: Nonprofit }): ReactNo
 export function NonprofitProfile({ nonprofit }: { nonprofit: Nonprofit }): ReactNode {
   return (
     <>
-      {nonprofit.description !== '' && <Text>{nonprofit.description}</Text>}
+      {nonprofit.description !== '' && (
+        <Section title="About">
+          <Text>{nonprofit.description}</Text>
+        </Section>
+      )}
       {nonprofit.impact_notes !== '' && (
         <Section title="Impact">
           <Text>{nonprofit.impact_notes}</Text>

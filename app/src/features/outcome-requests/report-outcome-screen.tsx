@@ -4,15 +4,17 @@ import type { OutcomeLink } from '@philanthropy/core/outcome-requests/schemas';
 import { checkMetricComplete } from '@philanthropy/core/outcomes/rules';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useApiQuery } from '@/api/queries';
 import { OutcomeFields } from '@/features/outcomes/outcome-fields';
 import { Form } from '@/forms/form';
 import { useApiForm } from '@/forms/use-api-form';
-import { Fact } from '@/ui/fact';
-import { Column, Panel } from '@/ui/layout';
+import { Column, Panel, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { QueryView } from '@/views/query-view';
+
+const styles = StyleSheet.create({ termLabel: { flex: 2 }, termText: { flex: 5 } });
 
 function ReportPage({ token, link }: { token: string; link: OutcomeLink }): ReactNode {
   const form = useApiForm({
@@ -30,12 +32,17 @@ function ReportPage({ token, link }: { token: string; link: OutcomeLink }): Reac
           : 'We read every report, and then share it with the donor.'
       }
     >
-      <Panel gap="md">
+      <Panel gap="sm">
         <Text variant="strong">Grant to {link.nonprofit_name}</Text>
         {link.terms.map(({ label, text }) => (
-          <Fact key={label} label={label}>
-            {text}
-          </Fact>
+          <Row key={label} align="flex-start">
+            <Text variant="small" tone="muted" style={styles.termLabel}>
+              {label}
+            </Text>
+            <Text variant="small" style={styles.termText}>
+              {text}
+            </Text>
+          </Row>
         ))}
       </Panel>
       {!link.is_used && (

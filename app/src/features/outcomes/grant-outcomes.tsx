@@ -48,7 +48,7 @@ export function GrantOutcomes({ grant, action, renderControls }: GrantOutcomesPr
       <QueryView query={outcomesQuery}>
         {(outcomes) => (
           <Column gap="xl">
-            {outcomes.length === 0 && <Text tone="muted">Nothing has been reported yet.</Text>}
+            {outcomes.length === 0 && <Text tone="muted">None yet.</Text>}
             {outcomes.map(renderOutcome)}
           </Column>
         )}

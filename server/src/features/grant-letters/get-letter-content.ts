@@ -6,6 +6,7 @@ import {
 } from '@philanthropy/core/grants/recognition';
 import { checkGrantPaid } from '@philanthropy/core/outcomes/rules';
 import type { Database } from '../../db/connect';
+import { GRANT_REFERENCE } from '../../db/references';
 import { selectGrants } from '../grants/queries';
 import { getOrganisation } from '../organisation/queries';
 
@@ -21,6 +22,7 @@ export interface LetterContent {
 /** All that a nonprofit may know of a paid grant. Its PDF, mail and reporting page use only this. */
 export async function getLetterContent(db: Database, grantId: string): Promise<LetterContent> {
   const grant = await selectGrants(db)
+    .select(GRANT_REFERENCE.as('reference'))
     .where('grants.id', '=', grantId)
     .where('grants.is_hidden_from_staff', '=', false)
     .executeTakeFirstOrThrow(createNotFoundError);
@@ -37,6 +39,7 @@ export async function getLetterContent(db: Database, grantId: string): Promise<L
     terms: [
       ...describeGrantToRecipient(grant),
       { label: 'Paid on', text: formatDay(grant.history_on) },
+      { label: 'Reference', text: grant.reference },
     ],
   };
 }

@@ -6,8 +6,11 @@ import { getToday, type FundContext } from '../../services';
 import type { GivingProfile } from './get-giving-profile';
 
 const MAX_CANDIDATES_PER_SCAN = 40;
+const MAX_SUMMARY_LENGTH = 300;
 
-export interface Candidate extends Pick<MissionMatch, 'id' | 'title'> {
+const descriptionAsSummary = sql<string>`left(description, ${MAX_SUMMARY_LENGTH})`.as('summary');
+
+export interface Candidate extends Pick<MissionMatch, 'id' | 'title' | 'summary'> {
   causes: string[];
   region?: string;
 }
@@ -20,7 +23,7 @@ export function listNonprofitCandidates(
   const { db, fundId } = context;
   const eligibleNonprofits = db
     .selectFrom('nonprofits')
-    .select(['id', 'name as title', 'causes', 'region'])
+    .select(['id', 'name as title', 'causes', 'region', descriptionAsSummary])
     .where('eligible_until', '>=', getToday(context))
     .where(
       sql<boolean>`NOT EXISTS (SELECT FROM grants WHERE nonprofit_id = nonprofits.id AND fund_id = ${fundId})`,
@@ -44,7 +47,7 @@ export async function listPoolCandidates(
   if (!(await readFlags(db)).pools) return [];
   return db
     .selectFrom('pools')
-    .select(['id', 'name as title', 'causes'])
+    .select(['id', 'name as title', 'causes', descriptionAsSummary])
     .where('status', '=', 'open')
     .where('currency', '=', profile.currency)
     .where('causes', '&&', sql.val(profile.causes))
@@ -61,7 +64,7 @@ export async function listPoolCandidates(
 export function listGuideCandidates(db: Database, profile: GivingProfile): Promise<Candidate[]> {
   return db
     .selectFrom('resources')
-    .select(['id', 'title', 'causes'])
+    .select(['id', 'title', 'summary', 'causes'])
     .where('kind', '=', 'guide')
     .where('published_at', 'is not', null)
     .where('causes', '&&', sql.val(profile.causes))

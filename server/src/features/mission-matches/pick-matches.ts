@@ -2,7 +2,7 @@ import type { MissionMatch } from '@philanthropy/core/mission-matches/endpoints'
 import type { GivingProfile } from './get-giving-profile';
 import type { Candidate } from './list-candidates';
 
-const MAX_MATCHES: Record<MissionMatch['kind'], number> = { nonprofit: 5, pool: 2, guide: 2 };
+const MAX_MATCHES: Record<MissionMatch['kind'], number> = { nonprofit: 4, pool: 2, guide: 2 };
 
 /** Strongest first. */
 const REASONS: readonly MissionMatch['reason'][] = ['past_region', 'focus_cause', 'past_cause'];
@@ -17,8 +17,16 @@ function getReason(
   return profile.focusCauses.includes(cause) ? 'focus_cause' : 'past_cause';
 }
 
-function compareByReason(left: MissionMatch, right: MissionMatch): number {
-  return REASONS.indexOf(left.reason) - REASONS.indexOf(right.reason);
+interface RankableMatch extends MissionMatch {
+  /** The index of `cause` among the candidate's causes, of which the first is its main one. */
+  causeIndex: number;
+}
+
+function compareByFit(left: RankableMatch, right: RankableMatch): number {
+  return (
+    REASONS.indexOf(left.reason) - REASONS.indexOf(right.reason) ||
+    left.causeIndex - right.causeIndex
+  );
 }
 
 /** Reorders `matches` so that every cause appears once before any cause appears again. */
@@ -40,23 +48,15 @@ export function pickMatches(
   kind: MissionMatch['kind'],
   candidates: readonly Candidate[],
 ): MissionMatch[] {
-  const matchesById = new Map<string, MissionMatch>();
-  for (const { id, title, causes, region = null } of candidates) {
-    const [strongestMatch] = causes
-      .filter((cause) => profile.causes.includes(cause))
-      .map((cause) => ({
-        kind,
-        id,
-        title,
-        region,
-        cause,
-        reason: getReason(profile, cause, region),
-      }))
-      .sort(compareByReason);
-    if (strongestMatch) matchesById.set(id, strongestMatch);
+  const matchesById = new Map<string, RankableMatch>();
+  for (const { causes, region = null, ...candidate } of candidates) {
+    const [bestMatch] = causes
+      .map((cause, causeIndex) => ({ ...candidate, kind, region, cause, causeIndex }))
+      .filter(({ cause }) => profile.causes.includes(cause))
+      .map((match) => ({ ...match, reason: getReason(profile, match.cause, region) }))
+      .sort(compareByFit);
+    if (bestMatch) matchesById.set(candidate.id, bestMatch);
   }
-  return interleaveCauses([...matchesById.values()].sort(compareByReason)).slice(
-    0,
-    MAX_MATCHES[kind],
-  );
+  const matches = [...matchesById.values()].sort(compareByFit);
+  return interleaveCauses(matches).slice(0, MAX_MATCHES[kind]);
 }

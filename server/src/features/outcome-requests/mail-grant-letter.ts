@@ -6,6 +6,18 @@ import { getLetterContent, type LetterContent } from '../grant-letters/get-lette
 import { LETTER_FILE_NAME, renderLetter } from '../grant-letters/render-letter';
 import { selectRequestByToken } from './queries';
 
+/**
+ * The token is the URL fragment, which reaches no access log. The query differs for every link,
+ * because the router ignores a link pasted into an open tab if only its fragment is new.
+ */
+function buildLinkUrl(
+  publicUrl: string,
+  request: { sequence: number; request_count: number },
+  token: string,
+): string {
+  return `${publicUrl}/report-outcome?request=${request.sequence}-${request.request_count}#${token}`;
+}
+
 function composeMail(
   { organisation, nonprofitName, terms }: LetterContent,
   request: OutcomeRequest,
@@ -43,8 +55,7 @@ export const mailGrantLetterJob: Job<{ encrypted_token: string }> = {
     const content = await getLetterContent(db, request.id);
     await mailer.sendMail({
       to: request.contact_email,
-      // A browser sends no URL fragment to a server, so the token reaches no access log.
-      ...composeMail(content, request, `${config.publicUrl}/report-outcome#${token}`),
+      ...composeMail(content, request, buildLinkUrl(config.publicUrl, request, token)),
       attachments: [
         {
           filename: LETTER_FILE_NAME,

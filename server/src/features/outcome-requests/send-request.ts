@@ -17,6 +17,8 @@ const TOKEN_BYTES = 24;
 const LINK_LIFETIME_MONTHS = 12;
 const MONTHS_UNTIL_DUE = 6;
 const MONTHS_UNTIL_DUE_AFTER_REMINDER = 1;
+// A payment run queues many letters at once, and rendering them must not delay other jobs.
+const LETTER_JOB_PRIORITY = 10;
 
 function getGrantWithContact(transaction: Transaction, grantId: string) {
   return transaction
@@ -61,7 +63,8 @@ async function issueLink(
       }),
     )
     .execute();
-  await enqueueJob(transaction, mailGrantLetterJob, { encrypted_token: cipher.encryptText(token) });
+  const payload = { encrypted_token: cipher.encryptText(token) };
+  await enqueueJob(transaction, mailGrantLetterJob, payload, LETTER_JOB_PRIORITY);
 }
 
 /** For the transaction that pays `grantId`. Does nothing if its nonprofit has no contact address. */

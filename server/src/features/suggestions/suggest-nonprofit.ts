@@ -1,7 +1,8 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
-import { RefusalError } from '@philanthropy/core/api/refusal';
+import { enforceRule, RefusalError } from '@philanthropy/core/api/refusal';
 import { DAY_MS } from '@philanthropy/core/calendar/day';
 import type { suggestionEndpoints } from '@philanthropy/core/suggestions/endpoints';
+import { checkCanSuggest } from '@philanthropy/core/suggestions/rules';
 import type { Suggestion } from '@philanthropy/core/suggestions/schemas';
 import { recordActivity } from '../../activity/record-activity';
 import type { Transaction } from '../../db/connect';
@@ -43,8 +44,7 @@ export async function suggestNonprofit(
   input: SuggestionInput,
 ): Promise<Suggestion> {
   const { caller } = context;
-  // A suggestion writes to the shared register, and auditors only read.
-  if (caller.role === 'auditor') throw new RefusalError({ error: 'forbidden' });
+  enforceRule(checkCanSuggest(caller));
   await requireKnownCauses(context.db, 'cause', [input.cause]);
 
   const suggestionId = await createOnce(context, async (transaction, id) => {

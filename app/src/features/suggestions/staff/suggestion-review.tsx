@@ -19,7 +19,13 @@ import { SimilarNonprofits } from '../similar-nonprofits';
 
 const styles = StyleSheet.create({ mergeButton: { marginLeft: space.lg } });
 
-function SuggestionEntry({ suggestion }: { suggestion: StaffSuggestion }): ReactNode {
+function SuggestionEntry({
+  suggestion,
+  currentName,
+}: {
+  suggestion: StaffSuggestion;
+  currentName: string;
+}): ReactNode {
   return (
     <Column gap="sm">
       <ListRow
@@ -29,7 +35,7 @@ function SuggestionEntry({ suggestion }: { suggestion: StaffSuggestion }): React
         status={SUGGESTION_STATUS_CHIPS[suggestion.status]}
       />
       {suggestion.note !== '' && <Text>{suggestion.note}</Text>}
-      <Fact label="Suggested as">{suggestion.name}</Fact>
+      {suggestion.name !== currentName && <Fact label="Suggested as">{suggestion.name}</Fact>}
       <Fact label="Website">{suggestion.website}</Fact>
     </Column>
   );
@@ -74,7 +80,7 @@ export function SuggestionReview({ nonprofit }: { nonprofit: NonprofitSummary })
       {suggestions.length > 0 && (
         <Section title="Suggested by">
           {suggestions.map((suggestion) => (
-            <SuggestionEntry key={suggestion.id} suggestion={suggestion} />
+            <SuggestionEntry key={suggestion.id} suggestion={suggestion} currentName={name} />
           ))}
         </Section>
       )}
