@@ -1,5 +1,4 @@
 import type { PersonalData } from '../feature';
-import { endSessions } from './sessions';
 
 export const sessionPersonalData: PersonalData = {
   async exportData(db, userId) {
@@ -13,7 +12,7 @@ export const sessionPersonalData: PersonalData = {
   },
 
   async eraseData(transaction, { caller }) {
-    await endSessions(transaction, caller.id);
+    await transaction.deleteFrom('rate_limits').where('key', 'like', `%:${caller.id}`).execute();
     await transaction.deleteFrom('idempotency_keys').where('user_id', '=', caller.id).execute();
   },
 };

@@ -4,6 +4,7 @@ import type { DeletionObstacle } from '@philanthropy/core/leaving/endpoints';
 import { recordActivity } from '../../activity/record-activity';
 import type { Database } from '../../db/connect';
 import type { CallerContext } from '../../services';
+import { endSessions } from '../auth/sessions';
 import type { PersonalData } from '../feature';
 import { listStaffIds } from '../members/list-staff-ids';
 import { lockUser } from '../members/queries';
@@ -44,6 +45,8 @@ export async function deleteAccount(
     if (obstacle) throw new RefusalError({ error: obstacle });
 
     for (const source of sources) await source.eraseData?.(transaction, context);
+    // Last, since a feature can find its rows through the sessions.
+    await endSessions(transaction, caller.id);
     await recordActivity(transaction, context, { kind: 'account.deleted', subjectId: caller.id });
   });
 }

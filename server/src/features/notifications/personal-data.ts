@@ -18,6 +18,19 @@ export const notificationPersonalData: PersonalData = {
       .deleteFrom('notification_opt_outs')
       .where('user_id', '=', caller.id)
       .execute();
+    await transaction
+      .deleteFrom('push_tickets')
+      .using(['push_tokens', 'sessions'])
+      .whereRef('push_tokens.token', '=', 'push_tickets.token')
+      .whereRef('sessions.id', '=', 'push_tokens.session_id')
+      .where('sessions.user_id', '=', caller.id)
+      .execute();
+    await transaction
+      .deleteFrom('notifications')
+      .using('funds')
+      .whereRef('funds.id', '=', 'notifications.fund_id')
+      .where('funds.owner_id', '=', caller.id)
+      .execute();
     // What others were told about a member's actions can name the member. Staff are never named.
     if (caller.role !== 'member') return;
     await transaction
