@@ -28,7 +28,7 @@ const useStyles = createStyleHook((palette) => ({
   phone: { paddingHorizontal: LIST_GUTTER, borderBottomWidth: 1, backgroundColor: palette.surface },
   name: { flex: 1 },
   railLabel: { fontSize: 11 },
-  badge: { position: 'absolute', top: -6, right: -8 },
+  railBadge: { position: 'absolute', top: -4, left: '60%' },
 }));
 
 function SwitcherButton({ funds, selectedFund }: { funds: Fund[]; selectedFund: Fund }): ReactNode {
@@ -40,9 +40,12 @@ function SwitcherButton({ funds, selectedFund }: { funds: Fund[]; selectedFund: 
   const [isOpen, setIsOpen] = useState(false);
 
   // A phone has no height to spare for it on screens that are about no fund.
-  if (layout === 'phone' && (currentGroup === 'Staff' || currentGroup === 'Network')) return null;
+  const isAboutNoFund =
+    currentGroup === 'Staff' || currentGroup === 'Network' || pathname === '/inbox';
+  if (layout === 'phone' && isAboutNoFund) return null;
 
-  const name = pathname === ALL_FUNDS_PATH ? 'All funds' : selectedFund.name;
+  const isOverview = pathname === ALL_FUNDS_PATH;
+  const name = isOverview ? 'All funds' : selectedFund.name;
   return (
     <>
       <Touchable
@@ -50,21 +53,27 @@ function SwitcherButton({ funds, selectedFund }: { funds: Fund[]; selectedFund: 
         onPress={() => setIsOpen(true)}
         style={[styles.row, styles[layout]]}
       >
-        <View>
-          <FundMonogram name={name} />
-          <View style={styles.badge}>
-            <CountBadge count={invitationCount} />
-          </View>
-        </View>
+        <FundMonogram name={isOverview ? undefined : name} />
         {layout === 'rail' ? (
-          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2} style={styles.railLabel}>
-            Switch fund
-          </Text>
+          <>
+            <Text
+              variant="caption"
+              tone="muted"
+              maxFontSizeMultiplier={1.2}
+              style={styles.railLabel}
+            >
+              Switch fund
+            </Text>
+            <View style={styles.railBadge}>
+              <CountBadge count={invitationCount} />
+            </View>
+          </>
         ) : (
           <>
             <Text variant="label" numberOfLines={layout === 'phone' ? 1 : 2} style={styles.name}>
               {name}
             </Text>
+            <CountBadge count={invitationCount} />
             <Icon glyph={ChevronsUpDown} size={16} />
           </>
         )}

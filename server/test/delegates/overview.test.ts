@@ -68,8 +68,8 @@ test('the combined CSV holds the paid grants of every fund, each in its own curr
   await createGrant(app, advisedFund, { amount_minor: 50_000, status: 'paid' });
 
   expect(await readCsvRows(ownFund.owner)).toEqual([
-    "'=Tokyo,2026-06-15,Riverbend Youth Arts,JPY,50000,0,Education,Saturday classes",
-    'Fundação Ọ̀ṣun,2026-06-15,Riverbend Youth Arts,USD,1234.56,0.00,Education,Saturday classes',
+    "'=Tokyo,2026-06-15,Riverbend Youth Arts,JPY,50000,0,Education,Saturday classes,2026-06-15",
+    'Fundação Ọ̀ṣun,2026-06-15,Riverbend Youth Arts,USD,1234.56,0.00,Education,Saturday classes,2026-06-15',
   ]);
 });
 

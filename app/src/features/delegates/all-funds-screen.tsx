@@ -11,9 +11,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { AttentionSection } from './attention-section';
 import { CurrencySection } from './currency-section';
-import { InvitationPanels } from './invitation-panels';
 import { OwnFundButton } from './own-fund-button';
-import { useInvitations } from './use-invitations';
 import { useSummarizedFunds } from './use-summarized-funds';
 
 const TITLE = 'All funds';
@@ -41,10 +39,8 @@ function CombinedCsvButton(): ReactNode {
 
 function AllFunds(): ReactNode {
   const funds = useSummarizedFunds();
-  const invitations = useInvitations().data;
   return (
     <Screen isWide title={TITLE} actions={<CombinedCsvButton />}>
-      <InvitationPanels invitations={invitations} />
       <AttentionSection funds={funds} />
       {groupByCurrency(funds).map((group) => (
         <CurrencySection key={group.currency} {...group} />

@@ -10,6 +10,8 @@ import { selectedFundIdAtom } from '@/features/funds/selected-fund';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { InvitationPanels } from './invitation-panels';
+import { useInvitations } from './use-invitations';
 import type { SummarizedFund } from './use-summarized-funds';
 
 const GRANT_STATUSES_BY_KIND = {
@@ -33,6 +35,7 @@ function describeItem(item: AttentionItem, { my_role }: Fund): string {
 }
 
 export function AttentionSection({ funds }: { funds: SummarizedFund[] }): ReactNode {
+  const invitations = useInvitations().data;
   const selectFund = useSetAtom(selectedFundIdAtom);
   const setHistoryFilters = useSetAtom(historyFiltersAtom);
 
@@ -58,11 +61,14 @@ export function AttentionSection({ funds }: { funds: SummarizedFund[] }): ReactN
       />
     )),
   );
+  const isEmpty = rows.length === 0 && !invitations?.length;
   // Without every summary, "nothing" could be untrue.
-  if (rows.length === 0 && funds.some((fund) => !fund.summary)) return null;
+  if (isEmpty && funds.some((fund) => !fund.summary)) return null;
   return (
     <Section title="Needs attention">
-      {rows.length > 0 ? rows : <Text tone="muted">Nothing needs your attention.</Text>}
+      <InvitationPanels invitations={invitations} />
+      {rows}
+      {isEmpty && <Text tone="muted">Nothing needs your attention.</Text>}
     </Section>
   );
 }

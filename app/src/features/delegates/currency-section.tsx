@@ -46,7 +46,7 @@ export function CurrencySection({
   return (
     <Section title={`${formatCount(funds.length, 'fund')} in ${currency}`}>
       <Panel>
-        <Grid minColumnWidth={180} gap="lg">
+        <Grid minColumnWidth={190} gap="lg">
           <Figure label="Total balance" value={formatTotal((fund) => fund.balance_minor)} />
           <Figure label="Available" value={formatTotal((fund) => fund.available_minor)} />
           <Figure

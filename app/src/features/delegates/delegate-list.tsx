@@ -42,7 +42,7 @@ export function DelegateList({
     <InlineList
       list={delegates}
       describeRow={describeRow}
-      emptyMessage="No one has been invited yet."
+      emptyMessage="This fund has no delegates."
     />
   );
 }

@@ -1,5 +1,7 @@
+import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { createStyleHook, radius } from '@/ui/theme';
 
@@ -21,12 +23,17 @@ function getInitials(name: string): string {
   return initials.slice(0, 2).join('').toUpperCase();
 }
 
-export function FundMonogram({ name }: { name: string }): ReactNode {
+/** Without a `name`, it stands for all of the user's funds. */
+export function FundMonogram({ name }: { name?: string }): ReactNode {
   return (
     <View aria-hidden style={useStyles().disc}>
-      <Text variant="caption" tone="onAccent" maxFontSizeMultiplier={1.2}>
-        {getInitials(name)}
-      </Text>
+      {name ? (
+        <Text variant="caption" tone="onAccent" maxFontSizeMultiplier={1.2}>
+          {getInitials(name)}
+        </Text>
+      ) : (
+        <Icon glyph={Layers} tone="onAccent" size={16} />
+      )}
     </View>
   );
 }

@@ -1,29 +1,14 @@
-import { useAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { SignOutButton } from '@/features/auth/sign-out-button';
 import { useSelectedFund } from '@/features/funds/selected-fund';
 import { useCurrentUser } from '@/session/current-user';
-import { areAmountsHiddenAtom } from '@/ui/amount';
-import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { ListScreen } from '@/ui/screen';
-import { SwitchRow } from '@/ui/switch-row';
 import { useLayout } from '@/ui/use-layout';
 import { ListDetail, useSelection } from '@/views/list-detail';
+import { HideAmountsRow } from './hide-amounts-row';
 import { SETTINGS_PANES } from './settings-panes';
-
-function HideAmountsSwitch(): ReactNode {
-  const [areAmountsHidden, setAreAmountsHidden] = useAtom(areAmountsHiddenAtom);
-  return (
-    <SwitchRow
-      label="Hide amounts"
-      description="For when others can see this screen"
-      value={areAmountsHidden}
-      onChange={setAreAmountsHidden}
-    />
-  );
-}
 
 export function SettingsScreen(): ReactNode {
   const { email } = useCurrentUser();
@@ -37,25 +22,19 @@ export function SettingsScreen(): ReactNode {
 
   return (
     <ListDetail renderDetail={() => detail} placeholder={detail}>
-      <ListScreen
-        title="Settings"
-        subtitle={email}
-        actions={<SignOutButton />}
-        toolbar={<HideAmountsSwitch />}
-      >
+      <ListScreen title="Settings" subtitle={email} actions={<SignOutButton />}>
         <ScrollView>
-          <Column gap="none">
-            {panes.map((pane) => (
-              <ListRow
-                key={pane.id}
-                icon={pane.icon}
-                title={pane.title}
-                subtitle={pane.description}
-                isSelected={!isPhone && pane === currentPane}
-                onPress={() => selectRecord(pane.id)}
-              />
-            ))}
-          </Column>
+          <HideAmountsRow />
+          {panes.map((pane) => (
+            <ListRow
+              key={pane.id}
+              icon={pane.icon}
+              title={pane.title}
+              subtitle={pane.description}
+              isSelected={!isPhone && pane === currentPane}
+              onPress={() => selectRecord(pane.id)}
+            />
+          ))}
         </ScrollView>
       </ListScreen>
     </ListDetail>

@@ -2,11 +2,15 @@ import type { Activity, Announcer, Announcers } from '../../activity/announcer';
 import { getUser } from '../members/queries';
 import { getActivityFund } from '../notifications/announcers/get-activity-fund';
 
+const INVITATION_TEXT = 'A fundholder has invited you to be a delegate of their charitable fund.';
+const NEWCOMER_INSTRUCTIONS =
+  'Sign in to Philanthropy Membership with this e-mail address and apply. The invitation appears once your membership is approved.';
+
 function getDelegateIds({ details }: Activity): string[] {
   return typeof details.user_id === 'string' ? [details.user_id] : [];
 }
 
-/** The text is the same for every address and names no one, since the address may be mistyped. */
+/** The text names no one, since the address may be mistyped. */
 const announceInvitation: Announcer = async ({ db }, activity) => {
   const invitation = await db
     .selectFrom('fund_access')
@@ -28,7 +32,7 @@ const announceInvitation: Announcer = async ({ db }, activity) => {
       fundId: null,
       category: 'account',
       title: 'You’re invited to help with a fund',
-      body: 'A fundholder has invited you to be a delegate of their charitable fund. Approved members see the invitation once they sign in to Philanthropy Membership with this e-mail address, and newcomers apply there first.',
+      body: member_id ? INVITATION_TEXT : `${INVITATION_TEXT} ${NEWCOMER_INSTRUCTIONS}`,
       path: '/funds',
     },
   ];

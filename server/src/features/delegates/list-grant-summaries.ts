@@ -5,22 +5,19 @@ import {
   type GrantSummary,
 } from '@philanthropy/core/delegates/overview-endpoints';
 import type { GrantStatus } from '@philanthropy/core/grants/lifecycle';
-import { sql, type Expression } from 'kysely';
-import { isInPeriod, sumAmounts } from '../../db/expressions';
+import type { ExpressionBuilder } from 'kysely';
+import { sumAmounts } from '../../db/expressions';
 import { fetchPage } from '../../db/fetch-page';
+import type { DB } from '../../db/tables';
 import { getToday, type CallerContext } from '../../services';
 
-const GRANT_COUNT = sql<number>`count(*)`;
-
-/** A subquery over the grants of the outer query's fund that have `status` and meet `condition`. */
-function aggregateGrants<Value>(
-  aggregate: Expression<Value>,
-  status: GrantStatus,
-  condition: Expression<boolean> = sql.lit(true),
-) {
-  return sql<Value>`(
-    SELECT ${aggregate} FROM grants
-    WHERE grants.fund_id = fund_access.fund_id AND status = ${sql.lit(status)} AND ${condition})`;
+/** A subquery on the fund of the outer query's row. */
+function countGrants(builder: ExpressionBuilder<DB, 'fund_access'>, status: GrantStatus) {
+  return builder
+    .selectFrom('grants')
+    .select(({ fn }) => fn.countAll<number>().as('grant_count'))
+    .whereRef('grants.fund_id', '=', 'fund_access.fund_id')
+    .where('status', '=', status);
 }
 
 export function listGrantSummaries(
@@ -28,18 +25,24 @@ export function listGrantSummaries(
   input: PageInput,
 ): Promise<Page<GrantSummary>> {
   const today = getToday(context);
-  const isThisYear = isInPeriod('history_on', { year: getYear(today) });
-  const isRecent = sql<boolean>`history_on >= ${addDays(today, -RECENT_GRANT_DAYS)}`;
-
   const query = context.db
     .selectFrom('fund_access')
-    .select([
+    .select((builder) => [
       'fund_id',
-      aggregateGrants(sumAmounts('amount_minor'), 'paid', isThisYear).as('paid_this_year_minor'),
-      aggregateGrants(GRANT_COUNT, 'awaiting_owner').as('awaiting_owner_count'),
-      aggregateGrants(GRANT_COUNT, 'submitted').as('in_review_count'),
-      aggregateGrants(GRANT_COUNT, 'declined', isRecent).as('recently_declined_count'),
+      builder
+        .selectFrom('paid_grant_totals as totals')
+        .select(sumAmounts('total_minor').as('total'))
+        .whereRef('totals.fund_id', '=', 'fund_access.fund_id')
+        .where('year', '=', getYear(today))
+        .as('paid_this_year_minor'),
+      countGrants(builder, 'awaiting_owner').as('awaiting_owner_count'),
+      countGrants(builder, 'submitted').as('in_review_count'),
+      countGrants(builder, 'declined')
+        .where('history_on', '>=', addDays(today, -RECENT_GRANT_DAYS))
+        .as('recently_declined_count'),
     ])
-    .where('user_id', '=', context.caller.id);
+    .where('user_id', '=', context.caller.id)
+    // An aggregate subquery always returns a row.
+    .$narrowType<GrantSummary>();
   return fetchPage(query, input, { direction: 'asc', keys: { fund_id: 'uuid' } });
 }

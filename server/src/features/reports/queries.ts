@@ -13,15 +13,15 @@ export const PAYMENT_ORDER_KEYS = {
 } as const;
 
 /** For a paid grant, `history_on` is `paid_on`, and it is the column that the fund's index has. */
-export function selectPaidGrants(db: Database, fundId: string, period: Period) {
-  return db
+export function selectPaidGrants(db: Database, fundId: string, period?: Period) {
+  const query = db
     .selectFrom('grants')
     .where('grants.fund_id', '=', fundId)
-    .where('grants.status', '=', 'paid')
-    .where(isInPeriod('grants.history_on', period));
+    .where('grants.status', '=', 'paid');
+  return period ? query.where(isInPeriod('grants.history_on', period)) : query;
 }
 
-export function selectReportedGrants(db: Database, fundId: string, period: Period) {
+export function selectReportedGrants(db: Database, fundId: string, period?: Period) {
   return selectPaidGrants(db, fundId, period)
     .innerJoin('nonprofits', 'nonprofits.id', 'grants.nonprofit_id')
     .leftJoin('causes', 'causes.slug', 'grants.cause')

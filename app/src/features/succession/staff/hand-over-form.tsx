@@ -1,7 +1,8 @@
+import type { InputOf } from '@philanthropy/core/api/endpoint';
+import { MAX_REASON_LENGTH } from '@philanthropy/core/api/transition';
 import { DELEGATE_ROLES } from '@philanthropy/core/delegates/endpoints';
 import type { Fund } from '@philanthropy/core/funds/schemas';
 import { successionEndpoints, type Successor } from '@philanthropy/core/succession/endpoints';
-import { MAX_REASON_LENGTH } from '@philanthropy/core/api/transition';
 import type { ReactNode } from 'react';
 import { ROLE_LABELS } from '@/features/delegates/labels';
 import { MemberField } from '@/features/members/staff/member-field';
@@ -11,8 +12,14 @@ import { TextField } from '@/forms/text-field';
 import { useApiForm, useFormValue } from '@/forms/use-api-form';
 import { Notice } from '@/ui/notice';
 
+// The form kit leaves a blank value out of the request.
+const NO_ROLE = '';
+
+type HandOver = InputOf<typeof successionEndpoints.handOverFund>;
+type HandOverValues = Omit<HandOver, 'previous_owner_role'> & { previous_owner_role: string };
+
 const PREVIOUS_OWNER_OPTIONS = [
-  { value: undefined, label: 'No access' },
+  { value: NO_ROLE, label: 'No access' },
   ...DELEGATE_ROLES.map((role) => ({ value: role, label: ROLE_LABELS[role] })),
 ];
 
@@ -24,9 +31,9 @@ interface HandOverFormProps {
 
 export function HandOverForm({ fund, successor, onSuccess }: HandOverFormProps): ReactNode {
   const successorId = successor?.member_id ?? undefined;
-  const form = useApiForm({
+  const form = useApiForm<HandOver, Fund, HandOverValues>({
     endpoint: successionEndpoints.handOverFund,
-    defaultValues: { id: fund.id, new_owner_id: successorId },
+    defaultValues: { id: fund.id, new_owner_id: successorId, previous_owner_role: NO_ROLE },
     getConfirmation: () => ({
       title: 'Hand this fund over?',
       message: `${fund.owner_name} stops being the owner of ${fund.name} at once. Its money, history and delegates go with it, and everyone in it is told.`,

@@ -1,4 +1,5 @@
 import { formatDay } from '@philanthropy/core/calendar/format-day';
+import { getContributionPath } from '@philanthropy/core/contributions/path';
 import { formatAmount } from '@philanthropy/core/money/format-amount';
 import type { Announcer, Announcers } from '../../../activity/announcer';
 import { getContribution } from '../../contributions/queries';
@@ -23,7 +24,7 @@ const announceContribution: Announcer = async ({ db }, activity) => {
       category: 'fund',
       title: 'A contribution has arrived',
       body: `${name} received a contribution of ${amount} on ${formatDay(contribution.received_on)}.`,
-      path: '/fund?id=overview',
+      path: getContributionPath(contribution.id),
     },
   ];
 };
