@@ -51,8 +51,7 @@ export function ContributionFacts({ contribution, actions }: ContributionFactsPr
       <Row wrap>
         {canReadReceipts && (
           <DownloadButton
-            label={isVoid ? 'Void receipt' : 'Receipt'}
-            accessibleLabel={isVoid ? 'Download void receipt' : 'Download receipt'}
+            label="Download receipt"
             endpoint={receiptEndpoints.getGiftReceipt}
             input={{ id }}
           />

@@ -38,7 +38,7 @@ function PaymentFile({ run, onDownload }: RunPaneProps): ReactNode {
     <Column>
       {isDownloaded && (
         <Notice
-          message={`The file has been downloaded ${formatCount(run.download_count, 'time')}. Give it to the bank only once.`}
+          message={`${formatCount(run.download_count, 'download')} so far. Give the file to the bank only once.`}
         />
       )}
       {isBlocked ? (

@@ -1,4 +1,5 @@
 import { getYear } from '@philanthropy/core/calendar/day';
+import { contributionEndpoints } from '@philanthropy/core/contributions/endpoints';
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
 import type { Fund } from '@philanthropy/core/funds/schemas';
 import { receiptEndpoints } from '@philanthropy/core/receipts/endpoints';
@@ -16,7 +17,11 @@ import { InlineList } from '@/views/paged-list';
 
 export function AnnualReceipts({ fund }: { fund: Fund }): ReactNode {
   const formatAmount = useAmountFormatter();
-  const [year, setYear] = useState(getYear(useToday()));
+  const today = useToday();
+  const [chosenYear, setChosenYear] = useState<number>();
+  const latestGift = useApiList(contributionEndpoints.listContributions, { fund_id: fund.id })
+    .data?.[0];
+  const year = chosenYear ?? getYear(latestGift?.received_on ?? today);
   const years = useApiQuery(fundEndpoints.getFundYears, { fund_id: fund.id }).data?.years;
   const receipts = useApiList(receiptEndpoints.listAnnualReceipts, { fund_id: fund.id, year });
   return (
@@ -24,7 +29,7 @@ export function AnnualReceipts({ fund }: { fund: Fund }): ReactNode {
       <Text tone="muted">
         Each donor has one receipt for all that they gave in a calendar year.
       </Text>
-      <Tabs options={buildPlainOptions(years ?? [year])} value={year} onChange={setYear} />
+      <Tabs options={buildPlainOptions(years ?? [year])} value={year} onChange={setChosenYear} />
       <InlineList
         list={receipts}
         emptyMessage={`No contributions in ${year}.`}

@@ -35,7 +35,9 @@ interface Receipt {
 
 function buildAcknowledgement(organisation: Organisation): string[] {
   const name = organisation.legal_name || 'The organisation';
-  const paragraphs = [`${name} gratefully acknowledges the above. Please keep this receipt.`];
+  const paragraphs = [
+    `${name} thanks you for your giving. Please keep this receipt for your records.`,
+  ];
   // Required by sections 170(f)(8) and 170(f)(18) of the Internal Revenue Code.
   if (organisation.country === 'US') {
     paragraphs.push(

@@ -2,9 +2,10 @@ import {
   contributionEndpoints,
   type Contribution,
 } from '@philanthropy/core/contributions/endpoints';
+import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
 import type { Fund } from '@philanthropy/core/funds/schemas';
 import { useState, type ReactNode } from 'react';
-import { useApiList } from '@/api/queries';
+import { useApiList, useApiQuery } from '@/api/queries';
 import { useCanManageFund } from '@/features/funds/staff/use-can-manage-fund';
 import { useAmountFormatter } from '@/ui/amount';
 import { Button } from '@/ui/button';
@@ -28,7 +29,17 @@ interface ContributionDialogProps {
   onClose: () => void;
 }
 
-function ContributionDialog({ fund, contribution, onClose }: ContributionDialogProps): ReactNode {
+function ContributionDialog({
+  fund: shownFund,
+  contribution,
+  onClose,
+}: ContributionDialogProps): ReactNode {
+  // The forms say what will be available, and the member may have given since the page loaded.
+  const { data: fund = shownFund } = useApiQuery(
+    fundEndpoints.getFund,
+    { fund_id: shownFund.id },
+    { refetchOnMount: 'always' },
+  );
   const [step, setStep] = useState<keyof typeof STEP_TITLES>('view');
   const canChange = useCanManageFund(fund) && contribution.reversed_on === null;
   const actions = canChange && (
