@@ -18,7 +18,7 @@ const useStyles = createStyleHook((palette) => ({
     borderWidth: 1,
     borderRadius: radius.pill,
     borderColor: palette.controlBorder,
-    gap: 2,
+    columnGap: 2,
   },
   activePill: { borderColor: palette.accent, backgroundColor: palette.selected },
 }));

@@ -1,7 +1,6 @@
 import { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
 import { checkCanSuggest } from '@philanthropy/core/suggestions/rules';
 import { useAtom } from 'jotai';
-import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
@@ -36,12 +35,7 @@ export function DiscoverScreen(): ReactNode {
   function renderSuggestButton(label: string): ReactNode {
     if (!canSuggest) return null;
     return (
-      <Button
-        variant="plain"
-        icon={Plus}
-        label={label}
-        onPress={() => selectRecord(SUGGESTION_PANE_ID)}
-      />
+      <Button variant="plain" label={label} onPress={() => selectRecord(SUGGESTION_PANE_ID)} />
     );
   }
 

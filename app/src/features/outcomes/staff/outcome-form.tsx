@@ -34,7 +34,7 @@ export function OutcomeForm({ endpoint, defaultValues, onSuccess }: OutcomeFormP
         name="reported_on"
         label="Reported on"
         maxDay={today}
-        hint="The member’s report for this day’s quarter shows it."
+        hint="This decides which report shows it."
       />
     </Form>
   );
