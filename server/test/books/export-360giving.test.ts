@@ -1,7 +1,7 @@
 import { bookEndpoints } from '@philanthropy/core/books/endpoints';
 import { organisationEndpoints } from '@philanthropy/core/organisation/endpoints';
 import { expect, test } from 'vitest';
-import { findOrgIdentifier } from '../../src/features/books/org-identifier';
+import { findCharityNumber, findOrgIdentifier } from '../../src/features/books/org-identifier';
 import { createMember } from '../support/account-factories';
 import { createReturn, US_ORGANISATION } from '../support/books-factories';
 import { createFund, createGrant, createNonprofit } from '../support/giving-factories';
@@ -77,3 +77,10 @@ test.each([
 ])('the %s registration %s has the identifier %s', (country, registration_id, expected) => {
   expect(findOrgIdentifier({ country, registration_id })).toBe(expected);
 });
+
+test.each(['GB-COH-01234567', '360G-example-17'])(
+  '%s is not a charity number',
+  (registration_id) => {
+    expect(findCharityNumber({ country: 'GB', registration_id })).toBeUndefined();
+  },
+);

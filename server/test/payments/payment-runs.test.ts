@@ -19,12 +19,13 @@ const { createPaymentRun, downloadPaymentFile, payRunGrants, releaseRunGrants } 
 let fund;
 let contribution;
 let grant;
+let otherFund;
 let otherFundsGrant;
 beforeEach(async () => {
   fund = await createFund(app);
   contribution = await createContribution(app, fund, 5000_00);
   grant = await createGrant(app, fund, { amount_minor: 1234_56, status: 'approved' });
-  const otherFund = await createFund(app, { balanceMinor: 500_00 });
+  otherFund = await createFund(app, { balanceMinor: 500_00 });
   otherFundsGrant = await createGrant(app, otherFund, { amount_minor: 500_00, status: 'approved' });
 });
 
@@ -230,4 +231,12 @@ test("a member's timeline leaves out the steps of a run", async () => {
   const { timeline } = await fund.owner.call(grantEndpoints.getGrant, { id: grant.id });
 
   expect(timeline.map(({ kind }) => kind)).toEqual(['grant.submitted', 'grant.approved']);
+});
+
+test('one refused grant leaves the whole run unpaid', async () => {
+  const run = await createRun();
+  const advisor = await createDelegate(app, otherFund, 'view', await createStaff(app));
+
+  expect((await advisor.request(payRunGrants, run)).status).toBe(403);
+  expect((await app.staff.call(grantEndpoints.getGrant, { id: grant.id })).status).toBe('approved');
 });

@@ -7,6 +7,7 @@ import { getToday } from '../../src/services';
 import { createMember } from '../support/account-factories';
 import { createReversal, US_ORGANISATION } from '../support/books-factories';
 import { createContribution, createDelegate, createFund } from '../support/giving-factories';
+import { importFile } from '../support/import-factories';
 import { readPdf } from '../support/read-pdf';
 import { setUpTestApp } from '../support/set-up-test-app';
 
@@ -136,4 +137,13 @@ test('a year lists one receipt for each donor', async () => {
     { id: gift.id, donor_name: 'Amara Okonjo', gift_count: 2, total_minor: 2234_56 },
     { id: otherGift.id, donor_name: 'Northlight Records', gift_count: 1, total_minor: 77_00 },
   ]);
+});
+
+test('an imported gift has a receipt, issued on the day of the import', async () => {
+  await importFile(app, 'contributions', ['Date,Amount', '2019-04-13,250.00'], { fundId: fund.id });
+  const { items } = await fund.owner.call(contributionEndpoints.listContributions, { year: 2019 });
+
+  expect(await readReceipt(getGiftReceipt, items[0])).toContain(
+    `Issued on ${formatDay(getToday(app))} Donor Amara Okonjo Received on 13 Apr 2019`,
+  );
 });

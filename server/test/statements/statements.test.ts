@@ -6,6 +6,7 @@ import { expect, test } from 'vitest';
 import { createMember } from '../support/account-factories';
 import { createReturn, createReversal } from '../support/books-factories';
 import { createContribution, createFund, createGrant } from '../support/giving-factories';
+import { importFile } from '../support/import-factories';
 import { readPdf } from '../support/read-pdf';
 import { setUpTestApp } from '../support/set-up-test-app';
 
@@ -99,4 +100,21 @@ test("someone else's statement is not found", async () => {
   const input = { fund_id: fund.id, starts_on: '2024-01-01', ends_on: '2024-12-31' };
 
   expect((await stranger.request(getStatementCsv, input)).status).toBe(404);
+});
+
+test('imported contributions and grants appear on their bank dates', async () => {
+  const { id: fundId, owner } = await createFund(app);
+  await importFile(app, 'contributions', ['Date,Amount', '2018-04-13,250.00'], { fundId });
+  await importFile(
+    app,
+    'grants',
+    ['Date,Amount,Recipient,Country', '2019-02-20,40.00,Harbour Light,US'],
+    { fundId },
+  );
+
+  expect(await readRows('2019-01-01', '2019-12-31', owner)).toEqual([
+    ['2019-01-01', 'Opening balance', '', '250.00'],
+    ['2019-02-20', 'Grant paid', '-40.00', '210.00'],
+    ['2019-12-31', 'Closing balance', '', '210.00'],
+  ]);
 });

@@ -11,7 +11,7 @@ import { iterateRows } from '../../documents/iterate-rows';
 import type { FileResponse } from '../../http/route';
 import type { Services } from '../../services';
 import { getOrganisation } from '../organisation/queries';
-import { findOrgIdentifier } from './org-identifier';
+import { findCharityNumber, findOrgIdentifier } from './org-identifier';
 
 /** The export is public. It selects no column that names a member or a fund, or that they wrote. */
 function selectPaidGrants(db: Database, year: number) {
@@ -62,7 +62,7 @@ function toStandardGrant(grant: PaidGrant, organisation: Organisation): object {
       {
         id: findOrgIdentifier(grant) ?? `${prefix}-org-${grant.nonprofit_id}`,
         name: grant.nonprofit_name,
-        charityNumber: grant.registration_id ?? undefined,
+        charityNumber: findCharityNumber(grant),
         addressCountry: getCountryName(grant.country),
       },
     ],

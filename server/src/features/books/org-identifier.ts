@@ -24,3 +24,9 @@ export function findOrgIdentifier({ country, registration_id }: Registration): s
   );
   return register && `${register.code}-${number}`;
 }
+
+/** Undefined where `registration_id` is an org-id or a 360Giving ID, as imported ones can be. */
+export function findCharityNumber({ registration_id }: Registration): string | undefined {
+  const isIdentifier = /^([A-Z]{2}-[A-Z_]+|360G)-/.test(registration_id ?? '');
+  return registration_id && !isIdentifier ? registration_id : undefined;
+}
