@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { PLAIN_LATIN_TEXT } from './open-latin-font';
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -49,7 +50,6 @@ const FALLBACK_FONTS = [
   })),
 ];
 
-const SERIF_TEXT = /^[ -\u017F–—‘’“”…€]*$/;
 const SANS_GRAPHEME = /^[ -\u052F\p{sc=Latin}\p{sc=Greek}\u2000-\u2135]/u;
 
 const graphemeSegmenter = new Intl.Segmenter();
@@ -65,7 +65,7 @@ export interface FontRun {
 
 /** Splits `text` wherever `preferredFont` lacks the script, so that nothing prints as a box. */
 export function splitFontRuns(text: string, preferredFont: string): FontRun[] {
-  if (SERIF_TEXT.test(text)) return [{ text, font: preferredFont }];
+  if (PLAIN_LATIN_TEXT.test(text)) return [{ text, font: preferredFont }];
 
   const sansFont = preferredFont === FONTS.serif ? FONTS.regular : preferredFont;
   const runs: FontRun[] = [];

@@ -51,7 +51,7 @@ function createCell(
 ): Cell {
   const lines =
     align === 'right'
-      ? [fitText(pdf, text, { ...style, options: { features: ['tnum'] } }, width)]
+      ? [fitText(pdf, text, { options: { features: ['tnum'] }, ...style }, width)]
       : wrapText(pdf, text, style, width);
   return { lines, offset, width, align };
 }

@@ -40,7 +40,8 @@ export function measureLine(pdf: PDFKit.PDFDocument, text: string, style: TextSt
   const runs = splitVisualOrder(text)
     .flatMap((piece) => splitFontRuns(piece, style.font))
     .map((run) => ({
-      ...run,
+      text: run.text,
+      font: run.font,
       width: pdf.font(run.font, style.size).widthOfString(run.text, style.options),
     }));
   return { style, runs, width: runs.reduce((total, run) => total + run.width, 0) };
@@ -118,7 +119,7 @@ export function drawLine(
   left: number,
   baseline: number,
 ): void {
-  const options = { ...style.options, lineBreak: false, baseline: 'alphabetic' } as const;
+  const options = { lineBreak: false, baseline: 'alphabetic', ...style.options } as const;
   let runLeft = left;
   pdf.fillColor(style.color);
   for (const run of runs) {

@@ -1,6 +1,8 @@
-import { buffer } from 'node:stream/consumers';
+import { once } from 'node:events';
 import { LIGHT_PALETTE } from '@philanthropy/core/theme/palette';
+import { openLatinFont } from './open-latin-font';
 import { CONTENT_WIDTH, PAGE, PageWriter, type PdfBlock } from './page-writer';
+import { FONTS } from './pdf-fonts';
 import { drawLine, measureLine, TEXT_STYLES, wrapText } from './pdf-text';
 
 export interface PdfDocument {
@@ -64,11 +66,16 @@ export async function renderPdf(document: PdfDocument): Promise<Buffer> {
     size: [PAGE.width, PAGE.height],
     margin: 0,
     autoFirstPage: false,
+    fontLayoutCache: false,
     lang: 'en',
     displayTitle: true,
     info: { Title: title, ...(author && { Author: author }), ...(subject && { Subject: subject }) },
   });
-  const output = buffer(pdf);
+  for (const path of Object.values(FONTS)) pdf.registerFont(path, await openLatinFont(path));
+
+  // A compressed page is a slice of a much larger buffer, which the copy releases.
+  const chunks: Buffer[] = [];
+  pdf.on('data', (chunk: Buffer) => chunks.push(Buffer.from(chunk)));
 
   let pageCount = 0;
   pdf.on('pageAdded', () => {
@@ -82,5 +89,6 @@ export async function renderPdf(document: PdfDocument): Promise<Buffer> {
   await drawTitle(writer, document);
   for (const drawBlock of document.blocks) await drawBlock(writer);
   pdf.end();
-  return output;
+  await once(pdf, 'end');
+  return Buffer.concat(chunks);
 }

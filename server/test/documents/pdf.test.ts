@@ -79,3 +79,8 @@ test('the event loop runs while a long table is rendered', async () => {
   await renderBlock(createTextTable(generateRows()));
   expect(events).toEqual(['other work', 'last row']);
 });
+
+test('accented Latin letters and ligature pairs can be read back', async () => {
+  const names = 'Office affluent École Łódź Şişli Čačak Øresund Straße Ħamrun “Zoë’s” €5';
+  expect((await readBlock(createParagraph(names))).text).toContain(names);
+});
