@@ -39,6 +39,8 @@ export const postSchema = schema.object({
   ...postFields,
   state: schema.oneOf(POST_STATES),
   is_mine: schema.boolean(),
+  /** Members choose their own names, so only this shows that the advisory team wrote a post. */
+  is_by_staff: schema.boolean(),
   reply_count: schema.integer(),
   unread_reply_count: schema.integer(),
 });

@@ -22,6 +22,14 @@ test('a group member reads a post with the name of its author', async () => {
   ]);
 });
 
+test('only a post by staff is marked as such, whatever name a member takes', async () => {
+  const member = await createMember(app, { display_name: 'Advisory team' });
+  const group = await createGroup(app, [member, app.staff]);
+
+  expect((await createPost(app.staff, group)).is_by_staff).toBe(true);
+  expect((await createPost(member, group)).is_by_staff).toBe(false);
+});
+
 test.each(['getMyGroup', 'listThreads', 'listPosts', 'markGroupRead', 'leaveGroup'])(
   '%s is a 404 for someone outside the group',
   async (endpointName) => {

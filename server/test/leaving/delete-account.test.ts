@@ -3,12 +3,13 @@ import { communityEndpoints } from '@philanthropy/core/community/endpoints';
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
 import { leavingEndpoints } from '@philanthropy/core/leaving/endpoints';
 import { memberEndpoints } from '@philanthropy/core/members/endpoints';
+import { returnEndpoints } from '@philanthropy/core/returns/endpoints';
 import { successionEndpoints } from '@philanthropy/core/succession/endpoints';
 import { expect, test } from 'vitest';
 import { setUpGroup } from '../community/set-up-group';
 import { createApplicant, createMember, createStaff, signIn } from '../support/account-factories';
 import { createReply } from '../support/community-factories';
-import { createFund, readFund } from '../support/giving-factories';
+import { createFund, createGrant, readFund } from '../support/giving-factories';
 import { findColumnsContaining } from '../support/search-database';
 import { setUpTestApp } from '../support/set-up-test-app';
 import { startTestApp } from '../support/start-test-app';
@@ -98,6 +99,30 @@ test('a fund that was handed over is untouched when its first owner leaves', asy
     balance_minor: 1000_00,
     mission: 'A fair start.',
   });
+});
+
+test('a late return reopens the fund of a deleted owner, and mails no one', async () => {
+  const fund = await createFund(app, { balanceMinor: 500_00 });
+  const grant = await createGrant(app, fund, { status: 'paid' });
+  await app.staff.call(fundEndpoints.setFundStatus, { id: fund.id, status: 'closed' });
+  await deleteAccount(fund.owner);
+  await app.runJobs();
+  const mailCount = app.mailer.messages.length;
+
+  await app.staff.call(returnEndpoints.recordReturn, {
+    id: grant.id,
+    amount_minor: 200_00,
+    returned_on: grant.paid_on,
+    reason: 'Unspent',
+  });
+  await app.runJobs();
+
+  expect(await app.staff.call(fundEndpoints.getFund, { fund_id: fund.id })).toMatchObject({
+    status: 'active',
+    balance_minor: 200_00,
+    owner_name: 'Former member',
+  });
+  expect(app.mailer.messages).toHaveLength(mailCount);
 });
 
 test('the name of a declined fund is erased', async () => {

@@ -17,8 +17,6 @@ import { PostView } from './post-view';
 import { useCommunityRoute } from './use-community-route';
 import { useMarkRead } from './use-mark-read';
 
-const PREVIEW_LINE_COUNT = 10;
-
 function GroupHeader({ group }: { group: MyGroup }): ReactNode {
   return (
     <ConversationBlock>
@@ -40,7 +38,7 @@ function ThreadPreview({ post, onOpen }: { post: Post; onOpen: () => void }): Re
   const label =
     post.reply_count === 0 ? 'Reply' : formatCount(post.reply_count, 'reply', 'replies');
   return (
-    <PostView post={post} maxLineCount={PREVIEW_LINE_COUNT}>
+    <PostView post={post}>
       <Row wrap>
         <Button variant="plain" icon={MessageCircle} label={label} onPress={onOpen} />
         {post.unread_reply_count > 0 && (

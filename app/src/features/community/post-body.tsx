@@ -7,15 +7,9 @@ import { Text } from '@/ui/text';
 const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });
 
 /** A member's text, as written. Nothing in it is markup, and a link always shows its own address. */
-export function PostBody({
-  body,
-  maxLineCount,
-}: {
-  body: string;
-  maxLineCount?: number;
-}): ReactNode {
+export function PostBody({ body }: { body: string }): ReactNode {
   return (
-    <Text selectable={maxLineCount === undefined} numberOfLines={maxLineCount}>
+    <Text selectable>
       {splitLinks(body).map(({ text, isLink }, index) =>
         isLink ? (
           <Text

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatLocalTimestamp } from '@/platform/locale';
 import { Column, Row } from '@/ui/layout';
+import { joinDetails } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { createStyleHook, radius, space } from '@/ui/theme';
 import { ConversationBlock } from './conversation-block';
@@ -31,7 +32,7 @@ const useStyles = createStyleHook((palette) => ({
 function Byline({ post }: { post: Post }): ReactNode {
   const styles = useStyles();
   // Only staff made by the operator can be without a name.
-  const name = post.author_name || 'Advisory team';
+  const name = post.author_name || 'Staff';
   const [initial] = name.toUpperCase();
   return (
     <>
@@ -43,7 +44,7 @@ function Byline({ post }: { post: Post }): ReactNode {
       <Column fill gap="none">
         <Text variant="strong">{name}</Text>
         <Text variant="small" tone="muted">
-          {formatLocalTimestamp(post.created_at)}
+          {joinDetails(post.is_by_staff && 'Advisory team', formatLocalTimestamp(post.created_at))}
         </Text>
       </Column>
     </>
@@ -52,12 +53,11 @@ function Byline({ post }: { post: Post }): ReactNode {
 
 interface PostViewProps {
   post: Post;
-  maxLineCount?: number;
   /** Buttons below the text. */
   children?: ReactNode;
 }
 
-export function PostView({ post, maxLineCount, children }: PostViewProps): ReactNode {
+export function PostView({ post, children }: PostViewProps): ReactNode {
   const styles = useStyles();
   return (
     <ConversationBlock isIndented={post.parent_id !== null}>
@@ -70,7 +70,7 @@ export function PostView({ post, maxLineCount, children }: PostViewProps): React
           )}
           {(post.state === 'visible' || post.is_mine) && <PostOptions post={post} />}
         </Row>
-        {post.body !== null && <PostBody body={post.body} maxLineCount={maxLineCount} />}
+        {post.body !== null && <PostBody body={post.body} />}
         {children ? <View style={styles.footer}>{children}</View> : null}
       </Column>
     </ConversationBlock>

@@ -12,8 +12,10 @@ import { countUnreadPosts, isBlockedBy } from './visibility';
 
 /** The posts in the groups of `readerId`. Every row must pass through `withholdContent`. */
 function selectPosts(db: Database, readerId: string) {
-  const isUnreadReply = sql`unread.parent_id = posts.id
-    AND unread.sequence > greatest(thread_reads.read_post_sequence, membership.joined_post_sequence)`;
+  const readSequence = sql`greatest(thread_reads.read_post_sequence, membership.joined_post_sequence)`;
+  // The first condition skips the count for a post without new replies.
+  const isUnreadReply = sql`posts.last_reply_sequence > ${readSequence}
+    AND unread.parent_id = posts.id AND unread.sequence > ${readSequence}`;
   const state = sql<PostState>`CASE
     WHEN posts.body IS NULL THEN 'deleted'
     WHEN posts.hidden THEN 'hidden'
@@ -34,6 +36,7 @@ function selectPosts(db: Database, readerId: string) {
       'author.display_name as author_name',
       state.as('state'),
       sql<boolean>`posts.author_id IS NOT DISTINCT FROM ${readerId}`.as('is_mine'),
+      sql<boolean>`author.role IS NOT DISTINCT FROM 'staff'`.as('is_by_staff'),
       countUnreadPosts(readerId, isUnreadReply).as('unread_reply_count'),
     ])
     .where('membership.user_id', '=', readerId);
@@ -42,7 +45,7 @@ function selectPosts(db: Database, readerId: string) {
 function withholdContent(post: Post): Post {
   return post.state === 'visible'
     ? post
-    : { ...post, body: null, author_id: null, author_name: null };
+    : { ...post, body: null, author_id: null, author_name: null, is_by_staff: false };
 }
 
 async function fetchPostPage(

@@ -18,5 +18,6 @@ export function countUnreadPosts(
       AND unread.author_id <> ${readerId}
       AND NOT unread.hidden
       AND NOT ${isBlockedBy(readerId, 'unread.author_id')}
+    ORDER BY unread.sequence DESC
     LIMIT ${MAX_UNREAD_COUNT}) counted)`;
 }

@@ -1,24 +1,12 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
-import { createFieldRefusal, enforceRule, RefusalError } from '@philanthropy/core/api/refusal';
+import { enforceRule } from '@philanthropy/core/api/refusal';
 import type { eventEndpoints } from '@philanthropy/core/events/endpoints';
 import type { MemberEvent } from '@philanthropy/core/events/schemas';
 import { checkOccasionOpen } from '@philanthropy/core/occasions/rules';
 import { recordActivity } from '../../activity/record-activity';
-import type { Database } from '../../db/connect';
 import { getNow, type CallerContext } from '../../services';
+import { requireApprovedUsers } from '../members/require-approved-users';
 import { getEvent, lockEvent } from './queries';
-
-async function requireApprovedUsers(db: Database, userIds: string[]): Promise<void> {
-  const approvedUsers = await db
-    .selectFrom('users')
-    .select('id')
-    .where('id', 'in', userIds)
-    .where('status', '=', 'approved')
-    .execute();
-  if (approvedUsers.length < userIds.length) {
-    throw new RefusalError(createFieldRefusal('user_ids', 'Choose approved members only.'));
-  }
-}
 
 export async function inviteGuests(
   context: CallerContext,
@@ -27,7 +15,7 @@ export async function inviteGuests(
   await context.db.transaction().execute(async (transaction) => {
     const event = await lockEvent(transaction, context.caller, id);
     enforceRule(checkOccasionOpen(event, getNow(context)));
-    await requireApprovedUsers(transaction, user_ids);
+    await requireApprovedUsers(transaction, 'user_ids', user_ids);
 
     const newInvitees = await transaction
       .insertInto('guests')

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useApiList, useApiQuery } from '@/api/queries';
 import { getUserName } from '@/features/members/labels';
 import { ActionButton } from '@/forms/action-button';
+import { formatLocalTimestamp } from '@/platform/locale';
 import { useCanManage } from '@/session/current-user';
 import { DialogButton } from '@/ui/dialog-button';
 import { Row } from '@/ui/layout';
@@ -77,6 +78,7 @@ function PostsSection({ group }: { group: Group }): ReactNode {
         emptyMessage="Nothing has been posted yet."
         describeRow={(post) => ({
           ...describePostRow(post),
+          subtitle: joinDetails(post.author_name, formatLocalTimestamp(post.created_at)),
           onPress: () => router.push(`/staff/moderation?id=${post.id}`),
         })}
       />
