@@ -8,7 +8,7 @@ import { Touchable } from './touchable';
 
 const useStyles = createStyleHook((palette) => ({
   bar: { borderBottomWidth: 1, borderColor: palette.hairline },
-  tabs: { gap: 20 },
+  tabs: { gap: space.lg },
   tab: {
     flexDirection: 'row',
     alignItems: 'center',

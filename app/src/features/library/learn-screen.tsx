@@ -1,22 +1,29 @@
+import type { ResourceKind } from '@philanthropy/core/library/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useFlags } from '@/features/flags/use-flags';
 import { WorkshopsBrowser } from '@/features/workshops/workshops-browser';
-import { buildOptions } from '@/ui/option';
+import { buildOptions, type Option } from '@/ui/option';
 import { Tabs } from '@/ui/tabs';
+import { useLayout } from '@/ui/use-layout';
 import { ResourceBrowser } from './resource-browser';
 
-const TAB_OPTIONS = buildOptions({
-  guide: 'Guides',
-  case_study: 'Case studies',
-  video: 'Videos',
-  workshop: 'Workshops',
-});
+function useTabOptions(): Option<ResourceKind | 'workshop'>[] {
+  const flags = useFlags();
+  // Beside the rail, the list pane is too narrow for the four full labels.
+  const caseStudyLabel = useLayout() === 'rail' ? 'Cases' : 'Case studies';
+  const options = buildOptions({
+    guide: 'Guides',
+    case_study: caseStudyLabel,
+    video: 'Videos',
+    workshop: 'Workshops',
+  });
+  return options.filter(({ value }) => value !== 'video' || flags.video);
+}
 
 export function LearnScreen(): ReactNode {
   const params = useLocalSearchParams<{ tab?: string }>();
-  const flags = useFlags();
-  const options = TAB_OPTIONS.filter(({ value }) => value !== 'video' || flags.video);
+  const options = useTabOptions();
   const selectedTab = options.find(({ value }) => value === params.tab)?.value ?? 'guide';
   const tabs = (
     <Tabs
