@@ -1,10 +1,17 @@
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
 import { grantLetterEndpoints } from '@philanthropy/core/grant-letters/endpoints';
+import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
 import { organisationEndpoints } from '@philanthropy/core/organisation/endpoints';
 import { poolEndpoints } from '@philanthropy/core/pools/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { createMember } from '../support/account-factories';
-import { createDelegate, createFund, createGrant } from '../support/giving-factories';
+import {
+  createDelegate,
+  createFund,
+  createGrant,
+  createNonprofit,
+} from '../support/giving-factories';
+import { importFile } from '../support/import-factories';
 import { createGrantWithContact } from '../support/outcome-factories';
 import { readPdf } from '../support/read-pdf';
 import { setUpTestApp } from '../support/set-up-test-app';
@@ -124,6 +131,23 @@ test('approval mails the contact nothing', async () => {
   await app.runJobs();
 
   expect(app.mailer.listMail(contactEmail)).toEqual([]);
+});
+
+test('an imported grant mails the contact nothing', async () => {
+  const contact_email = 'choir@example.test';
+  await createNonprofit(app, { name: 'Mill Lane Choir', registration_id: '77', contact_email });
+
+  const lines = [
+    'Date,Amount,Recipient,Registration number,Country',
+    '2020-05-01,250,Mill Lane Choir,77,GH',
+  ];
+  await importFile(app, 'grants', lines, { fundId: fund.id });
+  await app.runJobs();
+
+  expect((await fund.owner.call(grantEndpoints.listGrants)).items).toMatchObject([
+    { status: 'paid' },
+  ]);
+  expect(app.mailer.listMail(contact_email)).toEqual([]);
 });
 
 test('the mail of an anonymous grant holds no name, address or ID of the member', async () => {
