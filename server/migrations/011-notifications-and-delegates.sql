@@ -13,6 +13,7 @@ CREATE TABLE notifications (
   title text NOT NULL,
   body text NOT NULL,
   path text NOT NULL,
+  is_security_notice boolean NOT NULL,
   is_read boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL,
   UNIQUE (user_id, activity_id, announcement_index)

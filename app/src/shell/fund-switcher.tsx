@@ -24,7 +24,7 @@ const useStyles = createStyleHook((palette) => ({
     borderRadius: radius.control,
     backgroundColor: palette.surface,
   },
-  rail: { flexDirection: 'column', gap: space.xs, marginTop: space.sm },
+  rail: { flexDirection: 'column', gap: space.xs, padding: space.xs },
   phone: { paddingHorizontal: LIST_GUTTER, borderBottomWidth: 1, backgroundColor: palette.surface },
   name: { flex: 1 },
   railLabel: { fontSize: 11 },
@@ -60,9 +60,11 @@ function SwitcherButton({ funds, selectedFund }: { funds: Fund[]; selectedFund: 
               variant="caption"
               tone="muted"
               maxFontSizeMultiplier={1.2}
+              numberOfLines={2}
+              isCentered
               style={styles.railLabel}
             >
-              Switch fund
+              {name}
             </Text>
             <View style={styles.railBadge}>
               <CountBadge count={invitationCount} />

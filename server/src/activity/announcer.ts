@@ -23,6 +23,8 @@ export interface Announcement {
    * fund. Null is for a recipient outside it, such as an invitee.
    */
   fundId?: string | null;
+  /** Sent whatever the preferences, since whoever misuses an account could switch them off first. */
+  isSecurityNotice?: boolean;
   /** An address with no inbox, which gets the mail alone. */
   nonMemberEmail?: string;
 }

@@ -1,9 +1,11 @@
 import { delegateEndpoints } from '@philanthropy/core/delegates/endpoints';
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
 import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
+import { scheduleEndpoints } from '@philanthropy/core/schedules/endpoints';
 import { expect, test } from 'vitest';
 import { getDelegateId, listDelegates, removeDelegate } from '../support/delegate-steps';
 import { createDelegate, createFund, createGrant } from '../support/giving-factories';
+import { createSchedule } from '../support/schedule-factories';
 import { setUpTestApp } from '../support/set-up-test-app';
 
 const app = await setUpTestApp();
@@ -27,6 +29,17 @@ test('a lowered role holds from the next request', async () => {
   await fund.owner.call(delegateEndpoints.changeDelegateRole, { id, role: 'view' });
 
   await expect(createGrant(app, fund, { recommender: delegate })).rejects.toThrow('forbidden');
+});
+
+test('a schedule stays ended when its author’s role is lowered and raised again', async () => {
+  const { fund, delegate, id } = await createAdvisedFund();
+  const schedule = await createSchedule(app, fund, { author: delegate });
+  await fund.owner.call(delegateEndpoints.changeDelegateRole, { id, role: 'view' });
+  await fund.owner.call(delegateEndpoints.changeDelegateRole, { id, role: 'recommend' });
+
+  expect((await fund.owner.call(scheduleEndpoints.getSchedule, { id: schedule.id })).status).toBe(
+    'ended',
+  );
 });
 
 test('a delegate cannot change their own role', async () => {

@@ -1,5 +1,6 @@
 import { notificationEndpoints } from '@philanthropy/core/notifications/endpoints';
 import { expect, test } from 'vitest';
+import { createAnnounceActivityJob } from '../../src/features/notifications/announce-activity';
 import { createMember, type Account } from '../support/account-factories';
 import { removeDelegate } from '../support/delegate-steps';
 import { createContribution, createDelegate, createFund } from '../support/giving-factories';
@@ -85,4 +86,29 @@ test('a removed delegate cannot open an earlier notification by its link', async
   expect(
     (await delegate.request(notificationEndpoints.markRead, { id: fundNotification.id })).status,
   ).toBe(404);
+});
+
+test('two features can announce the same activity', async () => {
+  const member = await createMember(app);
+  const features = ['First', 'Second'].map((title) => ({
+    routes: [],
+    announcers: {
+      'application.submitted': async () => [
+        { recipientIds: [member.id], category: 'account', title, body: '', path: '/' },
+      ],
+    },
+  }));
+  const activity = await app.db
+    .selectFrom('activity')
+    .select('id')
+    .where('subject_id', '=', member.id)
+    .where('kind', '=', 'application.submitted')
+    .executeTakeFirstOrThrow();
+
+  await createAnnounceActivityJob(features).run(app, { activity_id: activity.id });
+
+  expect((await member.call(notificationEndpoints.listNotifications)).items).toMatchObject([
+    { title: 'Second' },
+    { title: 'First' },
+  ]);
 });

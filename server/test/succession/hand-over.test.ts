@@ -1,3 +1,4 @@
+import { auditEndpoints } from '@philanthropy/core/audit/endpoints';
 import { delegateEndpoints } from '@philanthropy/core/delegates/endpoints';
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
 import { successionEndpoints } from '@philanthropy/core/succession/endpoints';
@@ -116,9 +117,11 @@ test('the new owner does not read the previous owner’s plan', async () => {
   });
 });
 
-test('the activity record says who handed the fund from whom to whom, and why', async () => {
-  const fund = await createFund(app);
-  const successor = await createMember(app);
+test('the audit log shows who handed the fund from whom to whom, and why', async () => {
+  const fund = await createFund(app, {
+    owner: await createMember(app, { display_name: 'Odile Owner' }),
+  });
+  const successor = await createMember(app, { display_name: 'Nia Heir' });
   await fund.owner.call(successionEndpoints.nameSuccessor, {
     id: fund.id,
     name: 'Nia',
@@ -126,21 +129,19 @@ test('the activity record says who handed the fund from whom to whom, and why', 
   });
   await requestHandOver(fund, successor);
 
-  const activities = await app.db
-    .selectFrom('activity')
-    .select(['actor_id', 'details'])
-    .where('subject_id', '=', fund.id)
-    .where('kind', '=', 'fund.handed_over')
-    .execute();
+  const { items } = await app.staff.call(auditEndpoints.listAuditEntries, {
+    fund_id: fund.id,
+    kind: 'fund.handed_over',
+  });
 
-  expect(activities).toEqual([
+  expect(items).toMatchObject([
     {
       actor_id: app.staff.id,
+      reason: REASON,
       details: {
-        reason: REASON,
-        previous_owner_id: fund.owner.id,
-        new_owner_id: successor.id,
-        is_named_successor: true,
+        previous_owner_id: 'Odile Owner',
+        new_owner_id: 'Nia Heir',
+        is_named_successor: 'true',
       },
     },
   ]);

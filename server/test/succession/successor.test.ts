@@ -1,3 +1,4 @@
+import { notificationEndpoints } from '@philanthropy/core/notifications/endpoints';
 import { successionEndpoints } from '@philanthropy/core/succession/endpoints';
 import { expect, test } from 'vitest';
 import { createMember } from '../support/account-factories';
@@ -58,10 +59,17 @@ test('a successor can be removed', async () => {
   expect(await owner.call(successionEndpoints.getSuccession, { id })).toEqual({ successor: null });
 });
 
-test('the owner is told that the plan changed', async () => {
-  const { owner } = await createFundWithSuccessor();
+test('the owner is mailed about a change of plan, even with e-mail switched off', async () => {
+  const { id, owner } = await createFund(app);
+  await owner.call(notificationEndpoints.updatePreference, { category: 'account', email: false });
+  await owner.call(successionEndpoints.nameSuccessor, {
+    id,
+    name: 'Nia',
+    email: 'nia@example.test',
+  });
+  await app.runJobs();
 
-  expect((await readNotifications(app, owner))[0].title).toBe('Your succession plan changed');
+  expect(app.mailer.listMail(owner.email).at(-1).subject).toBe('Your succession plan changed');
 });
 
 test('the successor is not told', async () => {

@@ -13,7 +13,7 @@ export const CATEGORY_LABELS: Record<
 > = {
   account: {
     label: 'Membership',
-    description: 'Your status and invitations to funds',
+    description: 'Your status and invitations. Security notices are always sent.',
     icon: UserRound,
   },
   fund: { label: 'Funds', description: 'Contributions, delegates and status', icon: Landmark },

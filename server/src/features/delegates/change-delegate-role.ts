@@ -1,15 +1,16 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
 import type { Delegate, delegateEndpoints } from '@philanthropy/core/delegates/endpoints';
 import type { FundContext } from '../../services';
+import { endLapsedSchedules } from '../schedules/end-lapsed-schedules';
 import { lockOwnedFund } from './lock-owned-fund';
 import { getDelegate } from './queries';
 import { recordDelegateActivity } from './record-delegate-activity';
 
-export function changeDelegateRole(
+export async function changeDelegateRole(
   context: FundContext,
   { id, role }: InputOf<typeof delegateEndpoints.changeDelegateRole>,
 ): Promise<Delegate> {
-  return context.db.transaction().execute(async (transaction) => {
+  const savedDelegate = await context.db.transaction().execute(async (transaction) => {
     await lockOwnedFund(transaction, context);
     const delegate = await getDelegate(transaction, id);
     if (delegate.role === role) return delegate;
@@ -19,4 +20,7 @@ export function changeDelegateRole(
     await recordDelegateActivity(transaction, context, 'delegate.role_changed', changedDelegate);
     return changedDelegate;
   });
+  // Left to the recurring job, schedules would survive a role that is lowered and soon raised again.
+  await endLapsedSchedules(context, context.fundId);
+  return savedDelegate;
 }

@@ -12,6 +12,9 @@ import type { Feature } from '../feature';
 import { mailNotificationJob } from './mail-notification';
 import { enqueuePushes } from './push-notifications';
 
+// Mail runs after other jobs, so a large mailing or a slow mail server does not hold up inboxes.
+const MAIL_PRIORITY = 5;
+
 /** Returns the IDs of the new rows only, so a repeated job delivers nothing twice. */
 async function insertNotifications(
   transaction: Transaction,
@@ -22,9 +25,10 @@ async function insertNotifications(
   const { recipientIds, category, title, body, path, fundId = activity.fund_id } = announcement;
   const { rows } = await sql<{ id: string }>`
     INSERT INTO notifications
-      (user_id, activity_id, announcement_index, fund_id, category, title, body, path, created_at)
+      (user_id, activity_id, announcement_index, fund_id, category, title, body, path,
+        is_security_notice, created_at)
     SELECT id, ${activity.id}, ${announcementIndex}, ${fundId}, ${category}, ${title}, ${body},
-      ${path}, ${activity.created_at}
+      ${path}, ${announcement.isSecurityNotice ?? false}, ${activity.created_at}
     FROM users WHERE id = ANY(${recipientIds}::uuid[]) AND status <> 'deleted'
     ON CONFLICT DO NOTHING
     RETURNING id
@@ -41,7 +45,7 @@ function deliverAnnouncements(
     for (const [index, announcement] of announcements.entries()) {
       const notificationIds = await insertNotifications(transaction, activity, announcement, index);
       for (const id of notificationIds) {
-        await enqueueJob(transaction, mailNotificationJob, { notification_id: id });
+        await enqueueJob(transaction, mailNotificationJob, { notification_id: id }, MAIL_PRIORITY);
       }
       await enqueuePushes(transaction, services, notificationIds);
 

@@ -25,16 +25,14 @@ export function selectReadableNotifications(db: Database) {
     );
 }
 
-/** The readable notifications whose users have not switched `channel` off for their category. */
+/** The readable notifications, less those in a category for which `channel` is switched off. */
 export function selectDeliverableNotifications(db: Database, channel: NotificationChannel) {
-  return selectReadableNotifications(db).where(({ not, exists, selectFrom }) =>
-    not(
-      exists(
-        selectFrom('notification_opt_outs as opt_outs')
-          .whereRef('opt_outs.user_id', '=', 'notifications.user_id')
-          .whereRef('opt_outs.category', '=', 'notifications.category')
-          .where('opt_outs.channel', '=', channel),
-      ),
-    ),
-  );
+  return selectReadableNotifications(db).where((where) => {
+    const optOut = where
+      .selectFrom('notification_opt_outs as opt_outs')
+      .whereRef('opt_outs.user_id', '=', 'notifications.user_id')
+      .whereRef('opt_outs.category', '=', 'notifications.category')
+      .where('opt_outs.channel', '=', channel);
+    return where('notifications.is_security_notice', '=', true).or(where.not(where.exists(optOut)));
+  });
 }

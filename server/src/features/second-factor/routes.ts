@@ -12,6 +12,7 @@ function createSecurityAnnouncer(title: string, description: string): Announcer 
     {
       recipientIds: subject_id ? [subject_id] : [],
       category: 'account',
+      isSecurityNotice: true,
       title,
       body: `${description} If you didn’t ask for this, contact the advisory team at once.`,
       path: '/settings',

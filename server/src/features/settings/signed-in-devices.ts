@@ -4,6 +4,7 @@ import type { Session } from '@philanthropy/core/settings/endpoints';
 import { sql } from 'kysely';
 import { fetchPage } from '../../db/fetch-page';
 import { getNow, type CallerContext } from '../../services';
+import { endSessions } from '../auth/sessions';
 
 export function listSessions(context: CallerContext, input: PageInput): Promise<Page<Session>> {
   const { db, caller } = context;
@@ -31,10 +32,6 @@ export async function revokeSession(
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 
-export async function revokeOtherSessions({ db, caller }: CallerContext): Promise<void> {
-  await db
-    .deleteFrom('sessions')
-    .where('user_id', '=', caller.id)
-    .where('id', '<>', caller.sessionId)
-    .execute();
+export function revokeOtherSessions({ db, caller }: CallerContext): Promise<void> {
+  return endSessions(db, caller.id, { exceptSessionId: caller.sessionId });
 }

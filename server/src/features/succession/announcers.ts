@@ -18,6 +18,7 @@ const announceHandOver: Announcer = async ({ db }, activity) => {
       recipientIds: [previousOwnerId],
       fundId: null,
       category: 'account',
+      isSecurityNotice: true,
       title: 'Your fund has a new owner',
       body: 'The advisory team has handed your fund over to its new owner. If you didn’t expect this, please contact them at once.',
       path: '/funds',
@@ -39,6 +40,7 @@ const announceSuccessorChange: Announcer = async ({ db }, activity) => {
     {
       recipientIds: [String(activity.actor_id)],
       category: 'account',
+      isSecurityNotice: true,
       title: 'Your succession plan changed',
       body: `The succession plan of ${name} was changed. If that wasn’t you, please contact the advisory team at once.`,
       path: '/settings?id=succession',
