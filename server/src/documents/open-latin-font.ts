@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { Font, Glyph } from 'fontkit';
 
 /** Text in which each character is one glyph, and which both Inter and Newsreader cover. */
@@ -48,7 +49,7 @@ class KernedRun {
  */
 export async function openLatinFont(path: string): Promise<PDFKit.Mixins.PDFFontSource> {
   const fontkit = await import('fontkit');
-  const font = (await fontkit.open(path)) as Font;
+  const font = fontkit.create(await readFile(path)) as Font;
   const shapeProportionalPair = createPairShaper(font, false);
   const shapeTabularPair = createPairShaper(font, true);
 
