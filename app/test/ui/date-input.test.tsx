@@ -3,12 +3,6 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DateInput } from '@/ui/date-input';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 test("the platform's picker yields the day that was picked, also late in the evening", () => {
   const onChange = jest.fn();
   render(<DateInput label="Paid on" mode="date" value="2025-12-01" onChange={onChange} />);
