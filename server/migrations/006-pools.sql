@@ -64,10 +64,46 @@ ALTER TABLE grants
   ADD drawn_minor bigint NOT NULL DEFAULT 0 CHECK (drawn_minor BETWEEN 0 AND amount_minor),
   ADD CHECK ((pledge_id IS NULL) = (drawn_minor = 0));
 CREATE INDEX grants_by_pledge ON grants (pledge_id) WHERE pledge_id IS NOT NULL;
-CREATE INDEX grants_by_pool ON grants (pool_id, status, fund_id) INCLUDE (amount_minor, id)
-  WHERE pool_id IS NOT NULL;
-CREATE INDEX grants_by_campaign ON grants (campaign_id, status, fund_id) INCLUDE (amount_minor, id)
-  WHERE campaign_id IS NOT NULL;
+CREATE INDEX grants_by_pool ON grants (pool_id) WHERE pool_id IS NOT NULL;
 CREATE TRIGGER fixed_pool_terms
   BEFORE UPDATE OF campaign_id, pool_id, pledge_id, drawn_minor ON grants
   FOR EACH STATEMENT EXECUTE FUNCTION reject_change();
+
+-- What each fund has paid through each pool and campaign, net of returns, so that a progress bar
+-- reads no grant. Only the triggers below write it. A row is per fund, so the fund's lock covers it.
+CREATE TABLE collective_totals (
+  -- The ID of a pool or of a campaign.
+  collective_id uuid NOT NULL,
+  fund_id uuid NOT NULL REFERENCES funds,
+  currency text NOT NULL,
+  paid_minor bigint NOT NULL,
+  PRIMARY KEY (collective_id, fund_id)
+);
+
+CREATE FUNCTION add_to_collective_totals(paid_grant_id uuid, added_minor bigint)
+RETURNS void LANGUAGE sql AS $$
+  INSERT INTO collective_totals AS totals
+  SELECT collective_id, funds.id, funds.currency, added_minor
+  FROM grants JOIN funds ON funds.id = grants.fund_id,
+    unnest(ARRAY[grants.pool_id, grants.campaign_id]) AS collective_id
+  WHERE grants.id = paid_grant_id AND collective_id IS NOT NULL
+  ON CONFLICT (collective_id, fund_id) DO UPDATE
+    SET paid_minor = totals.paid_minor + excluded.paid_minor
+$$;
+
+CREATE FUNCTION add_collective_payment() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM add_to_collective_totals(NEW.id, NEW.amount_minor);
+  RETURN NULL;
+END $$;
+CREATE TRIGGER add_collective_payment AFTER INSERT OR UPDATE OF status ON grants
+  FOR EACH ROW WHEN (NEW.status = 'paid' AND coalesce(NEW.pool_id, NEW.campaign_id) IS NOT NULL)
+  EXECUTE FUNCTION add_collective_payment();
+
+CREATE FUNCTION subtract_collective_return() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM add_to_collective_totals(NEW.grant_id, -NEW.amount_minor);
+  RETURN NULL;
+END $$;
+CREATE TRIGGER subtract_collective_return AFTER INSERT ON grant_returns
+  FOR EACH ROW EXECUTE FUNCTION subtract_collective_return();

@@ -37,6 +37,15 @@ test('progress counts only paid grants', async () => {
   expect((await readCampaign(id)).paid_minor).toBe(500_00);
 });
 
+test('progress includes the grants of its pools', async () => {
+  const { id } = await createCampaign(app);
+  const pool = await createPool(app, { campaign_id: id });
+  await createGrant(app, fund, { campaign_id: id, status: 'paid' });
+  await createGrant(app, fund, { pool_id: pool.id, status: 'paid' });
+
+  expect((await readCampaign(id)).paid_minor).toBe(1000_00);
+});
+
 test('progress is net of returns', async () => {
   const campaign = await createCampaign(app);
   const { id, paid_on } = await createGrant(app, fund, {

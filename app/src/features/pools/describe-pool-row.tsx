@@ -16,7 +16,9 @@ export function getPoolChip(pool: Pool): Status {
 export function describePoolRow(pool: Pool): ListRowProps {
   return {
     title: pool.name,
-    subtitle: pool.campaign_title ?? 'Not part of a campaign',
+    subtitle: pool.campaign_title
+      ? `Part of ${pool.campaign_title}`
+      : `For funds in ${pool.currency}`,
     status: getPoolChip(pool),
     children: (
       <CompactGoalProgress

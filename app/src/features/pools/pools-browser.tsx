@@ -11,6 +11,7 @@ import { CompactGoalProgress } from '@/features/campaigns/goal-progress';
 import { getCampaignChip } from '@/features/campaigns/labels';
 import { createStoredAtom } from '@/platform/stored-atoms';
 import { useToday } from '@/session/current-user';
+import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import type { HeaderProps } from '@/ui/screen';
 import { Tabs } from '@/ui/tabs';
@@ -35,7 +36,7 @@ const TABS = [
 const statusAtom = createStoredAtom<PoolStatus>('pools-status', 'open');
 
 const styles = StyleSheet.create({
-  groupHeading: { paddingHorizontal: LIST_GUTTER, paddingTop: space.xl, paddingBottom: space.xs },
+  groupHeading: { marginHorizontal: LIST_GUTTER, marginTop: space.xl, marginBottom: space.sm },
 });
 
 function GroupHeading({ title }: { title: string }): ReactNode {
@@ -111,12 +112,12 @@ export function PoolsBrowser({
       title={POOLS_TITLE}
       toolbar={<Tabs options={TABS} value={status} onChange={setStatus} />}
       header={
-        <>
+        <Column gap="none">
           <QueryView query={campaignsQuery}>
             {(campaigns) => <CampaignRows campaigns={campaigns} />}
           </QueryView>
           {Boolean(pools.data?.length) && <GroupHeading title="Pools" />}
-        </>
+        </Column>
       }
       list={pools}
       describeRow={describePoolRow}

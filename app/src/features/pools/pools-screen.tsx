@@ -18,7 +18,7 @@ import { POOLS_TITLE, PoolsBrowser } from './pools-browser';
 const EXPLANATIONS = [
   {
     title: 'A campaign marks a moment',
-    text: 'Any grant you recommend can count towards its goal.',
+    text: 'Choose it on any grant you recommend. There is nothing to join.',
   },
   {
     title: 'A pool gathers pledges',

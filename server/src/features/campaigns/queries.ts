@@ -9,18 +9,15 @@ import type { Database } from '../../db/connect';
 import { fetchPage } from '../../db/fetch-page';
 import type { DB } from '../../db/tables';
 import { getToday, type CallerContext } from '../../services';
-import { selectPaidByFund } from '../pools/paid-by-fund';
 import { enforcePoolsFlagForMembers } from '../pools/pools-flag';
 
 type CurrencyTotals = Campaign['other_currencies'];
 
 const TOTALS_BY_CURRENCY = sql<CurrencyTotals>`(
   SELECT coalesce(json_agg(totals ORDER BY totals.currency), '[]') FROM (
-    SELECT funds.currency, sum(paid_by_fund.paid_minor) AS paid_minor
-    FROM ${selectPaidByFund('campaigns')} paid_by_fund
-    JOIN funds ON funds.id = paid_by_fund.fund_id
-    WHERE paid_by_fund.paid_minor > 0
-    GROUP BY funds.currency
+    SELECT currency, sum(paid_minor) AS paid_minor FROM collective_totals
+    WHERE collective_id = campaigns.id AND paid_minor > 0
+    GROUP BY currency
   ) totals
 )`;
 

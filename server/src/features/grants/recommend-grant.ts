@@ -12,16 +12,15 @@ export async function recommendGrant(
   context: FundContext,
   input: InputOf<typeof grantEndpoints.recommendGrant>,
 ): Promise<Grant> {
-  if (input.pool_id || input.campaign_id) await enforcePoolsFlag(context.db);
-
-  const grantId = await createOnce(context, (transaction, id) =>
-    submitGrant(transaction, context, {
+  const grantId = await createOnce(context, async (transaction, id) => {
+    if (input.pool_id || input.campaign_id) await enforcePoolsFlag(transaction);
+    await submitGrant(transaction, context, {
       ...input,
       id,
       fund_id: context.fundId,
       recommended_by: context.caller.id,
       affirmation: AFFIRMATION,
-    }),
-  );
+    });
+  });
   return getGrant(context.db, grantId);
 }

@@ -12,7 +12,6 @@ import { sumAmounts } from '../../db/expressions';
 import { fetchPage } from '../../db/fetch-page';
 import { authorizeFund } from '../../http/authorize-fund';
 import type { CallerContext } from '../../services';
-import { selectPaidByFund } from './paid-by-fund';
 import { selectOpenPledges } from './pledge-queries';
 import { enforcePoolsFlagForMembers } from './pools-flag';
 
@@ -28,7 +27,7 @@ function selectPools(db: Database, fundId: string | null) {
   const payments = sql<{ paid_minor: Minor; my_paid_minor: Minor }>`(
     SELECT ${sumAmounts('paid_minor')} AS paid_minor,
       coalesce(sum(paid_minor) FILTER (WHERE fund_id = ${fundId}), 0)::bigint AS my_paid_minor
-    FROM ${selectPaidByFund('pools')} paid_by_fund
+    FROM collective_totals WHERE collective_id = pools.id
   )`;
   return db
     .selectFrom('pools')
