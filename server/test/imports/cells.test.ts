@@ -19,6 +19,8 @@ describe('an amount', () => {
     ['US$ 1,000,000', 'USD', 100000000],
     ['500.00', 'JPY', 500],
     ['12.3400', 'USD', 1234],
+    ['276,39999999999998', 'EUR', 27640],
+    ['kr. 12,50', 'DKK', 1250],
     ['0.125', 'KWD', 125],
   ])('%s in %s is %d minor units', (text, currency, expected) => {
     expect(parseAmountCell(text, currency, detectDecimalSeparator(text))).toBe(expected);

@@ -86,6 +86,16 @@ test('a file without a header is read by position', async () => {
   });
 });
 
+test('a record is not taken for a header because of its words', async () => {
+  const mappings = [
+    { field: 'received_on', column: '1' },
+    { field: 'amount', column: '2' },
+  ];
+  expect(
+    await checkFile(['2024-01-31,5,Gift,Donation', '2024-01-31,6,,'], { mappings }),
+  ).toMatchObject({ totals: { EUR: 11_00 } });
+});
+
 test('rows keep their numbers across chunks that end inside quoted line breaks', async () => {
   const rows = Array.from({ length: 9000 }, () => '2024-01-31,1.00,"Line one\r\nline ""two"""\r');
   const report = await checkFile(['Date,Amount,Note\r', ...rows, '2024-01-31,x,']);
@@ -129,6 +139,7 @@ test.each([
   ['an unquoted thousands comma', [HEADER, ROWS[0], '2024-01-31,1,250.50,'], 3, 'has 4 cells'],
   ['an unclosed quotation mark', [HEADER, '2024-01-31,5,"Ada', ROWS[0]], 2, 'quotation mark'],
   ['a totals row', [HEADER, ...ROWS, 'Total,1526.90,'], 4, 'row of totals'],
+  ['a record above the header', [ROWS[0], HEADER, ROWS[1]], 1, 'above the header'],
   ['a NUL', [HEADER, ...ROWS, '2024-01-31,5,Ada\0'], 4, 'control character'],
   ['two amount columns', ['Date,Amount,Amount', '2024-01-31,5,6'], null, 'Several columns'],
   [
@@ -153,10 +164,11 @@ test.each([
   ]);
 });
 
-test('a workbook that declares more than the cap is refused unopened', async () => {
-  const workbook = Buffer.from(buildWorkbook({ Gifts: WORKBOOK_ROWS }));
-  const unpackedSizeOffset = workbook.indexOf('PK\x01\x02') + 24;
-  workbook.writeUInt32LE(101 * 1024 * 1024, unpackedSizeOffset);
+test('a workbook that unpacks to more than the cap is refused', async () => {
+  const workbook = zipSync(
+    { 'xl/sharedStrings.xml': new Uint8Array(101 * 1024 * 1024) },
+    { level: 0 },
+  );
   expect((await checkFile(workbook)).problems[0].message).toContain('unpacks to more than 100 MB');
 });
 

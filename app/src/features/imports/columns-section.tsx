@@ -1,5 +1,9 @@
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
-import { IMPORT_FIELDS, type ImportField } from '@philanthropy/core/imports/fields';
+import {
+  IMPORT_FIELDS,
+  listMissingFields,
+  type ImportField,
+} from '@philanthropy/core/imports/fields';
 import type { Import, ImportLayout } from '@philanthropy/core/imports/schemas';
 import { formatCount } from '@philanthropy/core/text/format-count';
 import { useAtomValue } from 'jotai';
@@ -29,6 +33,11 @@ function useValueLabel({ name }: ImportField, value: string | undefined): string
     : (options?.find((option) => option.value === value)?.label ?? value);
 }
 
+function describeAbsentField({ upload, layout }: ColumnsSectionProps, field: ImportField): string {
+  if (listMissingFields(upload.kind, layout.sources).includes(field)) return 'Required';
+  return field.name === 'fund_id' ? 'Named in each row' : 'Not used';
+}
+
 function FieldRow({
   upload,
   layout,
@@ -39,6 +48,9 @@ function FieldRow({
     source?.column_index === undefined ? undefined : layout.columns[source.column_index];
   const valueLabel = useValueLabel(field, source?.value);
   const areExamplesHidden = useAtomValue(areAmountsHiddenAtom);
+  // Only exports of this product have minor units, so nobody chooses that column by hand.
+  if (field.name === 'amount_minor' && !source) return null;
+
   const description = joinDetails(
     column && `From “${column.name}”`,
     !areExamplesHidden && column?.example,
@@ -48,7 +60,7 @@ function FieldRow({
     <ListRow
       isInline
       title={field.label}
-      subtitle={description || 'Not used'}
+      subtitle={description || describeAbsentField({ upload, layout }, field)}
       accessory={<MappingButton upload={upload} layout={layout} field={field} verb="Change" />}
     />
   );

@@ -41,14 +41,13 @@ export function ImportActions({ upload }: { upload: Import }): ReactNode {
   if (!useCanEditImport(upload)) return null;
 
   const { id, report, revision, options } = upload;
+  const canCommit = !checkImportCommittable(upload, revision);
   return (
     <Row wrap>
-      {report && !checkImportCommittable(upload, revision) ? (
-        <CommitButton upload={upload} report={report} />
-      ) : (
+      {report && canCommit && <CommitButton upload={upload} report={report} />}
+      {!canCommit && !isImportRunning(upload) && (
         <ActionButton
           label="Check again"
-          isDisabled={isImportRunning(upload)}
           endpoint={importEndpoints.setImportOptions}
           input={{ id, ...options }}
         />

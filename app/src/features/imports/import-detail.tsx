@@ -38,7 +38,7 @@ function ImportPane({ upload }: { upload: Import }): ReactNode {
   return (
     <Screen
       title={KIND_TEXTS[kind].label}
-      subtitle={`Uploaded ${formatLocalTimestamp(upload.created_at)}`}
+      subtitle={formatLocalTimestamp(upload.created_at)}
       actions={<StatusChip {...IMPORT_STATUS_CHIPS[status]} />}
     >
       {isImportRunning(upload) ? (

@@ -61,7 +61,7 @@ export function ImportFigures({ kind, report, isImported }: ImportFiguresProps):
       <CountFact label="New" count={report.created} />
       <CountFact label="Updated" count={report.updated} />
       <CountFact label="Already here" count={report.unchanged} />
-      <CountFact label="Not counted, for a problem" count={report.rows - readCount} />
+      <CountFact label="With a problem" count={report.rows - readCount} />
       <CountFact isTotal label="Rows in the file" count={report.rows} />
       {relatedLabel !== undefined && (
         <CountFact label={relatedLabel} count={report.related_created} />

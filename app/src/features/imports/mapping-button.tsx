@@ -53,24 +53,30 @@ function MappingForm({
   const source = layout.sources.find((candidate) => candidate.field === field.name);
   const otherMappings =
     upload.options.mappings?.filter((mapping) => mapping.field !== field.name) ?? [];
+  const isFund = field.name === 'fund_id';
   const form = useApiForm({
     endpoint: importEndpoints.setImportOptions,
     defaultValues: {
       id: upload.id,
       field: field.name,
       column: source?.column_index === undefined ? null : String(source.column_index + 1),
-      value: source?.value,
+      value: source?.value ?? (isFund ? '' : null),
     },
     buildInput: ({ id, column, value }: MappingValues) => ({
       ...upload.options,
       id,
       mappings: [
         ...otherMappings,
-        { field: field.name, column: column ?? undefined, value: value?.trim() || undefined },
+        {
+          field: field.name,
+          column: isFund && value ? undefined : (column ?? undefined),
+          value: value?.trim() || undefined,
+        },
       ],
     }),
     onSuccess: onDone,
   });
+  const hasValue = useFormValue(form, 'value') !== undefined;
   const columnOptions = layout.columns.map(({ name, example }, index) => ({
     value: String(index + 1),
     label: name,
@@ -79,20 +85,11 @@ function MappingForm({
 
   return (
     <Form form={form} submitLabel="Apply">
-      {field.name === 'fund_id' ? (
-        <FundField form={form} name="value" label="Fund for all rows" />
-      ) : (
-        <>
-          <SelectField
-            form={form}
-            name="column"
-            label="Column"
-            isOptional
-            options={columnOptions}
-          />
-          <ValueField form={form} field={field} />
-        </>
+      {isFund && <FundField form={form} name="value" label="Fund for all rows" />}
+      {!(isFund && hasValue) && (
+        <SelectField form={form} name="column" label="Column" isOptional options={columnOptions} />
       )}
+      {!isFund && <ValueField form={form} field={field} />}
     </Form>
   );
 }

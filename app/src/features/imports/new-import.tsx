@@ -48,10 +48,7 @@ export function NewImport(): ReactNode {
   }
 
   return (
-    <Screen
-      title="New import"
-      subtitle="What does the file hold? If you are moving in, work down the list."
-    >
+    <Screen title="New import" subtitle="What does the file hold? To move in, start at the top.">
       <Column gap="sm" role="radiogroup" aria-label="What the file holds">
         {IMPORT_KINDS.map((option) => (
           <OptionRow

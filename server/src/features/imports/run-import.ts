@@ -47,10 +47,17 @@ export interface ImportRequest {
   onProgress?: (percent: number) => void;
 }
 
-function addColumnProblems(problems: ProblemList, kind: ImportKind, table: Table): void {
+function addLayoutProblems(problems: ProblemList, kind: ImportKind, table: Table): void {
+  if (table.skippedRecord) {
+    const message = `This looks like a record, but it is above the header in row ${table.headerRow}. Move it, or choose the header row.`;
+    problems.add({ row: table.skippedRecord.number, column: null, message, option: 'header_row' });
+  }
   for (const problem of table.problems) problems.add(problem);
   for (const { name, label } of listMissingFields(kind, table.sources)) {
-    const message = `No column matches “${label}”. Choose its column, or one value for all rows.`;
+    const message =
+      name === 'fund_id'
+        ? 'The file doesn’t say which fund its rows belong to. Choose the fund.'
+        : `No column matches “${label}”. Choose its column, or one value for all rows.`;
     problems.add({ row: null, column: null, message, option: 'mappings', field: name });
   }
 }
@@ -103,7 +110,7 @@ export async function runImport(
     report.layout = { ...describeLayout(table), ...formats };
     if (rowCount === 0) throw new FileError('The file has no rows to import.');
 
-    addColumnProblems(problems, kind, table);
+    addLayoutProblems(problems, kind, table);
     if (problems.count === 0) {
       const run = {
         transaction,

@@ -50,7 +50,7 @@ export async function stageRows(
 
   // The stream reads ahead, so the next batch is parsed while PostgreSQL stores this one.
   const batches: AsyncIterable<Batch> = Readable.from(parseBatches(run, importer), {
-    highWaterMark: 2,
+    highWaterMark: 1,
   });
   let readCount = 0;
   let stagedCount = 0;

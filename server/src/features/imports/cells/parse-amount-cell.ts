@@ -1,5 +1,4 @@
 import * as schema from '@philanthropy/core/api/schema';
-import { CURRENCY_CODES, getCurrencyDecimals } from '@philanthropy/core/money/currencies';
 import type { Minor } from '@philanthropy/core/money/minor';
 import {
   parseAmount,
@@ -8,7 +7,9 @@ import {
   type DecimalSeparator,
 } from '@philanthropy/core/money/parse-amount';
 import { CellError, quoteText } from '../problems';
+import { isCurrencyUnit, requireCurrency } from './currency-units';
 import { validateCell } from './parse-text-cell';
+import { roundStoredNumber } from './round-stored-number';
 
 const SEPARATORS = ['.', ','] as const;
 const MAX_AMOUNT_LENGTH = 50;
@@ -23,7 +24,6 @@ const PROBLEM_PHRASES: Record<AmountProblem, string> = {
 };
 
 const amountSchema = schema.amount();
-const unitsByCurrency = new Map<string, Set<string>>();
 
 function splitAmountCell(text: string): { units: string[]; digits: string } {
   const match =
@@ -40,38 +40,6 @@ function listPossibleSeparators(digits: string): DecimalSeparator[] {
 export function detectDecimalSeparator(text: string): DecimalSeparator | undefined {
   const separators = listPossibleSeparators(splitAmountCell(text).digits);
   return separators.length === 1 ? separators[0] : undefined;
-}
-
-function getSymbol(currency: string, currencyDisplay: 'symbol' | 'narrowSymbol'): string {
-  const parts = new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency,
-    currencyDisplay,
-  }).formatToParts(1);
-  return (parts.find((part) => part.type === 'currency')?.value ?? currency).toUpperCase();
-}
-
-/** For CAD: `CAD`, `$`, `C$` and `CA$`. */
-function getUnits(currency: string): Set<string> {
-  let units = unitsByCurrency.get(currency);
-  if (!units) {
-    const sign = getSymbol(currency, 'narrowSymbol');
-    units = new Set([
-      currency,
-      getSymbol(currency, 'symbol'),
-      ...[0, 1, 2, 3].map((length) => currency.slice(0, length) + sign),
-    ]);
-    unitsByCurrency.set(currency, units);
-  }
-  return units;
-}
-
-/** Throws unless `unit` is the code or a sign of `currency`. */
-export function requireCurrency(unit: string, currency: string): void {
-  if (getUnits(currency).has(unit.toUpperCase().replaceAll(' ', ''))) return;
-  throw new CellError(
-    `This is in ${quoteText(unit)}, and the fund is in ${currency}. Currencies are never converted.`,
-  );
 }
 
 function createAmountError(text: string, problem: AmountProblem): CellError {
@@ -99,6 +67,14 @@ function chooseSeparator(
   return columnSeparator ?? separator;
 }
 
+/** Removes the padding of 500.00 yen, and floating-point noise. */
+function trimDecimals(digits: string, separator: DecimalSeparator): string {
+  const [whole = '', fraction = ''] = digits.split(separator);
+  // Three zeros stay, to be refused: they could be a group of thousands.
+  if (fraction.length === 0 || fraction.length === 3) return digits;
+  return roundStoredNumber(`${whole.replace(/\D/g, '')}.${fraction}`).replace('.', separator);
+}
+
 /** Parses major units. `columnSeparator` is undefined where nothing has settled it. */
 export function parseAmountCell(
   text: string,
@@ -115,23 +91,12 @@ export function parseAmountCell(
 
   const { units, digits } = splitAmountCell(text);
   for (const unit of units) {
-    const isCurrency =
-      /\p{Sc}/u.test(unit) ||
-      CURRENCY_CODES.includes(unit.toUpperCase()) ||
-      getUnits(currency).has(unit.toUpperCase());
-    if (!isCurrency) throw createAmountError(text, 'not_a_number');
+    if (!isCurrencyUnit(unit, currency)) throw createAmountError(text, 'not_a_number');
     requireCurrency(unit, currency);
   }
 
   const separator = chooseSeparator(text, digits, columnSeparator);
-  // Exports pad decimals, as in 500.00 yen. Exactly three zeros could be a group of thousands.
-  const [whole = '', fraction = ''] = digits.split(separator);
-  const isPadded = fraction.length > getCurrencyDecimals(currency) && fraction.length !== 3;
-  const result = parseAmount(
-    isPadded ? whole + separator + fraction.replace(/0+$/, '') : digits,
-    currency,
-    separator,
-  );
+  const result = parseAmount(trimDecimals(digits, separator), currency, separator);
   if (result.problem) throw createAmountError(text, result.problem);
   return validateCell(amountSchema, result.amount);
 }

@@ -4,7 +4,9 @@ import { DecodeStream } from 'encoding-sniffer';
 import Papa from 'papaparse';
 import { FileError } from '../problems';
 
-const CHUNK_BYTES = 128 * 1024;
+// The rows of a chunk this small are garbage before V8 promotes them, which keeps the heap small.
+const CHUNK_BYTES = 32 * 1024;
+const SAMPLE_BYTES = 128 * 1024;
 const MAX_ROW_LENGTH = 1024 * 1024;
 
 export interface TextSource {
@@ -36,9 +38,11 @@ function decodeChunks({ bytes, encoding }: TextSource): AsyncIterable<string> {
   return Readable.from(sliceBytes(bytes)).pipe(new DecodeStream({ defaultEncoding: encoding }));
 }
 
-export async function readFirstChunk(source: TextSource): Promise<string> {
-  for await (const chunk of decodeChunks(source)) return chunk;
-  return '';
+export async function readSample({ bytes, encoding }: TextSource): Promise<string> {
+  let text = '';
+  for await (const chunk of decodeChunks({ bytes: bytes.subarray(0, SAMPLE_BYTES), encoding }))
+    text += chunk;
+  return text;
 }
 
 /** Papa Parse takes one kind of line end, and sees a quote only directly after a delimiter. */

@@ -2,10 +2,8 @@ import { MAX_UNPACKED_WORKBOOK_MEGABYTES, MEGABYTE } from '@philanthropy/core/im
 import { unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import readXlsxFile from 'read-excel-file/node';
+import { roundStoredNumber } from '../cells/round-stored-number';
 import { FileError } from '../problems';
-
-// Spreadsheets show 15 significant digits, and store 276.40 as 276.39999999999998.
-const SPREADSHEET_PRECISION = 15;
 
 export interface WorkbookSheet {
   name: string;
@@ -30,12 +28,6 @@ function repackWithinLimit(bytes: Uint8Array): Buffer {
     },
   });
   return Buffer.from(zipSync(entries, { level: 0 }).buffer);
-}
-
-function roundStoredNumber(text: string): string {
-  return /^\d+$/.test(text)
-    ? text
-    : String(Number(Number(text).toPrecision(SPREADSHEET_PRECISION)));
 }
 
 function formatDateCell(cell: unknown): unknown {

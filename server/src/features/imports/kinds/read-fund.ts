@@ -47,6 +47,7 @@ export async function createFundReader(
 ): Promise<(row: RowReader) => KnownFund | undefined> {
   const fundsByKey = await indexFunds(run);
   const fields = FUND_FIELDS.filter((field) => findSource(run.table, field));
+  const isFundChosen = findSource(run.table, 'fund_id')?.value !== undefined;
 
   function describeProblem([fund, ...otherFunds]: KnownFund[]): string | undefined {
     if (!fund) return 'Say which fund this row belongs to.';
@@ -65,7 +66,7 @@ export async function createFundReader(
       if (text === undefined) continue;
       const matches = fundsByKey.get(normalizeForSearch(text)) ?? [];
       // Once a fund is chosen, a column can hold its former name, or something else called "Fund".
-      if (matches.length === 0 && candidates && fields.includes('fund_id')) continue;
+      if (matches.length === 0 && candidates && isFundChosen) continue;
 
       candidates = candidates?.filter((fund) => matches.includes(fund)) ?? matches;
       if (candidates.length > 0) continue;

@@ -15,6 +15,8 @@ export interface TableStart {
   headers: string[];
   /** The first data rows. */
   sampleRows: SourceRow[];
+  /** A row that looks like data, above a header that was found automatically. */
+  skippedRecord?: SourceRow;
 }
 
 function countFilledCells({ cells }: SourceRow): number {
@@ -23,6 +25,11 @@ function countFilledCells({ cells }: SourceRow): number {
 
 function hasDigit(cell = ''): boolean {
   return /\d/.test(cell);
+}
+
+/** A number, an amount or a numeric date. */
+function isFigure(cell = ''): boolean {
+  return hasDigit(cell) && !/\p{L}/u.test(cell);
 }
 
 function parseSample(text: string, dialect: Dialect): SourceRow[] {
@@ -40,8 +47,19 @@ function findFirstTableRow(rows: SourceRow[]): SourceRow | undefined {
 /** One known header is weak evidence, since a title or a value can be the word "Name" or "Gift". */
 function scoreHeader(row: SourceRow, isFirstTableRow: boolean, knownKeys: Set<string>): number {
   const matchCount = new Set(row.cells.map(toHeaderKey).filter((key) => knownKeys.has(key))).size;
-  const hasValues = row.cells.some((cell) => hasDigit(cell) && !/\p{L}/u.test(cell));
-  return matchCount > 1 || (isFirstTableRow && !hasValues) ? matchCount : 0;
+  const figureCount = row.cells.filter(isFigure).length;
+  return matchCount > figureCount && (matchCount > 1 || isFirstTableRow) ? matchCount : 0;
+}
+
+/** A row above the header with figures in the same columns as the first row below it. */
+function findSkippedRecord(rows: SourceRow[], headerRow: number): SourceRow | undefined {
+  const firstCells = rows.find((row) => row.number > headerRow)?.cells ?? [];
+  const figureIndexes = firstCells.flatMap((cell, index) => (isFigure(cell) ? index : []));
+  if (figureIndexes.length < 2) return undefined;
+  return rows.find(
+    ({ number, cells }) =>
+      number < headerRow && figureIndexes.every((index) => isFigure(cells[index])),
+  );
 }
 
 /** A header in unknown words has no digit, above a column in which every cell has one. */
@@ -55,7 +73,7 @@ function findUnknownHeader(rows: SourceRow[]): SourceRow | undefined {
   return laterRows.length > 0 && isAboveDigits ? candidate : undefined;
 }
 
-/** Finds the delimiter and the header row in the first chunk of a file. */
+/** Finds the delimiter and the header row in the start of a file. */
 export function findHeader(text: string, kind: ImportKind, options: ImportOptions): TableStart {
   const knownKeys = new Set([
     ...IMPORT_FIELDS[kind].flatMap((field) => listHeaderKeys(kind, field)),
@@ -100,5 +118,6 @@ export function findHeader(text: string, kind: ImportKind, options: ImportOption
     headerRow,
     headers: rows.find((row) => row.number === headerRow)?.cells ?? emptyHeaders,
     sampleRows: rows.filter((row) => row.number > headerRow),
+    skippedRecord: options.header_row ? undefined : findSkippedRecord(rows, headerRow),
   };
 }

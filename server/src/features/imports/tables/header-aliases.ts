@@ -16,7 +16,7 @@ const NONPROFIT_IDENTITY: Aliases = {
 };
 
 const MONEY_RECORD: Aliases = {
-  fund_name: 'fund reference, fund',
+  fund_name: 'fund reference, fund, fund id',
   owner_email: OWNER_EMAIL,
   currency: 'currency code, ccy',
   id: `identifier, source id, row id, transaction id, grant id, contribution id, gift id, donation id,

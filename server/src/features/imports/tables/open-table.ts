@@ -1,7 +1,7 @@
 import { listMissingFields, type ImportKind } from '@philanthropy/core/imports/fields';
 import type { ImportOptions } from '@philanthropy/core/imports/schemas';
 import type { Inspection } from '../files/inspect-file';
-import { readFirstChunk, type TextSource } from '../files/read-rows';
+import { readSample, type TextSource } from '../files/read-rows';
 import { FileError, getExcerpt, quoteText } from '../problems';
 import { findHeader } from './find-header';
 import { matchColumns } from './match-columns';
@@ -20,7 +20,7 @@ async function readTable(
   kind: ImportKind,
   options: ImportOptions,
 ): Promise<Table> {
-  const text = await readFirstChunk(source);
+  const text = await readSample(source);
   if (isBinary(text)) {
     throw new FileError(
       'This isn’t a text file or an xlsx workbook. Save it as CSV or xlsx, without a password.',
