@@ -17,7 +17,7 @@ Notifications.setNotificationHandler({
 /** `eas init` writes it into app.json. */
 function getProjectId(): string | undefined {
   const eas = Constants.expoConfig?.extra?.eas as { projectId?: string } | undefined;
-  return eas?.projectId ?? Constants.easConfig?.projectId;
+  return eas?.projectId;
 }
 
 // Android 13 shows its permission prompt only once a channel exists.

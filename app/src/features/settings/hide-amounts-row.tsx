@@ -16,7 +16,7 @@ export function HideAmountsRow(): ReactNode {
         <Column fill>
           <SwitchRow
             label="Hide amounts"
-            description="When others can see this screen"
+            description="When others are looking"
             value={areAmountsHidden}
             onChange={setAreAmountsHidden}
           />
