@@ -1,4 +1,3 @@
-import { MAX_REASON_LENGTH } from '@philanthropy/core/api/transition';
 import { getDayInTimeZone } from '@philanthropy/core/calendar/day';
 import {
   contributionEndpoints,
@@ -12,6 +11,7 @@ import type { ReactNode } from 'react';
 import { BankDayField } from '@/forms/bank-day-field';
 import { Form } from '@/forms/form';
 import { AmountField } from '@/forms/parsed-field';
+import { ReasonField } from '@/forms/reason-field';
 import { TextField } from '@/forms/text-field';
 import { useApiForm, type ApiForm } from '@/forms/use-api-form';
 import { formatLocalDay } from '@/platform/locale';
@@ -113,13 +113,7 @@ export function CorrectionForm({
   return (
     <Form form={form} submitLabel="Continue">
       <ContributionFields form={form} currency={fund.currency} />
-      <TextField
-        form={form}
-        name="reason"
-        label="Reason"
-        maxLength={MAX_REASON_LENGTH}
-        hint="The member sees both entries, with your reason."
-      />
+      <ReasonField form={form} hint="The member sees both entries, with your reason." />
     </Form>
   );
 }

@@ -1,4 +1,3 @@
-import { MAX_REASON_LENGTH } from '@philanthropy/core/api/transition';
 import {
   contributionEndpoints,
   type Contribution,
@@ -9,7 +8,7 @@ import { toMinor } from '@philanthropy/core/money/minor';
 import type { ReactNode } from 'react';
 import { BankDayField } from '@/forms/bank-day-field';
 import { Form } from '@/forms/form';
-import { TextField } from '@/forms/text-field';
+import { ReasonField } from '@/forms/reason-field';
 import { useApiForm } from '@/forms/use-api-form';
 import { useToday } from '@/session/current-user';
 import { Text } from '@/ui/text';
@@ -39,13 +38,7 @@ export function ReversalForm({ fund, contribution, onSuccess }: ReversalFormProp
         label="Reversed on"
         hint="The day it bounced. If the money never arrived, use the day of the entry."
       />
-      <TextField
-        form={form}
-        name="reason"
-        label="Reason"
-        maxLength={MAX_REASON_LENGTH}
-        hint="The member will read this."
-      />
+      <ReasonField form={form} />
     </Form>
   );
 }

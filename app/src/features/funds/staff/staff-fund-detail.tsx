@@ -26,8 +26,9 @@ export function StaffFundDetail({ id }: { id: string }): ReactNode {
       {(fund) => (
         <Screen
           isName
+          eyebrow={joinDetails('Fund', payInDetails?.reference)}
           title={fund.name}
-          subtitle={joinDetails(fund.owner_name, fund.currency, payInDetails?.reference)}
+          subtitle={joinDetails(fund.owner_name, fund.currency)}
           actions={<StatusChip {...FUND_STATUS_CHIPS[fund.status]} />}
         >
           {fund.status_reason !== null && <Notice message={fund.status_reason} />}

@@ -33,7 +33,7 @@ export function StaffFundsScreen(): ReactNode {
       toolbar={
         <>
           <SearchInput
-            label="Search by fund, owner or reference"
+            label="Search name or reference"
             value={searchText}
             onChange={setSearchText}
           />

@@ -1,4 +1,3 @@
-import { MAX_REASON_LENGTH } from '@philanthropy/core/api/transition';
 import type { Fund } from '@philanthropy/core/funds/schemas';
 import type { Grant } from '@philanthropy/core/grants/schemas';
 import { returnEndpoints, type GrantReturn } from '@philanthropy/core/returns/endpoints';
@@ -8,7 +7,7 @@ import { useCanManageFund } from '@/features/funds/staff/use-can-manage-fund';
 import { BankDayField } from '@/forms/bank-day-field';
 import { Form } from '@/forms/form';
 import { AmountField } from '@/forms/parsed-field';
-import { TextField } from '@/forms/text-field';
+import { ReasonField } from '@/forms/reason-field';
 import { useApiForm } from '@/forms/use-api-form';
 import { useToday } from '@/session/current-user';
 import { DialogButton } from '@/ui/dialog-button';
@@ -39,13 +38,7 @@ function ReturnForm({ grant, fund, onSuccess }: ReturnFormProps): ReactNode {
       </Text>
       <AmountField form={form} name="amount_minor" label="Amount" currency={grant.currency} />
       <BankDayField form={form} name="returned_on" label="Returned on" />
-      <TextField
-        form={form}
-        name="reason"
-        label="Reason"
-        maxLength={MAX_REASON_LENGTH}
-        hint="The member will read this."
-      />
+      <ReasonField form={form} />
     </Form>
   );
 }
