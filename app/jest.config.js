@@ -8,6 +8,10 @@ const ESM_PACKAGES = [
   '@legendapp',
   'lucide-react-native',
   'dinero.js',
+  'victory-native',
+  'd3-',
+  'internmap',
+  'its-fine',
   'marked',
   'github-slugger',
 ];

@@ -1,3 +1,5 @@
+import { getQuarter } from '@philanthropy/core/calendar/day';
+import { getToday } from '../../server/src/services';
 import { createFund, createNonprofit } from '../../server/test/support/giving-factories';
 import { expect, test } from '../support/fixtures';
 import { submitRecommendation } from '../support/journeys';
@@ -26,4 +28,10 @@ test('a grant of 500.00 lowers available at submission, and ends as paid', async
   await member.openSection('Fund & history');
   await member.chooseOption('Status', 'Paid');
   await expect(member.rows).toHaveText([/Riverbend Youth Arts\$500\.00.*Paid/]);
+
+  await member.openSection('Reports');
+  await member.openTab(`Q${getQuarter(getToday(app))}`);
+  await expect(member.getGroup('By month')).toContainText('$500.00');
+  await expect(member.getGroup('Granted')).toContainText('$500.00');
+  await expect(member.getGroup('Grants')).toContainText('Riverbend Youth Arts$500.00');
 });

@@ -10,18 +10,23 @@ interface FigureProps {
   isPrimary?: boolean;
 }
 
-// A longer figure in the display size would break across lines on a phone.
-const MAX_DISPLAY_LENGTH = 14;
+// A longer figure in that size would break across lines on a phone.
+const MAX_DISPLAY_LENGTH = 13;
+const MAX_TITLE_LENGTH = 18;
+
+function selectPrimaryVariant(value: string): 'display' | 'title' | 'heading' {
+  if (value.length <= MAX_DISPLAY_LENGTH) return 'display';
+  return value.length <= MAX_TITLE_LENGTH ? 'title' : 'heading';
+}
 
 export function Figure({ label, value, note, isPrimary }: FigureProps): ReactNode {
-  const primaryVariant = value.length > MAX_DISPLAY_LENGTH ? 'title' : 'display';
   return (
     <Column gap="xs" role="group" aria-label={label} style={{ maxWidth: '100%' }}>
       <Text variant="eyebrow" tone="muted">
         {label}
       </Text>
       <Text
-        variant={isPrimary ? primaryVariant : 'heading'}
+        variant={isPrimary ? selectPrimaryVariant(value) : 'heading'}
         maxFontSizeMultiplier={isPrimary ? 1.15 : 2}
       >
         {value}

@@ -31,6 +31,7 @@ export async function recommendGrant(
     amount_minor: convertMajorToMinor(random.pickItem(GRANT_AMOUNTS_MAJOR), fund.currency),
     purpose: random.pickItem(programme.purposes),
     restriction: random.pickItem(['project', 'project', 'general'] as const),
+    recognition: ['sport', 'education'].includes(programme.causes[0]) ? 'fund' : undefined,
   });
 }
 

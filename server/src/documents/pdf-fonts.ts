@@ -58,6 +58,13 @@ export function splitGraphemes(text: string): string[] {
   return Array.from(graphemeSegmenter.segment(text), ({ segment }) => segment);
 }
 
+/** The serif lacks letters that many names need, so such a name is set in the sans. */
+export function selectBaseFont(text: string, preferredFont: string): string {
+  return preferredFont === FONTS.serif && !PLAIN_LATIN_TEXT.test(text)
+    ? FONTS.regular
+    : preferredFont;
+}
+
 export interface FontRun {
   text: string;
   font: string;
@@ -67,7 +74,7 @@ export interface FontRun {
 export function splitFontRuns(text: string, preferredFont: string): FontRun[] {
   if (PLAIN_LATIN_TEXT.test(text)) return [{ text, font: preferredFont }];
 
-  const sansFont = preferredFont === FONTS.serif ? FONTS.regular : preferredFont;
+  const sansFont = selectBaseFont(text, preferredFont);
   const runs: FontRun[] = [];
   for (const grapheme of splitGraphemes(text)) {
     const fallback = SANS_GRAPHEME.test(grapheme)

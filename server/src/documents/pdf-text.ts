@@ -1,6 +1,6 @@
 import { LIGHT_PALETTE } from '@philanthropy/core/theme/palette';
 import { LineBreaker } from 'linebreak';
-import { FONTS, splitFontRuns, splitGraphemes, type FontRun } from './pdf-fonts';
+import { FONTS, selectBaseFont, splitFontRuns, splitGraphemes, type FontRun } from './pdf-fonts';
 import { splitVisualOrder } from './split-visual-order';
 
 export interface TextStyle {
@@ -92,12 +92,15 @@ export function wrapText(
   style: TextStyle,
   maxWidth: number,
 ): TextLine[] {
+  // Decided for the whole text, so that the lines of one title share a typeface.
+  const font = selectBaseFont(text, style.font);
+  const lineStyle = font === style.font ? style : { ...style, font };
   return text
     .normalize()
     .split('\n')
     .map((paragraph) => paragraph.replace(/\p{Cc}/gu, ' '))
     .flatMap((paragraph) =>
-      wrapParagraph(paragraph, maxWidth, (part) => measureLine(pdf, part, style)),
+      wrapParagraph(paragraph, maxWidth, (part) => measureLine(pdf, part, lineStyle)),
     );
 }
 

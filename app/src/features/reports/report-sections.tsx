@@ -1,16 +1,14 @@
-import { formatShare } from '@philanthropy/core/reports/breakdown';
 import { reportEndpoints } from '@philanthropy/core/reports/endpoints';
 import type { Report } from '@philanthropy/core/reports/schemas';
 import { formatCount } from '@philanthropy/core/text/format-count';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
-import { DEVICE_LOCALE, formatLocalDay } from '@/platform/locale';
-import { Amount, useAmountFormatter } from '@/ui/amount';
+import { formatLocalDay } from '@/platform/locale';
+import { useAmountFormatter } from '@/ui/amount';
 import { Button } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { joinDetails } from '@/ui/list-row';
-import { ProgressBar } from '@/ui/progress-bar';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { InlineList } from '@/views/paged-list';
@@ -21,34 +19,6 @@ const GRANT_PAGE_SIZE = 20;
 
 interface SectionProps {
   report: Report;
-}
-
-interface BreakdownSectionProps extends SectionProps {
-  title: string;
-  rows: ({ label: string } & Pick<Report, 'total_minor'>)[];
-}
-
-export function BreakdownSection({ report, title, rows }: BreakdownSectionProps): ReactNode {
-  return (
-    <Section title={title}>
-      <Column>
-        {rows.map(({ label, total_minor }) => (
-          <Column key={label} gap="sm">
-            <Row wrap justify="space-between" gap="xs">
-              <Text variant="small">{label}</Text>
-              <Row>
-                <Text variant="small" tone="muted" isNumeric>
-                  {formatShare(total_minor, report.total_minor, DEVICE_LOCALE)}
-                </Text>
-                <Amount variant="label" minor={total_minor} currency={report.currency} />
-              </Row>
-            </Row>
-            <ProgressBar label={`Share of ${label}`} value={total_minor} max={report.total_minor} />
-          </Column>
-        ))}
-      </Column>
-    </Section>
-  );
 }
 
 export function OutcomesSection({ report }: SectionProps): ReactNode {

@@ -9,14 +9,14 @@ import { useCauses } from '@/features/causes/use-causes';
 import { FundGate } from '@/features/funds/fund-gate';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Grid } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { QueryView } from '@/views/query-view';
+import { BreakdownSection } from './breakdown-section';
 import { GivingCharts } from './charts/giving-charts';
 import { ExportButton } from './export/export-button';
 import { PeriodPicker, selectPeriod, useSelectedPeriod } from './period-picker';
 import { ReportFigures } from './report-figures';
-import { BreakdownSection, OutcomesSection, PaidGrantsSection } from './report-sections';
+import { OutcomesSection, PaidGrantsSection } from './report-sections';
 
 /** A period without grants can still have returns and outcomes of earlier ones. */
 function EmptyReport({ report }: { report: Report }): ReactNode {
@@ -49,12 +49,10 @@ function FullReport({ report }: { report: Report }): ReactNode {
     <>
       <ReportFigures report={report} />
       <GivingCharts summary={report} currency={report.currency} />
-      <Grid minColumnWidth={300} gap="xxl">
-        <BreakdownSection report={report} title="By region" rows={regionRows} />
-        {causeRows.length > NAMED_SLICE_COUNT && (
-          <BreakdownSection report={report} title="All causes" rows={causeRows} />
-        )}
-      </Grid>
+      <BreakdownSection report={report} title="By region" rows={regionRows} />
+      {causeRows.length > NAMED_SLICE_COUNT && (
+        <BreakdownSection report={report} title="All causes" rows={causeRows} />
+      )}
       <OutcomesSection report={report} />
       <PaidGrantsSection report={report} />
     </>

@@ -18,22 +18,33 @@ export interface ChartProps {
   currency: string;
 }
 
+interface LegendRowProps extends Omit<ChartItem, 'color'> {
+  currency: string;
+  color?: string;
+}
+
+export function LegendRow({ label, value, currency, shareText, color }: LegendRowProps): ReactNode {
+  return (
+    <Row wrap justify="flex-end" style={styles.row}>
+      <Row gap="sm" style={styles.label}>
+        {color !== undefined && <View style={[styles.swatch, { backgroundColor: color }]} />}
+        <Text variant="small">{label}</Text>
+      </Row>
+      <Row gap="sm">
+        <Amount variant="label" minor={value} currency={currency} />
+        <Text variant="small" tone="muted" isNumeric style={styles.share}>
+          {shareText}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
+
 export function ChartLegend({ items, currency }: ChartProps): ReactNode {
   return (
     <Column gap="md">
-      {items.map(({ label, value, shareText, color }) => (
-        <Row key={label} wrap justify="flex-end" style={styles.row}>
-          <Row gap="sm" style={styles.label}>
-            <View style={[styles.swatch, { backgroundColor: color }]} />
-            <Text variant="small">{label}</Text>
-          </Row>
-          <Row gap="sm">
-            <Amount variant="label" minor={value} currency={currency} />
-            <Text variant="small" tone="muted" isNumeric style={styles.share}>
-              {shareText}
-            </Text>
-          </Row>
-        </Row>
+      {items.map((item) => (
+        <LegendRow key={item.label} {...item} currency={currency} />
       ))}
     </Column>
   );

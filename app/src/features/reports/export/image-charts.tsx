@@ -1,11 +1,12 @@
 import { formatShare } from '@philanthropy/core/reports/breakdown';
 import type { Report } from '@philanthropy/core/reports/schemas';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { DEVICE_LOCALE } from '@/platform/locale';
 import { formatVisibleAmount } from '@/ui/amount';
 import { useChartImage } from '../charts/use-chart-image';
 import { useChartItems } from '../charts/use-chart-items';
+import { CapturableImage } from './capturable-image';
 import { BARS_SIZE, DONUT_SIZE, imageStyles as styles } from './image-styles';
 import { ImageText } from './image-text';
 
@@ -57,12 +58,7 @@ export function ImageCharts({ report, includesAmounts, onReady }: ImageChartsPro
         <View style={[styles.columns, styles.centered]}>
           <View style={[DONUT_SIZE, styles.centered]}>
             {donut.isSuccess && (
-              <Image
-                source={{ uri: donut.data }}
-                fadeDuration={0}
-                onLoadEnd={() => setIsDonutLoaded(true)}
-                style={StyleSheet.absoluteFill}
-              />
+              <CapturableImage uri={donut.data} onLoadEnd={() => setIsDonutLoaded(true)} />
             )}
             <ImageText variant="figure">{by_cause.length}</ImageText>
             <ImageText variant="eyebrow" tone="brass">
@@ -88,12 +84,9 @@ export function ImageCharts({ report, includesAmounts, onReady }: ImageChartsPro
                 {report.quarter ? 'By month' : 'By quarter'}
               </ImageText>
               <View>
-                <Image
-                  source={{ uri: bars.data }}
-                  fadeDuration={0}
-                  onLoadEnd={() => setAreBarsLoaded(true)}
-                  style={BARS_SIZE}
-                />
+                <View style={BARS_SIZE}>
+                  <CapturableImage uri={bars.data} onLoadEnd={() => setAreBarsLoaded(true)} />
+                </View>
                 <View style={styles.axis}>
                   {intervalItems.map(({ label }) => (
                     <ImageText key={label} variant="caption" tone="muted">

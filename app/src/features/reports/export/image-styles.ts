@@ -12,7 +12,12 @@ function scaleLength(length: number): number {
 }
 
 function createTextStyle(fontFamily: string, size: number, lineHeight: number): TextStyle {
-  return { fontFamily, fontSize: scaleLength(size), lineHeight: scaleLength(lineHeight) };
+  return {
+    fontFamily,
+    fontSize: scaleLength(size),
+    lineHeight: scaleLength(lineHeight),
+    textAlign: 'left',
+  };
 }
 
 export const DONUT_SIZE = { width: scaleLength(164), height: scaleLength(164) };
@@ -66,6 +71,13 @@ export const imageStyles = StyleSheet.create({
   },
   columns: { flexDirection: 'row', gap: scaleLength(40) },
   stack: { gap: scaleLength(8) },
+  names: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: scaleLength(4),
+  },
+  name: { width: scaleLength(210) },
   fill: { flex: 1 },
   centered: { alignItems: 'center', justifyContent: 'center' },
   line: { flexDirection: 'row', alignItems: 'center', gap: scaleLength(8) },

@@ -3,6 +3,7 @@ import type { Report } from '@philanthropy/core/reports/schemas';
 import type { ReactNode } from 'react';
 import { Column } from '@/ui/layout';
 import { SwitchRow } from '@/ui/switch-row';
+import { Text } from '@/ui/text';
 
 interface ImageSwitchesProps {
   report: Report;
@@ -19,18 +20,23 @@ export function ImageSwitches({ report, options, onChange }: ImageSwitchesProps)
     onChange: (value: boolean) => onChange({ ...options, [name]: value }),
   });
   return (
-    <Column gap="xs">
+    <Column gap="sm">
+      <Text variant="eyebrow" tone="brass">
+        Show in the image
+      </Text>
       <SwitchRow label="Fund name" {...bindSwitch('includesFundName')} />
       <SwitchRow
         label="Amounts"
-        description={hasAnonymousGrants ? 'A nonprofit may recognise its own.' : undefined}
+        description={
+          hasAnonymousGrants ? 'An exact amount can identify an anonymous grant.' : undefined
+        }
         {...bindSwitch('includesAmounts')}
       />
       <SwitchRow label="Recipients and outcomes" {...bindSwitch('includesRecipients')} />
       {hasAnonymousRecipients && options.includesRecipients && (
         <SwitchRow
-          label="Also of anonymous grants"
-          description="This reveals that you gave to them."
+          label="Include anonymous grants"
+          description="Naming their recipients reveals that you gave."
           {...bindSwitch('includesAnonymousRecipients')}
         />
       )}

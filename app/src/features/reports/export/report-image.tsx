@@ -5,7 +5,6 @@ import { LIGHT_PALETTE } from '@philanthropy/core/theme/palette';
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { DEVICE_LOCALE, formatLocalDay } from '@/platform/locale';
-import { joinDetails } from '@/ui/list-row';
 import { PaletteContext } from '@/ui/theme';
 import { ImageCharts } from './image-charts';
 import { ImageCover } from './image-cover';
@@ -71,7 +70,13 @@ export function ReportImage({ ref, report, options, onReady }: ReportImageProps)
           )}
           {recipients.length > 0 && (
             <ImageSection title="Recipients include">
-              <ImageText>{joinDetails(...recipients)}</ImageText>
+              <View style={styles.names}>
+                {recipients.map((name, index) => (
+                  <ImageText key={index} style={styles.name}>
+                    {name}
+                  </ImageText>
+                ))}
+              </View>
             </ImageSection>
           )}
           <ImageText variant="caption" tone="muted" style={styles.footer}>

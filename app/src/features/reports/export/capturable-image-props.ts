@@ -1,0 +1,4 @@
+export interface CapturableImageProps {
+  uri: string;
+  onLoadEnd: () => void;
+}
