@@ -12,6 +12,7 @@ import { seedDiscovery } from './discovery';
 import { createDemoFunds } from './funds';
 import { seedGiving } from './giving';
 import { seedGoals } from './goals';
+import { seedImports } from './imports';
 import { limitInboxHistory, markOlderNotificationsRead } from './inboxes';
 import { seedLibrary } from './library';
 import { seedNonprofits } from './nonprofits';
@@ -41,6 +42,7 @@ const SEEDERS: readonly ((demo: Demo) => void)[] = [
   seedOutcomes,
   seedDiscovery,
   seedCommunity,
+  seedImports,
 ];
 
 /** Fills an empty database with invented content, through the API. */

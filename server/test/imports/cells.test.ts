@@ -21,6 +21,7 @@ describe('an amount', () => {
     ['12.3400', 'USD', 1234],
     ['276,39999999999998', 'EUR', 27640],
     ['kr. 12,50', 'DKK', 1250],
+    ['kr.50', 'DKK', 5000],
     ['0.125', 'KWD', 125],
   ])('%s in %s is %d minor units', (text, currency, expected) => {
     expect(parseAmountCell(text, currency, detectDecimalSeparator(text))).toBe(expected);

@@ -126,6 +126,12 @@ test('a row that names another fund than the chosen one is a problem', async () 
   expect(report.problems).toMatchObject([{ row: 2, column: 'Fund' }]);
 });
 
+test('a fund_id column is not overridden by the chosen fund', async () => {
+  const lines = ['fund_id,Date,Amount', `${(await createFund(app)).id},2024-01-31,5`];
+  const report = await importFile(app, 'contributions', lines, { fundId: fund.id });
+  expect(report.problems).toMatchObject([{ row: 2, column: 'fund_id' }]);
+});
+
 test('staff cannot import into a fund that they advise', async () => {
   await createDelegate(app, fund, 'view', app.staff);
   expect((await importGifts(GIFT)).problems[0].message).toContain('You own or advise this fund');

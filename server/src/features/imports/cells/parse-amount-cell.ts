@@ -14,7 +14,8 @@ import { roundStoredNumber } from './round-stored-number';
 const SEPARATORS = ['.', ','] as const;
 const MAX_AMOUNT_LENGTH = 50;
 const NEGATIVE_MARK = /[\p{Pd}−]|\(.*\d.*\)|<.*\d.*>|(?<![a-z])dr\b/iu;
-const UNIT_AND_NUMBER = /^([^\d.,]*)([\d.,](?:[\d.,'’\s]*\d)?)(\D*)$/;
+// A point after a letter belongs to the unit, as in kr.50.
+const UNIT_AND_NUMBER = /^((?:[^\d.,]|(?<=\p{L})\.)*)([\d.,](?:[\d.,'’\s]*\d)?)(\D*)$/u;
 
 const PROBLEM_PHRASES: Record<AmountProblem, string> = {
   not_a_number: 'isn’t an amount.',
