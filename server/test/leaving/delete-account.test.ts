@@ -40,7 +40,7 @@ test.each([
   ['pending', () => createApplicant(app)],
   ['approved', () => createMember(app)],
   ['suspended', createSuspendedMember],
-])('deleting a %s account ends all of its sessions', async (_status, createAccount) => {
+])('deleting an account that is %s ends all of its sessions', async (_status, createAccount) => {
   const account = await createAccount();
   const otherSession = await signIn(app, account.email);
 

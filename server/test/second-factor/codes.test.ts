@@ -89,6 +89,16 @@ test('a recovery code is accepted in lower case and without hyphens', async () =
   ).toBe(200);
 });
 
+test('a recovery code is accepted with 0 typed for O and 1 for I', async () => {
+  const { member, recoveryCodes } = await createEnrolledMember();
+
+  for (const code of recoveryCodes) {
+    expect(
+      (await verifyInNewSession(member, code.replaceAll('O', '0').replaceAll('I', '1'))).status,
+    ).toBe(200);
+  }
+});
+
 test('the recovery code of another member is refused', async () => {
   const { member } = await createEnrolledMember();
   const { recoveryCodes } = await createEnrolledMember();

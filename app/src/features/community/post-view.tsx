@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatLocalTimestamp } from '@/platform/locale';
 import { Column, Row } from '@/ui/layout';
-import { joinDetails } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { createStyleHook, radius, space } from '@/ui/theme';
 import { ConversationBlock } from './conversation-block';
@@ -43,8 +42,13 @@ function Byline({ post }: { post: Post }): ReactNode {
       </View>
       <Column fill gap="none">
         <Text variant="strong">{name}</Text>
+        {post.is_by_staff && (
+          <Text variant="caption" tone="brass">
+            Advisory team
+          </Text>
+        )}
         <Text variant="small" tone="muted">
-          {joinDetails(post.is_by_staff && 'Advisory team', formatLocalTimestamp(post.created_at))}
+          {formatLocalTimestamp(post.created_at)}
         </Text>
       </Column>
     </>

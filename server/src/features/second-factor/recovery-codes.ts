@@ -10,8 +10,13 @@ function generateRecoveryCode(): string {
   return new Secret({ size: RECOVERY_CODE_BYTES }).base32.replace(/(.{4})(?=.)/g, '$1-');
 }
 
+/** Base 32 has no 0 or 1, so those are a misread O or I. */
+function normalizeRecoveryCode(code: string): string {
+  return code.replace(/[\s-]/g, '').toUpperCase().replaceAll('0', 'O').replaceAll('1', 'I');
+}
+
 function hashRecoveryCode({ cipher, caller }: CallerContext, code: string): string {
-  return cipher.hashText(`recovery-code ${caller.id} ${code.replace(/[\s-]/g, '').toUpperCase()}`);
+  return cipher.hashText(`recovery-code ${caller.id} ${normalizeRecoveryCode(code)}`);
 }
 
 /** Returns the new codes. Only their hashes are stored. */
