@@ -1,0 +1,64 @@
+import { readdirSync } from 'node:fs';
+import { AxeBuilder } from '@axe-core/playwright';
+import { seedDemo } from '../../server/dev/demo/seed-demo';
+import { signIn } from '../../server/test/support/account-factories';
+import type { TestApp } from '../../server/test/support/start-test-app';
+import type { AppPage } from './app-page';
+import { expect } from './fixtures';
+
+const ROUTES_DIRECTORY = new URL('../../app/src/app/(member)/', import.meta.url);
+
+/** The path of each route file directly under `prefix`, so that a new screen is audited too. */
+export function listRoutePaths(prefix: '/' | '/staff/'): string[] {
+  return readdirSync(new URL(`.${prefix}`, ROUTES_DIRECTORY))
+    .filter((fileName) => /^[a-z-]+\.tsx$/.test(fileName))
+    .map((fileName) => prefix + fileName.replace(/(index)?\.tsx$/, ''));
+}
+
+export async function signInToDemo(app: TestApp, email: string) {
+  await seedDemo(app, app.pool);
+  return signIn(app, email);
+}
+
+/** Changes the address as the browser's history does, which is far cheaper than a page load. */
+async function navigateInPage({ page }: AppPage, path: string) {
+  await page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+}
+
+async function waitUntilLoaded({ page }: AppPage) {
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  await expect(page.getByRole('heading', { level: 1 }).first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+}
+
+/** One line for each element that fails an axe rule on the current screen. */
+export async function findViolations({ page }: AppPage): Promise<string[]> {
+  // Legacy mode skips a second page that axe needs only for cross-origin frames.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const { pathname } = new URL(page.url());
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${pathname} ${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`),
+  );
+}
+
+/** Runs axe on each of `paths`. Where a path selects no record, its list's first row is opened. */
+export async function findViolationsOnRoutes(user: AppPage, paths: string[]): Promise<string[]> {
+  const violations = [];
+  for (const path of paths) {
+    await navigateInPage(user, path);
+    await waitUntilLoaded(user);
+    const firstRow = user.listPane.getByTestId('list-row').getByRole('button').first();
+    if (!path.includes('id=') && (await firstRow.isVisible())) {
+      await firstRow.click();
+      await waitUntilLoaded(user);
+    }
+    violations.push(...(await findViolations(user)));
+  }
+  return violations;
+}
