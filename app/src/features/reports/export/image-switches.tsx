@@ -35,8 +35,8 @@ export function ImageSwitches({ report, options, onChange }: ImageSwitchesProps)
       <SwitchRow label="Recipients and outcomes" {...bindSwitch('includesRecipients')} />
       {hasAnonymousRecipients && options.includesRecipients && (
         <SwitchRow
-          label="Include anonymous grants"
-          description="Naming their recipients reveals that you gave."
+          label="Recipients of anonymous grants"
+          description="Naming them reveals that you gave."
           {...bindSwitch('includesAnonymousRecipients')}
         />
       )}
