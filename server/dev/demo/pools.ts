@@ -57,7 +57,7 @@ async function seedRunningCampaign(demo: Demo): Promise<void> {
     description:
       'More people than ever will watch women compete this year. We want the girls who are watching to find a pitch, a coach and a team when they go looking.',
     ends_on: addDays(getToday(demo), 300),
-    goal_minor: toMinor(150_000_00),
+    goal_minor: toMinor(80_000_00),
   });
   const pool = await createPool(demo, {
     name: 'Coaches for Girls',
@@ -65,15 +65,15 @@ async function seedRunningCampaign(demo: Demo): Promise<void> {
       'Girls stay in sport when a woman coaches them. This pool trains and pays coaches in the places where there are fewest.',
     causes: ['sport', 'equality', 'education'],
     campaign_id: campaign.id,
-    target_minor: toMinor(100_000_00),
+    target_minor: toMinor(30_000_00),
   });
-  await createPledge(demo.funds.owner, pool, 30_000_00);
-  await createPledge(demo.funds.musician, pool, 25_000_00);
-  await createPledge(demo.funds.director, pool, 20_000_00);
+  await createPledge(demo.funds.owner, pool, 10_000_00);
+  await createPledge(demo.funds.musician, pool, 8000_00);
+  await createPledge(demo.funds.director, pool, 6000_00);
   seedPaidGrants(demo, { pool_id: pool.id }, [
-    [95, 'musician', 'sport', 20_000_00],
-    [70, 'owner', 'sport', 12_000_00],
-    [40, 'director', 'sport', 16_000_00],
+    [95, 'musician', 'sport', 4000_00],
+    [70, 'owner', 'sport', 2500_00],
+    [40, 'director', 'sport', 3500_00],
   ]);
   seedPaidGrants(demo, { campaign_id: campaign.id }, [
     [60, 'brand', 'sport', 9000_00],
