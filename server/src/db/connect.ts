@@ -1,6 +1,7 @@
 import { toMinor } from '@philanthropy/core/money/minor';
-import { Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
+import { Kysely, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
+import { createDialect } from './create-dialect';
 import type { DB } from './tables';
 
 export type Database = Kysely<DB>;
@@ -27,10 +28,12 @@ export function connectDatabase(connectionString: string, maxConnections = 16): 
     connectionString,
     types,
     max: maxConnections,
+    // Compiling a plan takes longer than running any query of ours.
+    options: '-c jit=off',
     connectionTimeoutMillis: 10_000,
   });
   // A dropped connection rejects its query and is replaced. An unhandled event would end the process.
   pool.on('error', ignoreError);
   pool.on('connect', (client) => client.on('error', ignoreError));
-  return { pool, db: new Kysely<DB>({ dialect: new PostgresDialect({ pool }) }) };
+  return { pool, db: new Kysely<DB>({ dialect: createDialect(pool) }) };
 }

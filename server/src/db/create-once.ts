@@ -2,6 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { RefusalError } from '@philanthropy/core/api/refusal';
 import type { CallerContext } from '../services';
 import type { Transaction } from './connect';
+import { prepareQuery, type Placeholders } from './prepare-query';
+import type { IdempotencyKeys } from './tables';
+
+/** Returns the row of the first request with this key. A concurrent copy waits on the primary key. */
+const storeKey = prepareQuery((db, row: Placeholders<Record<keyof IdempotencyKeys, string>>) =>
+  db
+    .insertInto('idempotency_keys')
+    .values(row)
+    .onConflict((conflict) =>
+      conflict.columns(['user_id', 'endpoint', 'key']).doUpdateSet({ key: row.key }),
+    )
+    .returning(['input_hash', 'record_id']),
+);
 
 /**
  * Runs `createRecord` in a transaction and returns the record's ID. A request that repeats an
@@ -15,22 +28,15 @@ export function createOnce(
     const recordId = randomUUID();
 
     if (idempotency) {
-      // A concurrent copy waits here on the primary key. A refusal rolls the key back.
-      const stored = await transaction
-        .insertInto('idempotency_keys')
-        .values({
-          user_id: caller.id,
-          endpoint: idempotency.endpoint,
-          key: idempotency.key,
-          input_hash: idempotency.inputHash,
-          record_id: recordId,
-        })
-        .onConflict((conflict) =>
-          conflict.columns(['user_id', 'endpoint', 'key']).doUpdateSet({ key: idempotency.key }),
-        )
-        .returning(['input_hash', 'record_id'])
-        .executeTakeFirstOrThrow();
-      if (stored.input_hash !== idempotency.inputHash)
+      // A refusal rolls the key back.
+      const [stored] = await storeKey(transaction, {
+        user_id: caller.id,
+        endpoint: idempotency.endpoint,
+        key: idempotency.key,
+        input_hash: idempotency.inputHash,
+        record_id: recordId,
+      });
+      if (stored?.input_hash !== idempotency.inputHash)
         throw new RefusalError({ error: 'idempotency_mismatch' });
       if (stored.record_id !== recordId) return stored.record_id;
     }

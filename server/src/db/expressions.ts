@@ -2,6 +2,7 @@ import { getPeriodRange, type Period } from '@philanthropy/core/calendar/period'
 import type { Minor } from '@philanthropy/core/money/minor';
 import { normalizeForSearch } from '@philanthropy/core/text/normalize-for-search';
 import { sql, type RawBuilder } from 'kysely';
+import type { Operand } from './prepare-query';
 
 /** The sum of an amount column. The cast routes it through the guarded bigint parser. */
 export function sumAmounts(column: string): RawBuilder<Minor> {
@@ -16,4 +17,8 @@ export function buildContainsPattern(term: string): string {
 export function isInPeriod(dayColumn: string, period: Period): RawBuilder<boolean> {
   const { firstDay, lastDay } = getPeriodRange(period);
   return sql<boolean>`${sql.ref(dayColumn)} BETWEEN ${firstDay} AND ${lastDay}`;
+}
+
+export function isInYear(dayColumn: string, year: Operand<number>): RawBuilder<boolean> {
+  return sql<boolean>`${sql.ref(dayColumn)} BETWEEN make_date(${year}, 1, 1) AND make_date(${year}, 12, 31)`;
 }

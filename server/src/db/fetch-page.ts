@@ -2,7 +2,14 @@ import { DEFAULT_PAGE_SIZE, type Page, type PageInput } from '@philanthropy/core
 import { createFieldRefusal, RefusalError } from '@philanthropy/core/api/refusal';
 import * as schema from '@philanthropy/core/api/schema';
 import Joi from 'joi';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
+import type { Database } from './connect';
+import {
+  prepareQuery,
+  type Operand,
+  type Placeholders,
+  type PrepareOptions,
+} from './prepare-query';
 
 const KEY_SCHEMAS = {
   integer: schema.integer(),
@@ -27,7 +34,7 @@ function parseCursor(cursor: string): unknown {
   }
 }
 
-export function decodeCursor(cursor: string, order: PageOrder): unknown[] {
+function decodeCursor(cursor: string, order: PageOrder): unknown[] {
   const values = parseCursor(cursor);
   return Object.values(order.keys).map((keyType, index): unknown => {
     const result = KEY_SCHEMAS[keyType].joi.validate(
@@ -42,28 +49,93 @@ export function decodeCursor(cursor: string, order: PageOrder): unknown[] {
   });
 }
 
+export interface PageBounds {
+  isAfterCursor: Expression<boolean>;
+  /** One more than the page size. The extra row shows that a next page exists. */
+  rowLimit: Operand<number>;
+}
+
+type KeyedRow<Row> = Row & { page_key: string };
+
+function joinKeyColumns(order: PageOrder): Expression<unknown> {
+  return sql.join(Object.keys(order.keys).map((column) => sql.ref(column)));
+}
+
+function buildCursorCondition(order: PageOrder, cursorKeys: unknown[]): Expression<boolean> {
+  if (cursorKeys.length === 0) return sql.lit(true);
+  const operator = sql.raw(order.direction === 'asc' ? '>' : '<');
+  return sql`(${joinKeyColumns(order)}) ${operator} (${sql.join(cursorKeys)})`;
+}
+
+function limitToPage<Tables, TableName extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, TableName, Row>,
+  order: PageOrder,
+  { isAfterCursor, rowLimit }: PageBounds,
+): SelectQueryBuilder<Tables, TableName, KeyedRow<Row>> {
+  let pageQuery = query.select(
+    sql<string>`json_build_array(${joinKeyColumns(order)})::text`.as('page_key'),
+  );
+  for (const column of Object.keys(order.keys)) {
+    pageQuery = pageQuery.orderBy(sql.ref(column), order.direction);
+  }
+  return pageQuery.where(isAfterCursor).limit(rowLimit).$castTo();
+}
+
+function buildPage<Row>(rows: KeyedRow<Row>[], limit: number): Page<Row> {
+  const lastKey = rows.length > limit ? rows[limit - 1]?.page_key : undefined;
+  return {
+    items: rows.slice(0, limit),
+    next_cursor: lastKey ? Buffer.from(lastKey).toString('base64url') : null,
+  };
+}
+
 /** Runs `query` for one page, by keyset, so that every page costs the same. */
 export async function fetchPage<Tables, TableName extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, TableName, Row>,
   { cursor, limit = DEFAULT_PAGE_SIZE }: PageInput,
   order: PageOrder,
 ): Promise<Page<Row>> {
-  const columns = Object.keys(order.keys).map((column) => sql.ref(column));
-  let pageQuery = query.select(
-    sql<string>`json_build_array(${sql.join(columns)})::text`.as('page_key'),
-  );
-  for (const column of columns) pageQuery = pageQuery.orderBy(column, order.direction);
-  if (cursor) {
-    const operator = sql.raw(order.direction === 'asc' ? '>' : '<');
-    pageQuery = pageQuery.where(
-      sql<boolean>`(${sql.join(columns)}) ${operator} (${sql.join(decodeCursor(cursor, order))})`,
-    );
-  }
+  const isAfterCursor = buildCursorCondition(order, cursor ? decodeCursor(cursor, order) : []);
+  const pageQuery = limitToPage(query, order, { isAfterCursor, rowLimit: limit + 1 });
+  return buildPage((await pageQuery.execute()) as KeyedRow<Row>[], limit);
+}
 
-  const rows = (await pageQuery.limit(limit + 1).execute()) as (Row & { page_key: string })[];
-  const lastKey = rows.length > limit ? rows[limit - 1]?.page_key : undefined;
-  return {
-    items: rows.slice(0, limit),
-    next_cursor: lastKey ? Buffer.from(lastKey).toString('base64url') : null,
+/** `fetchPage` for a query that is built once, as in `prepareQuery`. */
+export function preparePageQuery<
+  Values extends Record<string, unknown>,
+  Tables,
+  TableName extends keyof Tables,
+  Row,
+>(
+  buildQuery: (
+    db: Database,
+    values: Placeholders<Values>,
+    bounds: PageBounds,
+  ) => SelectQueryBuilder<Tables, TableName, Row>,
+  order: PageOrder,
+  options?: PrepareOptions,
+): (db: Database, values: Values, page: PageInput) => Promise<Page<Row>> {
+  // Each key of the cursor travels as a value with the name of its column.
+  const columns = Object.keys(order.keys);
+  const fetchRows = prepareQuery((db, values: Placeholders<Record<string, unknown>>) => {
+    const bounds = {
+      isAfterCursor: buildCursorCondition(
+        order,
+        columns.flatMap((column) => values[column] ?? []),
+      ),
+      rowLimit: sql<number>`${values.rowLimit}`,
+    };
+    return limitToPage(buildQuery(db, values as Placeholders<Values>, bounds), order, bounds);
+  }, options);
+
+  return async (db, values, { cursor, limit = DEFAULT_PAGE_SIZE }) => {
+    const cursorKeys = cursor ? decodeCursor(cursor, order) : [];
+    const cursorValues = Object.fromEntries(
+      columns.map((column, index) => [column, cursorKeys[index]]),
+    );
+    return buildPage(
+      await fetchRows(db, { ...values, ...cursorValues, rowLimit: limit + 1 }),
+      limit,
+    );
   };
 }

@@ -5,6 +5,7 @@ import type { Recognition } from '@philanthropy/core/grants/schemas';
 import type { Minor } from '@philanthropy/core/money/minor';
 import { sql } from 'kysely';
 import type { Transaction } from '../db/connect';
+import { prepareQuery, type Placeholders } from '../db/prepare-query';
 import type { LedgerAccount } from '../db/tables';
 
 /** Every way in which money can move: the account that it leaves, and the one that it enters. */
@@ -43,18 +44,40 @@ export interface LockedFund extends Position {
   moveMoney(kind: MovementKind, records: readonly MoneyRecord[]): Promise<void>;
 }
 
+const lockFundRow = prepareQuery((db, { fundId }: Placeholders<{ fundId: string }>) =>
+  db
+    .selectFrom('funds')
+    .select(['id', 'owner_id', 'currency', 'status', 'default_recognition', 'sign_off_above_minor'])
+    .select(['available_minor', 'pledged_minor', 'reserved_minor', 'approved_minor', 'paid_minor'])
+    .where('id', '=', fundId)
+    .forNoKeyUpdate(),
+);
+
+type Movements = {
+  fundId: string;
+  fromAccount: LedgerAccount;
+  toAccount: LedgerAccount;
+  recordIds: string[];
+  amounts: Minor[];
+};
+
+const insertMovements = prepareQuery(
+  (db, { fundId, fromAccount, toAccount, recordIds, amounts }: Placeholders<Movements>) =>
+    db
+      .insertInto('ledger_movements')
+      .columns(['fund_id', 'from_account', 'to_account', 'record_id', 'amount_minor'])
+      .expression(
+        sql`SELECT ${fundId}, ${fromAccount}, ${toAccount}, * FROM unnest(${recordIds}::uuid[], ${amounts}::bigint[])`,
+      ),
+);
+
 /**
  * Serializes all money writes of a fund until `transaction` ends. The position is on the locked
  * row, so at READ COMMITTED it is the latest one. FOR UPDATE would deadlock with foreign keys.
  */
 export async function lockFund(transaction: Transaction, fundId: string): Promise<LockedFund> {
-  const fund = await transaction
-    .selectFrom('funds')
-    .select(['id', 'owner_id', 'currency', 'status', 'default_recognition', 'sign_off_above_minor'])
-    .select(['available_minor', 'pledged_minor', 'reserved_minor', 'approved_minor', 'paid_minor'])
-    .where('id', '=', fundId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(createNotFoundError);
+  const [fund] = await lockFundRow(transaction, { fundId });
+  if (!fund) throw createNotFoundError();
 
   return {
     ...fund,
@@ -62,11 +85,7 @@ export async function lockFund(transaction: Transaction, fundId: string): Promis
       const [fromAccount, toAccount] = MOVEMENTS[kind];
       const recordIds = records.map((record) => record.id);
       const amounts = records.map((record) => record.amount_minor);
-      await sql`
-        INSERT INTO ledger_movements (fund_id, from_account, to_account, record_id, amount_minor)
-        SELECT ${fundId}, ${fromAccount}, ${toAccount}, *
-        FROM unnest(${recordIds}::uuid[], ${amounts}::bigint[])
-      `.execute(transaction);
+      await insertMovements(transaction, { fundId, fromAccount, toAccount, recordIds, amounts });
     },
   };
 }

@@ -22,7 +22,7 @@ export interface LetterContent {
 /** All that a nonprofit may know of a paid grant. Its PDF, mail and reporting page use only this. */
 export async function getLetterContent(db: Database, grantId: string): Promise<LetterContent> {
   const grant = await selectGrants(db)
-    .select(GRANT_REFERENCE.as('reference'))
+    .select(['grants.history_on', GRANT_REFERENCE.as('reference')])
     .where('grants.id', '=', grantId)
     .where('grants.is_hidden_from_staff', '=', false)
     .executeTakeFirstOrThrow(createNotFoundError);

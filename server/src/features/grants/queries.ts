@@ -4,8 +4,9 @@ import { createNotFoundError } from '@philanthropy/core/api/refusal';
 import type { grantEndpoints } from '@philanthropy/core/grants/endpoints';
 import type { Grant, QueuedGrant } from '@philanthropy/core/grants/schemas';
 import type { Database } from '../../db/connect';
-import { isInPeriod } from '../../db/expressions';
-import { fetchPage } from '../../db/fetch-page';
+import { isInYear } from '../../db/expressions';
+import { fetchPage, preparePageQuery } from '../../db/fetch-page';
+import { prepareQuery, type Placeholders } from '../../db/prepare-query';
 import { getFundRole, type FundContext, type Services } from '../../services';
 
 export function selectGrants(db: Database) {
@@ -13,30 +14,66 @@ export function selectGrants(db: Database) {
     .selectFrom('grants')
     .innerJoin('nonprofits', 'nonprofits.id', 'grants.nonprofit_id')
     .innerJoin('funds', 'funds.id', 'grants.fund_id')
-    .selectAll('grants')
-    .select(['nonprofits.name as nonprofit_name', 'funds.currency']);
+    .select([
+      'grants.id',
+      'grants.fund_id',
+      'grants.nonprofit_id',
+      'grants.amount_minor',
+      'grants.purpose',
+      'grants.restriction',
+      'grants.cause',
+      'grants.recognition',
+      'grants.dedication',
+      'grants.recommended_by',
+      'grants.credited_as',
+      'grants.campaign_id',
+      'grants.pool_id',
+      'grants.is_hidden_from_staff',
+      'grants.status',
+      'grants.decline_reason',
+      'grants.submitted_at',
+      'grants.submitted_on',
+      'grants.paid_on',
+      'nonprofits.name as nonprofit_name',
+      'funds.currency',
+    ]);
 }
 
-export function getGrant(db: Database, grantId: string): Promise<Grant> {
-  return selectGrants(db)
-    .where('grants.id', '=', grantId)
-    .executeTakeFirstOrThrow(createNotFoundError);
+const findGrant = prepareQuery((db, { grantId }: Placeholders<{ grantId: string }>) =>
+  selectGrants(db).where('grants.id', '=', grantId),
+);
+
+export async function getGrant(db: Database, grantId: string): Promise<Grant> {
+  const [grant] = await findGrant(db, { grantId });
+  if (!grant) throw createNotFoundError();
+  return grant;
 }
+
+type HistoryInput = InputOf<typeof grantEndpoints.listGrants>;
+type HistoryFilter = Pick<HistoryInput, 'year' | 'status' | 'cause' | 'nonprofit_id'> & {
+  fundId: string;
+  isStaffView: boolean;
+};
+
+const fetchHistoryPage = preparePageQuery(
+  (db, filter: Placeholders<HistoryFilter>) => {
+    let query = selectGrants(db).where('grants.fund_id', '=', filter.fundId);
+    if (filter.isStaffView) query = query.where('is_hidden_from_staff', '=', false);
+    if (filter.year) query = query.where(isInYear('grants.history_on', filter.year));
+    if (filter.status) query = query.where('grants.status', '=', filter.status);
+    if (filter.cause) query = query.where('grants.cause', '=', filter.cause);
+    if (filter.nonprofit_id) query = query.where('grants.nonprofit_id', '=', filter.nonprofit_id);
+    return query;
+  },
+  { direction: 'desc', keys: { 'grants.history_on': 'day', 'grants.sequence': 'integer' } },
+);
 
 export function listGrants(
   { db, caller, fundId }: FundContext,
-  input: InputOf<typeof grantEndpoints.listGrants>,
+  { year, status, cause, nonprofit_id, ...page }: HistoryInput,
 ): Promise<Page<Grant>> {
-  let query = selectGrants(db).where('grants.fund_id', '=', fundId);
-  if (!getFundRole(caller, fundId)) query = query.where('is_hidden_from_staff', '=', false);
-  if (input.year) query = query.where(isInPeriod('grants.history_on', { year: input.year }));
-  if (input.status) query = query.where('grants.status', '=', input.status);
-  if (input.cause) query = query.where('grants.cause', '=', input.cause);
-  if (input.nonprofit_id) query = query.where('grants.nonprofit_id', '=', input.nonprofit_id);
-  return fetchPage(query, input, {
-    direction: 'desc',
-    keys: { 'grants.history_on': 'day', 'grants.sequence': 'integer' },
-  });
+  const isStaffView = !getFundRole(caller, fundId);
+  return fetchHistoryPage(db, { fundId, isStaffView, year, status, cause, nonprofit_id }, page);
 }
 
 export function listGrantQueue(

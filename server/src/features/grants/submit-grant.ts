@@ -12,8 +12,11 @@ import {
 import type { Recognition } from '@philanthropy/core/grants/schemas';
 import { toMinor } from '@philanthropy/core/money/minor';
 import { checkPoolAcceptsFund } from '@philanthropy/core/pools/rules';
+import type { Insertable } from 'kysely';
 import { recordActivity } from '../../activity/record-activity';
 import type { Transaction } from '../../db/connect';
+import { prepareQuery, type Placeholders } from '../../db/prepare-query';
+import type { DB } from '../../db/tables';
 import { lockFund } from '../../ledger/lock-fund';
 import { getNow, getToday, type Services } from '../../services';
 import { getRecipientFacts } from '../nonprofits/queries';
@@ -28,6 +31,10 @@ export interface NewGrant extends InputOf<typeof grantEndpoints.recommendGrant> 
   recommended_by: string;
   affirmation: string;
 }
+
+const insertGrant = prepareQuery((db, row: Placeholders<Insertable<DB['grants']>>) =>
+  db.insertInto('grants').values(row),
+);
 
 async function enforceCampaignAcceptsGrants(
   transaction: Transaction,
@@ -86,22 +93,19 @@ export async function submitGrant(
   const drawn_minor = toMinor(Math.min(amount_minor, pledge?.unfulfilled_minor ?? 0));
   const recognition = grant.recognition ?? fund.default_recognition;
   const needsSignOff = needsOwnerSignOff(fund, recommended_by, amount_minor);
-  await transaction
-    .insertInto('grants')
-    .values({
-      ...grant,
-      cause,
-      recognition,
-      credited_as: await getDonorCredit(transaction, fund.id, recognition),
-      campaign_id: pool ? pool.campaign_id : grant.campaign_id,
-      pledge_id: drawn_minor > 0 ? pledge?.id : null,
-      drawn_minor,
-      status: needsSignOff ? 'awaiting_owner' : 'submitted',
-      is_hidden_from_staff: needsSignOff,
-      submitted_at: getNow(services),
-      submitted_on: today,
-    })
-    .execute();
+  await insertGrant(transaction, {
+    ...grant,
+    cause,
+    recognition,
+    credited_as: await getDonorCredit(transaction, fund.id, recognition),
+    campaign_id: pool ? pool.campaign_id : grant.campaign_id,
+    pledge_id: drawn_minor > 0 ? pledge?.id : null,
+    drawn_minor,
+    status: needsSignOff ? 'awaiting_owner' : 'submitted',
+    is_hidden_from_staff: needsSignOff,
+    submitted_at: getNow(services),
+    submitted_on: today,
+  });
   await reserveGrantMoney(fund, grant, drawn_minor);
 
   const recommenderContext = { clock: services.clock, caller: { id: recommended_by } };

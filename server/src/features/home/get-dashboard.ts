@@ -1,8 +1,11 @@
 import { getYear } from '@philanthropy/core/calendar/day';
 import type { Dashboard } from '@philanthropy/core/home/endpoints';
+import { createNotFoundError } from '@philanthropy/core/api/refusal';
 import { toMinor } from '@philanthropy/core/money/minor';
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { isInPeriod, sumAmounts } from '../../db/expressions';
+import { isInYear, sumAmounts } from '../../db/expressions';
+import { prepareQuery, type Placeholders } from '../../db/prepare-query';
 import { getToday, type FundContext } from '../../services';
 import { selectReportedOutcomes } from '../reports/queries';
 import { summarizeGiving } from '../reports/summarize-giving';
@@ -10,39 +13,52 @@ import { summarizeGiving } from '../reports/summarize-giving';
 const FEED_LENGTH = 4;
 
 /** One statement, so the figures are of one instant. It reads no more for a longer history. */
+const readFigures = prepareQuery(
+  (db, { fundId, year }: Placeholders<{ fundId: string; year: number }>) => {
+    const totalsQuery = db
+      .selectFrom('paid_grant_totals')
+      .select(['year', 'quarter as interval', 'cause', 'total_minor', 'grant_count'])
+      .where('fund_id', '=', fundId)
+      .where('year', '>=', sql<number>`${year} - 1`);
+    const returnedQuery = db
+      .selectFrom('grant_returns')
+      .innerJoin('grants', 'grants.id', 'grant_returns.grant_id')
+      .select(sumAmounts('grant_returns.amount_minor').as('total'))
+      .where('grant_returns.fund_id', '=', fundId)
+      .where(isInYear('returned_on', year))
+      .where(isInYear('history_on', year));
+    const awaitingOwnerQuery = db
+      .selectFrom('grants')
+      .select(db.fn.countAll<number>().as('count'))
+      .where('fund_id', '=', fundId)
+      // A reused plan can choose a partial index only for a literal.
+      .where('grants.status', '=', sql.lit('awaiting_owner'));
+    const outcomesQuery = selectReportedOutcomes(db, fundId).limit(sql.lit(FEED_LENGTH));
+
+    return db
+      .selectFrom('funds')
+      .select([
+        'id as fund_id',
+        'currency',
+        'balance_minor',
+        'available_minor',
+        'yearly_goal_minor',
+      ])
+      .select([
+        jsonArrayFrom(totalsQuery).as('totals'),
+        returnedQuery.$asScalar().$notNull().as('returned_minor'),
+        awaitingOwnerQuery.$asScalar().$notNull().as('awaiting_owner_count'),
+        jsonArrayFrom(outcomesQuery).as('outcomes'),
+      ])
+      .where('id', '=', fundId);
+  },
+);
+
 export async function getDashboard(context: FundContext): Promise<Dashboard> {
-  const { db, fundId } = context;
   const year = getYear(getToday(context));
-
-  const totalsQuery = db
-    .selectFrom('paid_grant_totals')
-    .select(['year', 'quarter as interval', 'cause', 'total_minor', 'grant_count'])
-    .where('fund_id', '=', fundId)
-    .where('year', '>=', year - 1);
-  const returnedQuery = db
-    .selectFrom('grant_returns')
-    .innerJoin('grants', 'grants.id', 'grant_returns.grant_id')
-    .select(sumAmounts('grant_returns.amount_minor').as('total'))
-    .where('grant_returns.fund_id', '=', fundId)
-    .where(isInPeriod('returned_on', { year }))
-    .where(isInPeriod('history_on', { year }));
-  const awaitingOwnerQuery = db
-    .selectFrom('grants')
-    .select(db.fn.countAll<number>().as('count'))
-    .where('fund_id', '=', fundId)
-    .where('grants.status', '=', 'awaiting_owner');
-
-  const { totals, returned_minor, ...fund } = await db
-    .selectFrom('funds')
-    .select(['id as fund_id', 'currency', 'balance_minor', 'available_minor', 'yearly_goal_minor'])
-    .select([
-      jsonArrayFrom(totalsQuery).as('totals'),
-      returnedQuery.$asScalar().$notNull().as('returned_minor'),
-      awaitingOwnerQuery.$asScalar().$notNull().as('awaiting_owner_count'),
-      jsonArrayFrom(selectReportedOutcomes(db, fundId).limit(FEED_LENGTH)).as('outcomes'),
-    ])
-    .where('id', '=', fundId)
-    .executeTakeFirstOrThrow();
+  const [figures] = await readFigures(context.db, { fundId: context.fundId, year });
+  if (!figures) throw createNotFoundError();
+  const { totals, returned_minor, ...fund } = figures;
 
   const summarizeYear = (summaryYear: number) =>
     summarizeGiving(

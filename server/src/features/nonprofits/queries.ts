@@ -3,9 +3,10 @@ import type { Day } from '@philanthropy/core/calendar/day';
 import type { Nonprofit } from '@philanthropy/core/nonprofits/schemas';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/connect';
+import { prepareQuery, type Operand, type Placeholders } from '../../db/prepare-query';
 import { getToday, type CallerContext, type Services } from '../../services';
 
-export function isEligibleOn(day: Day): RawBuilder<boolean> {
+export function isEligibleOn(day: Operand<Day>): RawBuilder<boolean> {
   return sql<boolean>`coalesce(nonprofits.eligible_until >= ${day}, false)`;
 }
 
@@ -47,17 +48,23 @@ export function getNonprofit(context: CallerContext, { id }: { id: string }): Pr
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 
+const findRecipient = prepareQuery(
+  (db, { nonprofitId, today }: Placeholders<{ nonprofitId: string; today: Day }>) =>
+    db
+      .selectFrom('nonprofits')
+      .select(['causes', isEligibleOn(today).as('eligible')])
+      .where('id', '=', nonprofitId),
+);
+
 /** What the grant rules need to know about a recipient on `today`. */
-export function getRecipientFacts(
+export async function getRecipientFacts(
   db: Database,
   nonprofitId: string,
   today: Day,
 ): Promise<{ eligible: boolean; causes: string[] }> {
-  return db
-    .selectFrom('nonprofits')
-    .select(['causes', isEligibleOn(today).as('eligible')])
-    .where('id', '=', nonprofitId)
-    .executeTakeFirstOrThrow(createNotFoundError);
+  const [recipient] = await findRecipient(db, { nonprofitId, today });
+  if (!recipient) throw createNotFoundError();
+  return recipient;
 }
 
 export async function getThemes({ db }: Services): Promise<{ themes: string[] }> {

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/connect';
 import { isInPeriod, sumAmounts } from '../../db/expressions';
 import { fetchPage } from '../../db/fetch-page';
+import type { Operand } from '../../db/prepare-query';
 import type { FundContext } from '../../services';
 
 export const PAYMENT_ORDER_KEYS = {
@@ -48,7 +49,7 @@ export function listReportedGrants(
 }
 
 /** Latest first. */
-export function selectReportedOutcomes(db: Database, fundId: string, period?: Period) {
+export function selectReportedOutcomes(db: Database, fundId: Operand<string>, period?: Period) {
   const query = db
     .selectFrom('outcomes')
     .innerJoin('grants', 'grants.id', 'outcomes.grant_id')
