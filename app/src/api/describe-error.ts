@@ -71,6 +71,7 @@ const REFUSAL_SENTENCES: Sentences = {
   second_person_required: 'You approved this grant, and at this size a colleague has to pay it.',
   too_large: 'That’s too large to send.',
   unauthorized: 'You’ve been signed out. Sign in again.',
+  unavailable: 'The service is unavailable. Try again in a moment.',
 };
 
 const CONNECTION_SENTENCES: Record<ConnectionError['kind'], string> = {

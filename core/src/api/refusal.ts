@@ -13,6 +13,7 @@ export type RequestRefusal =
   | { error: 'not_found' }
   | { error: 'too_large' }
   | { error: 'idempotency_mismatch' }
+  | { error: 'unavailable' }
   | { error: 'locked'; retry_after_seconds: number }
   | { error: 'rate_limited'; retry_after_seconds: number };
 

@@ -16,10 +16,19 @@ export interface Mailer {
 interface SmtpError {
   code?: string;
   command?: string;
+  response?: string;
   responseCode?: number;
 }
 
 const SMTP_TIMEOUT_MS = 20_000;
+
+// The enhanced status codes of an unknown, malformed or disabled mailbox. Any other 5xx reply can
+// mean that the relay or the sender is misconfigured, and that mail must outlast the repair.
+const INVALID_RECIPIENT_REPLY = /^5\d\d[ -](5\.1\.(?:1|2|3|6|10)|5\.2\.1)\b/;
+
+function findInvalidRecipientStatus({ command, response }: SmtpError): string | undefined {
+  return command === 'RCPT TO' ? response?.match(INVALID_RECIPIENT_REPLY)?.[1] : undefined;
+}
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const url = new URL(smtpUrl);
@@ -33,6 +42,11 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
       try {
         await transport.sendMail({ ...content, to: { name: '', address: to } });
       } catch (error) {
+        const recipientStatus = findInvalidRecipientStatus(error as SmtpError);
+        if (recipientStatus) {
+          console.error(`Mail dropped: the recipient was rejected with ${recipientStatus}`);
+          return;
+        }
         // The original message can quote the recipient, and job errors are stored and logged.
         const { code, command, responseCode } = error as SmtpError;
         throw new Error(`SMTP delivery failed: ${JSON.stringify({ code, command, responseCode })}`);

@@ -31,6 +31,11 @@ export function connectDatabase(connectionString: string, maxConnections = 16): 
     // Compiling a plan takes longer than running any query of ours.
     options: '-c jit=off',
     connectionTimeoutMillis: 10_000,
+    // A host that vanishes closes no socket. Without these, a server would wait for a lost database
+    // indefinitely, and the database would keep a lost server's fund locks for hours.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    idle_in_transaction_session_timeout: 300_000,
   });
   // A dropped connection rejects its query and is replaced. An unhandled event would end the process.
   pool.on('error', ignoreError);

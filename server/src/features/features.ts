@@ -1,4 +1,5 @@
 import type { Job } from '../jobs/job';
+import { createRecoveryJob } from '../jobs/recover-jobs';
 import { sendMailJob } from '../jobs/send-mail';
 import { adjustmentsFeature } from './adjustments/routes';
 import { auditFeature } from './audit/routes';
@@ -104,8 +105,11 @@ export const features: readonly Feature[] = [
   createLeavingFeature(independentFeatures),
 ];
 
+const featureJobs = features.flatMap((feature) => feature.jobs ?? []);
+
 export const jobs: readonly Job[] = [
   sendMailJob,
   createAnnounceActivityJob(features),
-  ...features.flatMap((feature) => feature.jobs ?? []),
+  createRecoveryJob(featureJobs),
+  ...featureJobs,
 ];

@@ -19,6 +19,7 @@ const REQUEST_REFUSAL_STATUSES: Partial<Record<Refusal['error'], number>> = {
   idempotency_mismatch: 422,
   locked: 429,
   rate_limited: 429,
+  unavailable: 503,
 } satisfies Record<RequestRefusal['error'], number>;
 
 const RULE_REFUSAL_STATUS = 409;

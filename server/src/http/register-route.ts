@@ -5,6 +5,7 @@ import { isSecondFactorPending } from '@philanthropy/core/second-factor/state';
 import compileSerializer, { type Schema as SerializerSchema } from 'fast-json-stringify';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { readFlags } from '../db/read-flags';
+import { retryOnDeadlock } from '../db/retry-on-deadlock';
 import type { Caller, Services } from '../services';
 import { authenticateCaller } from './authenticate';
 import { authorizeFund } from './authorize-fund';
@@ -66,7 +67,7 @@ function addRoute(server: FastifyInstance, services: Services, route: Route): vo
     // This hook runs before the body is read, so an unauthenticated body is never parsed.
     onRequest: (request) => admitRequest(services, endpoint, request),
     async handler(request, reply) {
-      const output = await runUseCase(services, route, request);
+      const output = await retryOnDeadlock(() => runUseCase(services, route, request));
       reply.code(endpoint.status ?? 200).header('cache-control', 'no-store');
 
       if (endpoint.output.contentType) {

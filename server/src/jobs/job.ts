@@ -7,10 +7,12 @@ export interface Job<Payload = unknown> {
   name: string;
   /** Makes the job recurring: a crontab pattern in UTC, enqueued once among all servers. */
   cron?: string;
+  /** Exempts the job from the timeout after which its server is presumed dead. */
+  isLongRunning?: boolean;
   run(services: Services, payload: Payload): Promise<void>;
 }
 
-// The largest value that the queue stores. With retries six hours apart, no outage exhausts it.
+// The largest value that the queue stores. It lasts for years of retries.
 const MAX_ATTEMPTS = 32_767;
 
 /** Enqueues in the caller's transaction. A lower `priority` runs first. */

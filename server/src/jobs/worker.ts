@@ -1,11 +1,5 @@
-import {
-  Logger,
-  parseCronItems,
-  run,
-  runOnce,
-  type Runner,
-  type RunnerOptions,
-} from 'graphile-worker';
+import { setTimeout } from 'node:timers/promises';
+import { Logger, parseCronItems, run, runOnce, type RunnerOptions } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { Services } from '../services';
 import type { Job } from './job';
@@ -27,13 +21,23 @@ function buildRunnerOptions(pool: Pool, services: Services, jobs: readonly Job[]
   };
 }
 
-export function startWorker(pool: Pool, services: Services, jobs: readonly Job[]): Promise<Runner> {
+export async function startWorker(pool: Pool, services: Services, jobs: readonly Job[]) {
   const cronItems = jobs.flatMap(({ name, cron }) => (cron ? [{ task: name, match: cron }] : []));
-  return run({
+  const runner = await run({
     ...buildRunnerOptions(pool, services, jobs),
     concurrency: WORKER_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
   });
+
+  return {
+    /** Completes the jobs in flight. Afterwards `pool` can be ended. */
+    async stop(): Promise<void> {
+      await runner.stop();
+      // The runner does not await the query that completes a job, and `pool.end` discards a query
+      // that still waits for its connection. The job would then run again.
+      while (pool.waitingCount > 0) await setTimeout(10);
+    },
+  };
 }
 
 /** Runs every job that is due, including those that the jobs enqueue, and then returns. */

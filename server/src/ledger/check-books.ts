@@ -2,9 +2,10 @@ import type { Minor } from '@philanthropy/core/money/minor';
 import { sql } from 'kysely';
 import type { Database } from '../db/connect';
 import type { LedgerAccount } from '../db/tables';
+import { findTotalDifferences } from './check-totals';
 import { PLEDGE_ENTRIES } from './pledge-entries';
 
-export interface BookDifference {
+interface AccountDifference {
   fund_id: string;
   account: LedgerAccount;
   /** Recomputed from contributions, grants and pledges. */
@@ -41,9 +42,8 @@ const LEDGER_ENTRIES = sql`
   SELECT fund_id, from_account::text, -amount_minor FROM ledger_movements
 `;
 
-/** One statement, so it reads one snapshot and can run beside live traffic. */
-export async function findBookDifferences(db: Database): Promise<BookDifference[]> {
-  const { rows } = await sql<BookDifference>`
+async function findAccountDifferences(db: Database): Promise<string[]> {
+  const { rows } = await sql<AccountDifference>`
     WITH records AS (
       SELECT fund_id, account, sum(amount) AS total FROM (${RECORD_ENTRIES}) entries GROUP BY 1, 2
     ), ledger AS (
@@ -67,5 +67,13 @@ export async function findBookDifferences(db: Database): Promise<BookDifference[
     WHERE records_minor <> position_minor OR ledger_minor <> position_minor
     ORDER BY fund_id, account
   `.execute(db);
-  return rows;
+  return rows.map(
+    ({ fund_id, account, records_minor, ledger_minor, position_minor }) =>
+      `Fund ${fund_id}, ${account}: records ${records_minor}, ledger ${ledger_minor}, position ${position_minor} (minor units)`,
+  );
+}
+
+/** Each comparison is one statement, so it reads one snapshot and can run beside live traffic. */
+export async function findBookDifferences(db: Database): Promise<string[]> {
+  return [...(await findAccountDifferences(db)), ...(await findTotalDifferences(db))];
 }

@@ -53,6 +53,23 @@ export function dropDatabase(databaseUrl: string): Promise<void> {
   );
 }
 
+/** Ends every connection to this database, and to no other. */
+export function terminateConnections(databaseUrl: string): Promise<void> {
+  const name = pg.escapeLiteral(getDatabaseName(databaseUrl));
+  return runMaintenanceStatement(
+    databaseUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = ${name} AND backend_type = 'client backend'`,
+  );
+}
+
+export function setConnectionsAllowed(databaseUrl: string, isAllowed: boolean): Promise<void> {
+  return runMaintenanceStatement(
+    databaseUrl,
+    `ALTER DATABASE ${quoteDatabaseName(databaseUrl)} ALLOW_CONNECTIONS ${isAllowed}`,
+  );
+}
+
 /** Creates a database with a random name on the server of `serverUrl`, and returns its URL. */
 export async function createTemporaryDatabase(
   serverUrl: string,

@@ -1,18 +1,17 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { text } from 'node:stream/consumers';
+import { TEST_TOKEN_SECRET } from './start-test-app';
 
-/** Runs an entry point under server/ with exactly `settings` as its settings. */
-export function spawnEntryPoint(
-  path: string,
-  settings: Record<string, string>,
-  commandArguments: string[] = [],
-) {
+type Settings = Record<string, string>;
+
+/** Runs `command` in the repository's root with exactly `settings` as its settings. */
+export function spawnCommand(command: string, commandArguments: string[], settings: Settings) {
   const postgresVariables = Object.entries(process.env).filter(([name]) => name.startsWith('PG'));
-  const entryPoint = fileURLToPath(new URL(`../../${path}`, import.meta.url));
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPoint, ...commandArguments], {
+  const child = spawn(command, commandArguments, {
+    cwd: fileURLToPath(new URL('../../..', import.meta.url)),
     env: {
       PATH: process.env.PATH,
       HOME: process.env.HOME,
@@ -27,6 +26,12 @@ export function spawnEntryPoint(
   return { child, exit, getOutput: () => output };
 }
 
+/** Runs an entry point under server/. */
+export function spawnEntryPoint(path: string, settings: Settings, commandArguments: string[] = []) {
+  const nodeArguments = ['--import', 'tsx', `server/${path}`, ...commandArguments];
+  return spawnCommand(process.execPath, nodeArguments, settings);
+}
+
 export function runAdminCommand(databaseUrl: string, ...commandArguments: string[]) {
   return spawnEntryPoint('src/admin/main.ts', { DATABASE_URL: databaseUrl }, commandArguments).exit;
 }
@@ -37,14 +42,12 @@ export function buildProductionSettings(databaseUrl: string, smtpUrl: string) {
     SMTP_URL: smtpUrl,
     MAIL_FROM: 'advisory@example.test',
     PUBLIC_URL: 'https://members.example.test',
-    TOKEN_SECRET: 'production-secret-of-at-least-32-characters',
+    TOKEN_SECRET: TEST_TOKEN_SECRET,
     PORT: '0',
   };
 }
 
-/** Starts the production entry point, and resolves once it listens. */
-export async function startProductionServer(settings: Record<string, string>) {
-  const server = spawnEntryPoint('src/main.ts', settings);
+export async function waitUntilListening(server: ReturnType<typeof spawnCommand>) {
   const url = await new Promise<string>((resolve, reject) => {
     server.child.stdout.on('data', () => {
       const address = server.getOutput().match(/Listening on (\S+)/)?.[1];
@@ -55,20 +58,37 @@ export async function startProductionServer(settings: Record<string, string>) {
   return { ...server, url };
 }
 
+export type ServerProcess = Awaited<ReturnType<typeof waitUntilListening>>;
+
+export function startProductionServer(settings: Settings): Promise<ServerProcess> {
+  return waitUntilListening(spawnEntryPoint('src/main.ts', settings));
+}
+
+export async function killServer({ child, exit }: ServerProcess): Promise<void> {
+  child.kill('SIGKILL');
+  await exit;
+}
+
 /** A real SMTP server on loopback that keeps the raw messages. */
-export async function startSmtpServer(port = 0) {
+export async function startSmtpServer(hooks: SMTPServerOptions = {}) {
   const messages: { to: string; text: string }[] = [];
   const server = new SMTPServer({
     authOptional: true,
     disableReverseLookup: true,
     // The package's built-in certificate has expired.
     disabledCommands: ['STARTTLS'],
-    async onData(stream, session, done) {
-      messages.push({ to: session.envelope.rcptTo[0].address, text: await text(stream) });
-      done();
+    onData(stream, session, done) {
+      const to = session.envelope.rcptTo[0].address;
+      text(stream).then((content) => {
+        messages.push({ to, text: content });
+        done();
+      }, done);
     },
+    ...hooks,
   });
-  await new Promise((resolve) => server.listen(port, '127.0.0.1', resolve));
+  // A killed client resets its connection, and an unhandled event would fail the test.
+  server.on('error', () => {});
+  await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
   return {
     messages,
     url: `smtp://127.0.0.1:${server.server.address().port}`,

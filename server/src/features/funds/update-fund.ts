@@ -5,6 +5,7 @@ import { normalizeForSearch } from '@philanthropy/core/text/normalize-for-search
 import { recordActivity } from '../../activity/record-activity';
 import type { FundContext } from '../../services';
 import { requireKnownCauses } from '../causes/queries';
+import { lockOwnedFund } from '../delegates/lock-owned-fund';
 import { getFund } from './queries';
 
 export async function updateFund(
@@ -16,6 +17,7 @@ export async function updateFund(
   await requireKnownCauses(context.db, 'focus_causes', changes.focus_causes);
 
   await context.db.transaction().execute(async (transaction) => {
+    await lockOwnedFund(transaction, context);
     await transaction
       .updateTable('funds')
       .set({ ...changes, search_name: changes.name && normalizeForSearch(changes.name) })

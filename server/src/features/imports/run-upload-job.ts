@@ -84,6 +84,7 @@ function logFailure(error: unknown): void {
 
 export const runUploadJob: Job<RunId> = {
   name: 'run-upload',
+  isLongRunning: true,
   async run(services, runId) {
     const upload = await updateCurrentRun(services.db, runId)
       .set({ updated_at: getNow(services) })

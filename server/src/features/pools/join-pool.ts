@@ -5,8 +5,8 @@ import { checkPledge } from '@philanthropy/core/pools/rules';
 import type { Pledge } from '@philanthropy/core/pools/schemas';
 import { recordActivity } from '../../activity/record-activity';
 import { createOnce } from '../../db/create-once';
-import { lockFund } from '../../ledger/lock-fund';
 import { getNow, type FundContext } from '../../services';
+import { lockOwnedFund } from '../delegates/lock-owned-fund';
 import { lockPool } from './lock-pool';
 import { findOpenPledge, selectPledges } from './pledge-queries';
 
@@ -19,7 +19,7 @@ export async function joinPool(
 
   const amountId = await createOnce(context, async (transaction, id) => {
     const pool = await lockPool(transaction, poolId, 'shared');
-    const fund = await lockFund(transaction, fundId);
+    const fund = await lockOwnedFund(transaction, context);
     enforceRule(checkPledge(pool, fund, amount_minor));
 
     const now = getNow(context);

@@ -79,6 +79,8 @@ export async function handOverFund(
     const fund = await lockFund(transaction, id);
     enforceRule(checkFundAdmitsPeople(fund) ?? checkNewOwner(fund, newOwner, caller.id));
 
+    // Again, for a schedule that was created while this transaction waited for the fund's lock.
+    await anonymizeSchedules(transaction, id);
     await installNewOwner(transaction, context, id, new_owner_id);
     await demotePreviousOwner(transaction, fund, previous_owner_role);
     const successorEmail = await deleteSuccessor(transaction, id);

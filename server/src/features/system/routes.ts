@@ -1,3 +1,4 @@
+import { RefusalError } from '@philanthropy/core/api/refusal';
 import { systemEndpoints } from '@philanthropy/core/system/endpoints';
 import { sql } from 'kysely';
 import { defineRoute } from '../../http/route';
@@ -5,7 +6,11 @@ import type { Services } from '../../services';
 import type { Feature } from '../feature';
 
 async function getHealth({ db }: Services): Promise<{ status: 'ok' }> {
-  await sql`SELECT 1`.execute(db);
+  try {
+    await sql`SELECT 1`.execute(db);
+  } catch {
+    throw new RefusalError({ error: 'unavailable' });
+  }
   return { status: 'ok' };
 }
 

@@ -2,7 +2,7 @@ import { closingEndpoints } from '@philanthropy/core/closing/endpoints';
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
 import { createDelegate } from '../../support/giving-factories';
 import { pickCaller, pickCurrency, pickFund, pickRecord } from '../draw-values';
-import { getAvailable, getBalance, getMinimumGrant, OPEN_STATUSES, sumGrants } from '../formulas';
+import { getBalance, getMinimumGrant, getPledged, OPEN_STATUSES, sumGrants } from '../formulas';
 import type { DrawOperation } from '../model';
 import type { Fund } from '../records';
 import { addGrant } from './grant-operations';
@@ -46,19 +46,18 @@ function defineStatusChange(
 
 export const activateFund = defineStatusChange('active', ({ status }) => status === 'pending');
 
+function isSettled(fund: Fund): boolean {
+  if (fund.status !== 'active') return false;
+  return getPledged(fund) === 0 && sumGrants(fund.grants, ...OPEN_STATUSES) === 0;
+}
+
 export const closeFund = defineStatusChange(
   'closed',
-  (fund) =>
-    fund.status === 'active' &&
-    getBalance(fund) === 0 &&
-    getAvailable(fund) === 0 &&
-    sumGrants(fund.grants, ...OPEN_STATUSES) === 0,
+  (fund) => isSettled(fund) && getBalance(fund) === 0,
 );
 
 function needsClosingGrant(fund: Fund): boolean {
-  if (fund.status !== 'active') return false;
-  const balance = getBalance(fund);
-  return balance > 0 && balance < getMinimumGrant(fund) && getAvailable(fund) === balance;
+  return isSettled(fund) && getBalance(fund) > 0 && getBalance(fund) < getMinimumGrant(fund);
 }
 
 export const enterClosingGrant: DrawOperation = (model) => {

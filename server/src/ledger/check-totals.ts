@@ -1,0 +1,54 @@
+import type { Minor } from '@philanthropy/core/money/minor';
+import { sql } from 'kysely';
+import type { Database } from '../db/connect';
+
+interface TotalDifference {
+  fund_id: string;
+  figure: string;
+  records_total: Minor;
+  stored_total: Minor;
+}
+
+const PAID_GRANT_ENTRIES = sql`
+  SELECT source, fund_id, format('%s in %s Q%s for %s', measure, year, quarter, cause) AS figure, value
+  FROM (
+    SELECT 'stored' AS source, fund_id, year, quarter, cause, total_minor, grant_count
+    FROM paid_grant_totals
+    UNION ALL
+    SELECT 'records', fund_id, extract(year FROM paid_on)::integer,
+      extract(quarter FROM paid_on)::integer, cause, sum(amount_minor), count(*)
+    FROM grants WHERE status = 'paid' GROUP BY 2, 3, 4, 5
+  ) totals,
+  LATERAL (VALUES ('amount paid', total_minor), ('grants paid', grant_count)) AS entry (measure, value)
+`;
+
+const COLLECTIVE_ENTRIES = sql`
+  SELECT source, fund_id, 'amount paid through pool or campaign ' || collective_id, paid_minor
+  FROM (
+    SELECT 'stored' AS source, fund_id, collective_id, paid_minor FROM collective_totals
+    UNION ALL
+    SELECT 'records', fund_id, unnest(ARRAY[pool_id, campaign_id]), amount_minor - (
+      SELECT coalesce(sum(amount_minor), 0) FROM grant_returns WHERE grant_id = grants.id)
+    FROM grants WHERE status = 'paid' AND coalesce(pool_id, campaign_id) IS NOT NULL
+  ) totals
+  WHERE collective_id IS NOT NULL
+`;
+
+/** Compares the running totals behind Home, pools and campaigns with the grants and returns. */
+export async function findTotalDifferences(db: Database): Promise<string[]> {
+  const { rows } = await sql<TotalDifference>`
+    SELECT * FROM (
+      SELECT fund_id, figure,
+        coalesce(sum(value) FILTER (WHERE source = 'records'), 0)::bigint AS records_total,
+        coalesce(sum(value) FILTER (WHERE source = 'stored'), 0)::bigint AS stored_total
+      FROM (${PAID_GRANT_ENTRIES} UNION ALL ${COLLECTIVE_ENTRIES}) entries
+      GROUP BY fund_id, figure
+    ) compared
+    WHERE records_total <> stored_total
+    ORDER BY fund_id, figure
+  `.execute(db);
+  return rows.map(
+    ({ fund_id, figure, records_total, stored_total }) =>
+      `Fund ${fund_id}, ${figure}: records ${records_total}, running total ${stored_total}`,
+  );
+}
