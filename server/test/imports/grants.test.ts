@@ -98,16 +98,19 @@ test('a new recipient waits for vetting', async () => {
   );
 });
 
-test('a new recipient needs a country', async () => {
-  expect((await importGrantsTo('Stateless Trust,,')).problems).toMatchObject([
-    { row: 2, column: 'Country' },
-  ]);
+test('a new recipient without a country is added with none recorded', async () => {
+  await importGrantsTo('Stateless Trust,,');
+  const [{ nonprofit_id }] = await listGrants();
+  expect(await app.staff.call(nonprofitEndpoints.getNonprofit, { id: nonprofit_id })).toMatchObject(
+    { country: 'ZZ', region: 'Not recorded' },
+  );
 });
 
 test.each([
   ['one ID and different names', ['Ash Trust,1100001,GB', 'Beech Trust,1100001,GB'], 2],
   ['one name and different IDs', ['Cedar Trust,1100002,GB', 'Cedar Trust,1100003,GB'], 2],
   ['one name in different countries', ['Elm Trust,,GB', 'Elm Trust,,KE'], 2],
+  ['one name and no country', ['Gum Trust,,', 'Gum Trust,,'], 1],
   ['one name in different letter cases', ['Fir Trust,,GB', 'FIR TRUST,,UK'], 1],
   ['one name with and without its ID', ['Hazel Trust,n/a,GB', 'Hazel Trust,1100004,GB'], 1],
 ])('recipients with %s', async (_name, recipients, expectedCount) => {

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { getCountryName } from '@philanthropy/core/geography/countries';
+import { getCountryName, UNKNOWN_COUNTRY_CODE } from '@philanthropy/core/geography/countries';
 import { formatPlainAmount } from '@philanthropy/core/money/format-amount';
 import { toMinor, type Minor } from '@philanthropy/core/money/minor';
 import type { Organisation } from '@philanthropy/core/organisation/endpoints';
@@ -63,7 +63,8 @@ function toStandardGrant(grant: PaidGrant, organisation: Organisation): object {
         id: findOrgIdentifier(grant) ?? `${prefix}-org-${grant.nonprofit_id}`,
         name: grant.nonprofit_name,
         charityNumber: findCharityNumber(grant),
-        addressCountry: getCountryName(grant.country),
+        addressCountry:
+          grant.country === UNKNOWN_COUNTRY_CODE ? undefined : getCountryName(grant.country),
       },
     ],
     fundingOrganization: [

@@ -1,4 +1,5 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
+import { UNKNOWN_COUNTRY_CODE } from '@philanthropy/core/geography/countries';
 import { REGIONS } from '@philanthropy/core/geography/regions';
 import { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
 import { MAX_NONPROFIT_TEXT_LENGTH, type Nonprofit } from '@philanthropy/core/nonprofits/schemas';
@@ -113,8 +114,7 @@ export function EditNonprofitForm({
     defaultValues: {
       id,
       name,
-      country,
-      region,
+      ...(country !== UNKNOWN_COUNTRY_CODE && { country, region }),
       causes,
       themes,
       registration_id: registration_id ?? '',

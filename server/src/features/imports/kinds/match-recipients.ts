@@ -1,22 +1,13 @@
+import {
+  UNKNOWN_COUNTRY_CODE,
+  UNKNOWN_LOCATION_NAME,
+} from '@philanthropy/core/geography/countries';
 import { sql } from 'kysely';
 import { addRowProblem, type ImportRun } from '../importer';
-import { findSource } from '../tables/table';
 import { AMBIGUOUS_NONPROFIT_MESSAGE, matchNonprofits } from './match-nonprofits';
 
 // Lists of grants hold made-up identifiers, so only a register's number outweighs a different name.
 const IS_REGISTER_NUMBER = sql`registration_key ~ '^[a-z]{0,5}[0-9]{6,}(rr[0-9]{4})?$'`;
-
-function addMissingCountryProblem(run: ImportRun, rowNumber: number): void {
-  const message = 'This recipient isn’t in the directory yet, so it needs a country.';
-  if (findSource(run.table, 'country')) return addRowProblem(run, rowNumber, 'country', message);
-  run.problems.add({
-    row: rowNumber,
-    column: null,
-    message: `${message} Choose the country’s column, or one value for all rows.`,
-    option: 'mappings',
-    field: 'country',
-  });
-}
 
 /** A row without a registration ID takes the one that the file gives its name, if there is exactly one. */
 async function fillRegistrationIds({ transaction }: ImportRun): Promise<void> {
@@ -29,7 +20,7 @@ async function fillRegistrationIds({ transaction }: ImportRun): Promise<void> {
       GROUP BY name, country HAVING count(DISTINCT registration_id) = 1
     ) identified
     WHERE staged.registration_id IS NULL
-      AND (staged.name, staged.country) = (identified.name, identified.country)
+      AND staged.name = identified.name AND staged.country IS NOT DISTINCT FROM identified.country
   `.execute(transaction);
 }
 
@@ -39,13 +30,12 @@ export async function matchRecipients(run: ImportRun): Promise<number> {
   await fillRegistrationIds(run);
   await matchNonprofits(run, IS_REGISTER_NUMBER);
 
-  const { rows } = await sql<{ row_number: number; is_ambiguous: boolean | null }>`
-    SELECT row_number, is_ambiguous FROM import_new_rows JOIN import_matches USING (row_number)
-    WHERE is_ambiguous OR (nonprofit_id IS NULL AND country IS NULL) ORDER BY row_number
+  const { rows } = await sql<{ row_number: number }>`
+    SELECT row_number FROM import_new_rows JOIN import_matches USING (row_number)
+    WHERE is_ambiguous ORDER BY row_number
   `.execute(transaction);
-  for (const { row_number, is_ambiguous } of rows) {
-    if (is_ambiguous) addRowProblem(run, row_number, 'nonprofit_name', AMBIGUOUS_NONPROFIT_MESSAGE);
-    else addMissingCountryProblem(run, row_number);
+  for (const { row_number } of rows) {
+    addRowProblem(run, row_number, 'nonprofit_name', AMBIGUOUS_NONPROFIT_MESSAGE);
   }
 
   await sql`
@@ -64,7 +54,8 @@ export async function matchRecipients(run: ImportRun): Promise<number> {
 export async function insertRecipients({ transaction }: ImportRun): Promise<void> {
   await sql`
     INSERT INTO nonprofits (id, name, registration_id, search_text, country, region, causes)
-    SELECT new_recipient_id, name, registration_id, search_text, country, default_region, causes
+    SELECT new_recipient_id, name, registration_id, search_text,
+      coalesce(country, ${UNKNOWN_COUNTRY_CODE}), coalesce(default_region, ${UNKNOWN_LOCATION_NAME}), causes
     FROM import_new_recipients JOIN import_rows ON row_number = first_row_number
   `.execute(transaction);
 }
