@@ -3,5 +3,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 // The web app serves the chart engine, canvaskit.wasm, as one of its own assets.
 config.resolver.assetExts.push('wasm');
+// A module is evaluated at its first use, so a screen pays only for its own schemas and styles.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;

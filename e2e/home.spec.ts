@@ -33,7 +33,7 @@ test('an owner sets a goal, and Home keeps its figures when the chart engine fai
     engineRequestCount++;
     return route.continue();
   });
-  await member.page.route('**/render-chart-*.js', (route) => route.abort());
+  await member.page.route('**/chart-worker-*.js', (route) => route.abort());
 
   await member.pressButton('Set a goal');
   await member.fillField('Amount', '2,000');

@@ -21,7 +21,7 @@ type QueryTuning<Data> = Pick<
   'enabled' | 'placeholderData' | 'refetchInterval' | 'refetchOnMount' | 'staleTime'
 >;
 
-export type ApiList<Item> = UseInfiniteQueryResult<Item[]>;
+export type ApiList<Item> = UseInfiniteQueryResult<Item[]> & { queryKey: ApiQueryKey };
 
 export function useApiQuery<Input, Output>(
   endpoint: Endpoint<Input, Output>,
@@ -36,17 +36,30 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 }
 
 /** A paged list for PagedList. It keeps its rows while the result of a new filter loads. */
+export function useList<Item>(
+  options: ReturnType<typeof buildListOptions<PageInput, Item>>,
+): ApiList<Item> {
+  const list = useInfiniteQuery({
+    ...options,
+    select: flattenPages<Item>,
+    placeholderData: keepPreviousData,
+  });
+  return { ...list, queryKey: options.queryKey };
+}
+
 export function useApiList<Input extends PageInput, Item>(
   endpoint: Endpoint<Input, Page<Item>>,
   input: NoInfer<Input>,
   tuning?: { enabled?: boolean; refetchInterval?: number },
 ): ApiList<Item> {
-  return useInfiniteQuery({
-    ...buildListOptions(endpoint, input),
-    ...tuning,
-    select: flattenPages<Item>,
-    placeholderData: keepPreviousData,
-  });
+  return useList({ ...buildListOptions(endpoint, input), ...tuning });
+}
+
+export async function fetchMoreItems(list: ApiList<unknown>): Promise<void> {
+  if (!list.hasNextPage) return;
+  // Cancelling a refetch in progress would leave the loaded rows stale, so this waits for it.
+  if (list.isRefetching) await list.refetch({ cancelRefetch: false });
+  await list.fetchNextPage({ cancelRefetch: false });
 }
 
 /** Every item of a short list. */

@@ -2,9 +2,12 @@ import { getEndpointKey, type Endpoint } from '@philanthropy/core/api/endpoint';
 import { MAX_PAGE_SIZE, type Page, type PageInput } from '@philanthropy/core/api/page';
 import { DAY_MS, MINUTE_MS } from '@philanthropy/core/calendar/day';
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import { findSkippedPage, type PageParam } from './list-pages';
 import { sendRequest } from './send-request';
 
 export const STORED_QUERY_LIFETIME_MS = 14 * DAY_MS;
+
+const FIRST_PAGE: PageParam = { index: 0 };
 
 export type ApiQueryKey = readonly [
   endpointKey: string,
@@ -38,9 +41,12 @@ export function buildListOptions<Input extends PageInput, Item>(
 ) {
   return infiniteQueryOptions({
     ...buildCommonOptions(endpoint, input, 'pages'),
-    queryFn: ({ pageParam }) => sendRequest(endpoint, { ...input, cursor: pageParam || undefined }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.next_cursor,
+    queryFn: ({ queryKey, pageParam }): Page<Item> | Promise<Page<Item>> =>
+      findSkippedPage<Item>(queryKey, pageParam) ??
+      sendRequest(endpoint, { ...input, cursor: pageParam.cursor }),
+    initialPageParam: FIRST_PAGE,
+    getNextPageParam: ({ next_cursor }, pages) =>
+      next_cursor === null ? null : { index: pages.length, cursor: next_cursor },
   });
 }
 

@@ -2,7 +2,7 @@ import { getEndpointKey, type Endpoint } from '@philanthropy/core/api/endpoint';
 import { RefusalError } from '@philanthropy/core/api/refusal';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useId } from 'react';
-import { createRandomKey } from '@/platform/device';
+import { createRandomKey } from '@/platform/random-key';
 import { queryClient } from './query-client';
 import { sendRequest } from './send-request';
 

@@ -1,1 +1,3 @@
-export { ReportOutcomeScreen as default } from '@/features/outcome-requests/report-outcome-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('ReportOutcomeScreen');

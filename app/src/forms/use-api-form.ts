@@ -10,11 +10,14 @@ import {
   type FieldValues,
   type ResolverResult,
 } from 'react-hook-form';
+import { describeError } from '@/api/describe-error';
+import { ConnectionError } from '@/api/send-request';
 import { useApiMutation } from '@/api/use-api-mutation';
 import { drafts } from '@/session/drafts';
 import { showToast } from '@/ui/toast';
 import { useConfirmation, type Confirmation } from '@/ui/use-confirmation';
-import { toFieldMessages, validateFormValues } from './validate-form';
+import { toFieldMessages, WHOLE_FORM } from './field-messages';
+import { loadValidator } from './load-validator';
 
 interface ApiFormOptions<Input, Output, Values> {
   /** Its input schema validates the form. */
@@ -61,7 +64,12 @@ export function useApiForm<Input, Output, Values = Input>(
   const mutation = useApiMutation(endpoint, draftId);
   const { requestConfirmation, confirmationDialog } = useConfirmation();
 
-  function resolveValues(values: FieldValues): ResolverResult {
+  async function resolveValues(values: FieldValues): Promise<ResolverResult> {
+    const validateFormValues = await loadValidator().catch(() => undefined);
+    if (!validateFormValues) {
+      const message = describeError(new ConnectionError('unreachable'));
+      return { values: {}, errors: toFieldErrors({ [WHOLE_FORM]: message }) };
+    }
     const result = validateFormValues(endpoint.input, buildInput?.(values as Values) ?? values);
     if (result.fields) return { values: {}, errors: toFieldErrors(result.fields) };
     // After a lost answer, the first attempt may have used the money. Only the server can tell.
@@ -77,6 +85,8 @@ export function useApiForm<Input, Output, Values = Input>(
     resolver: resolveValues,
   });
 
+  // After a failed download, the submit tries again and reports the failure.
+  useEffect(() => void loadValidator().catch(() => undefined), []);
   useEffect(
     () =>
       subscribe({

@@ -1,9 +1,9 @@
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData, Query } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryCacheNotifyEvent } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   removeOldestQuery,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
@@ -18,7 +18,7 @@ import type { PrivateStorage } from '@/platform/private-storage';
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 
 /** Raise it when a stored response changes shape. The old cache is then dropped and refetched. */
-const CACHE_FORMAT_VERSION = '1';
+const CACHE_FORMAT_VERSION = '2';
 const MAX_STORED_PAGES = 4;
 const SAVE_INTERVAL_MS = 250;
 // Android cannot read back a stored value of more than 2 MB.
@@ -86,6 +86,17 @@ function deserializeClient(text: string): PersistedClient {
   return replaceQueries(client, client.clientState.queries.filter(isUnexpired));
 }
 
+// The library's own subscription would serialize the cache at every event of every query.
+function changesStoredData(event: QueryCacheNotifyEvent): boolean {
+  const { meta, state } = event.query as Query;
+  if (meta?.isStoredOffline !== true) return false;
+  if (event.type === 'removed') return true;
+  if (event.type !== 'updated' || event.action.type !== 'success') return false;
+
+  const isAppendedPage = state.fetchMeta?.fetchMore !== undefined;
+  return !isAppendedPage || (state.data as InfiniteData<unknown>).pages.length <= MAX_STORED_PAGES;
+}
+
 /** Loads the stored queries and saves their changes. The returned function stops the saving. */
 export async function persistQueries(storage: PrivateStorage): Promise<() => void> {
   const persister = createAsyncStoragePersister({
@@ -105,8 +116,12 @@ export async function persistQueries(storage: PrivateStorage): Promise<() => voi
   }).catch(console.warn);
   // However recent, a stored response is fetched again at its first use after a launch.
   await queryClient.invalidateQueries({ refetchType: 'none' });
-  return persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: { shouldDehydrateQuery: shouldStoreQuery },
+
+  const dehydrateOptions = { shouldDehydrateQuery: shouldStoreQuery };
+  const saveQueries = (): void => void persistQueryClientSave({ ...options, dehydrateOptions });
+  // This first save erases the queries that have expired.
+  saveQueries();
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (changesStoredData(event)) saveQueries();
   });
 }

@@ -4,7 +4,6 @@ import { useAtomValue } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
 import { SignInScreen } from '@/features/auth/sign-in-screen';
 import { SignOutButton } from '@/features/auth/sign-out-button';
-import { StatusScreen } from '@/features/members/status-screen';
 import { SecondFactorGate } from '@/features/second-factor/second-factor-gate';
 import { CurrentUserContext } from '@/session/current-user';
 import {
@@ -14,8 +13,11 @@ import {
   startPersistence,
 } from '@/session/session';
 import { QueryView } from '@/views/query-view';
+import { deferScreen } from './defer-screen';
 
 const STATUS_POLL_INTERVAL_MS = 5000;
+
+const StatusScreen = deferScreen('StatusScreen');
 
 function ApprovalGate({ children }: { children: ReactNode }): ReactNode {
   const userQuery = useQuery({

@@ -1,14 +1,12 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { hashKey } from '@tanstack/react-query';
+import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
-import type { ApiList } from '@/api/queries';
-import { Button } from '@/ui/button';
+import { reportVisibleRow } from '@/api/list-pages';
+import { fetchMoreItems, type ApiList } from '@/api/queries';
 import { EmptyState, type EmptyStateProps } from '@/ui/empty-state';
-import { Column, Row } from '@/ui/layout';
-import { ListRow, type ListRowProps } from '@/ui/list-row';
 import { Skeleton } from '@/ui/skeleton';
-import { Text } from '@/ui/text';
-import { QueryView } from './query-view';
+import { ListQueryView } from './list-query-view';
 
 const ESTIMATED_ROW_HEIGHT = 76;
 
@@ -17,31 +15,13 @@ const NATIVE_SCROLL_PROPS = Platform.select({
   native: { keyboardShouldPersistTaps: 'handled' as const },
 });
 
-function ListQueryView<Item>({
-  list,
-  children,
-}: {
-  list: ApiList<Item>;
-  children: (items: Item[]) => ReactNode;
-}): ReactNode {
-  // Offline, the previous filter's rows would stay for good under the new filter.
-  const data = list.isPlaceholderData && list.isPaused ? undefined : list.data;
-  return (
-    <QueryView query={{ data, error: list.error, refetch: list.refetch }}>{children}</QueryView>
-  );
-}
-
-function fetchMoreItems(list: ApiList<unknown>): void {
-  if (list.hasNextPage && !list.isFetchingNextPage) void list.fetchNextPage();
-}
-
 export interface PagedListProps<Item> {
   list: ApiList<Item>;
   renderItem: (item: Item) => ReactNode;
   empty: EmptyStateProps;
   /** Scrolls with the rows. */
   header?: ReactElement;
-  listRef?: Ref<LegendListRef>;
+  listRef?: RefObject<LegendListRef | null>;
 }
 
 /** A virtualized list that fills its pane and loads pages as it scrolls. */
@@ -52,6 +32,18 @@ export function PagedList<Item extends { id: string }>({
   header,
   listRef,
 }: PagedListProps<Item>): ReactNode {
+  const fallbackRef = useRef<LegendListRef>(null);
+  const scrollerRef = listRef ?? fallbackRef;
+  const queryHash = hashKey(list.queryKey);
+
+  // A new filter starts at the top, and so does the next visit to this one.
+  useEffect(() => {
+    const scroller = scrollerRef.current;
+    if (scroller?.getState().scroll) void scroller.scrollToOffset({ offset: 0, animated: false });
+    reportVisibleRow(queryHash, 0);
+    return () => reportVisibleRow(queryHash, 0);
+  }, [queryHash, scrollerRef]);
+
   return (
     <ListQueryView list={list}>
       {(items) =>
@@ -63,7 +55,7 @@ export function PagedList<Item extends { id: string }>({
         ) : (
           <View testID="paged-list" style={{ flex: 1 }}>
             <LegendList
-              ref={listRef}
+              ref={scrollerRef}
               data={items}
               keyExtractor={(item) => item.id}
               renderItem={({ item }) => renderItem(item)}
@@ -71,6 +63,7 @@ export function PagedList<Item extends { id: string }>({
               extraData={renderItem}
               estimatedItemSize={ESTIMATED_ROW_HEIGHT}
               recycleItems={false}
+              onFirstVisibleItemChanged={({ index }) => reportVisibleRow(queryHash, index)}
               onEndReached={() => fetchMoreItems(list)}
               onEndReachedThreshold={2}
               ListHeaderComponent={header}
@@ -81,42 +74,6 @@ export function PagedList<Item extends { id: string }>({
           </View>
         )
       }
-    </ListQueryView>
-  );
-}
-
-interface InlineListProps<Item> {
-  list: ApiList<Item>;
-  describeRow: (item: Item) => ListRowProps;
-  emptyMessage: string;
-}
-
-/** Rows inside a scrolling Screen, with "Show more". Give its list a small `limit`. */
-export function InlineList<Item extends { id: string }>({
-  list,
-  describeRow,
-  emptyMessage,
-}: InlineListProps<Item>): ReactNode {
-  return (
-    <ListQueryView list={list}>
-      {(items) => (
-        <Column>
-          {items.length === 0 && <Text tone="muted">{emptyMessage}</Text>}
-          {items.map((item) => (
-            <ListRow key={item.id} isInline {...describeRow(item)} />
-          ))}
-          {list.hasNextPage && (
-            <Row>
-              <Button
-                variant="plain"
-                label="Show more"
-                isBusy={list.isFetchingNextPage}
-                onPress={() => fetchMoreItems(list)}
-              />
-            </Row>
-          )}
-        </Column>
-      )}
     </ListQueryView>
   );
 }

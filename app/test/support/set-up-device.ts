@@ -19,7 +19,7 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US', decimalSeparator: '.' }],
 }));
 jest.mock('expo-crypto', () => ({
-  getRandomBytes: (byteCount) => require('node:crypto').randomBytes(byteCount),
+  randomUUID: () => require('node:crypto').randomUUID(),
 }));
 jest.mock('expo-secure-store', () => {
   const items = new Map();

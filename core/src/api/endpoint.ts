@@ -1,4 +1,3 @@
-import Joi from 'joi';
 import type { Access } from './access';
 import * as schema from './schema';
 
@@ -42,7 +41,7 @@ export function defineEndpoint<Input, Output, const Who extends Access>(
 }
 
 export function createFileSchema(contentType: string): Endpoint<unknown, FileOutput>['output'] {
-  return { joi: schema.string().joi, contentType };
+  return { build: schema.string().build, contentType };
 }
 
 export const emptySchema = schema.object({});
@@ -55,7 +54,7 @@ export const UPLOAD_CONTENT_TYPE = 'application/octet-stream';
 
 /** The input field of an endpoint with `maxUploadBytes`. */
 export const uploadField: { file: schema.Schema<Uint8Array<ArrayBuffer>> } = {
-  file: { joi: Joi.any().required() },
+  file: schema.defineSchema((joi) => joi.any()),
 };
 
 export const PATH_PARAMETER = /\{(\w+)\}/g;

@@ -1,11 +1,14 @@
-/** Builders of Joi schemas that carry their TypeScript type. A field is required by default. */
-import Joi from 'joi';
+/**
+ * Builders of Joi schemas that carry their TypeScript type. A field is required by default.
+ * Only `compileSchema` imports Joi, so that the app can call an endpoint without loading it.
+ */
+import type Joi from 'joi';
 import { isDay, type Day, type Timestamp } from '../calendar/day';
 import { MAX_RECORD_MINOR, type Minor } from '../money/minor';
 import { countCharacters } from '../text/count-characters';
 
 export interface Schema<Value> {
-  readonly joi: Joi.Schema;
+  readonly build: (joi: Joi.Root) => Joi.Schema;
   /** Never set: it exists for type inference. */
   readonly inferred?: { value: Value };
 }
@@ -24,17 +27,21 @@ type InferFields<F extends Fields> = Flatten<
   }
 >;
 
-function wrapJoi<Value>(joi: Joi.Schema): Schema<Value> {
-  return { joi: joi.required() };
+export function defineSchema<Value>(build: Schema<Value>['build']): Schema<Value> {
+  return { build: (joi) => build(joi).required() };
 }
 
 export function object<F extends Fields>(fields: F): Schema<InferFields<F>> {
-  const entries = Object.entries(fields).map(([name, field]) => [name, field.joi] as const);
-  return wrapJoi(Joi.object(Object.fromEntries(entries)));
+  return defineSchema((joi) => {
+    const entries = Object.entries(fields).map(
+      ([name, field]) => [name, field.build(joi)] as const,
+    );
+    return joi.object(Object.fromEntries(entries));
+  });
 }
 
 export function optional<Value>(schema: Schema<Value>): Schema<Value | undefined> {
-  return { joi: schema.joi.optional() };
+  return { build: (joi) => schema.build(joi).optional() };
 }
 
 /** Makes every field optional, for the input of a PATCH. */
@@ -46,7 +53,7 @@ export function partial<F extends Fields>(
 }
 
 export function nullable<Value>(schema: Schema<Value>): Schema<Value | null> {
-  return { joi: schema.joi.allow(null) };
+  return { build: (joi) => schema.build(joi).allow(null) };
 }
 
 interface Bounds {
@@ -55,9 +62,11 @@ interface Bounds {
 }
 
 export function array<Item>(item: Schema<Item>, { min = 0, max }: Bounds = {}): Schema<Item[]> {
-  // In Joi, a required item schema would mean that the array must contain such an item.
-  const joi = Joi.array().items(item.joi.optional()).min(min);
-  return wrapJoi(max === undefined ? joi : joi.max(max));
+  return defineSchema((joi) => {
+    // In Joi, a required item schema would mean that the array must contain such an item.
+    const arraySchema = joi.array().items(item.build(joi).optional()).min(min);
+    return max === undefined ? arraySchema : arraySchema.max(max);
+  });
 }
 
 /** An array of strings, with repeated items dropped. */
@@ -65,16 +74,20 @@ export function uniqueArray<Item extends string>(
   item: Schema<Item>,
   bounds: Bounds,
 ): Schema<Item[]> {
-  return wrapJoi(array(item, bounds).joi.custom((items: Item[]) => [...new Set(items)]));
+  return defineSchema((joi) =>
+    array(item, bounds)
+      .build(joi)
+      .custom((items: Item[]) => [...new Set(items)]),
+  );
 }
 
 export function record<Value>(value: Schema<Value>): Schema<Record<string, Value>> {
-  return wrapJoi(Joi.object().pattern(Joi.string(), value.joi));
+  return defineSchema((joi) => joi.object().pattern(joi.string(), value.build(joi)));
 }
 
 /** Any string, for outputs. An input uses `line` or `text`, which have a limit. */
 export function string(): Schema<string> {
-  return wrapJoi(Joi.string().allow(''));
+  return defineSchema((joi) => joi.string().allow(''));
 }
 
 interface TextOptions {
@@ -89,17 +102,20 @@ function buildText(
   { max, allowEmpty }: TextOptions,
   normalize: (value: string) => string,
 ): Schema<string> {
-  const joi = Joi.string()
-    .trim()
-    .description(`At most ${max} characters`)
-    .custom((value: string, helpers) => {
-      if (UNSTORABLE_CHARACTER.test(value)) return helpers.error('text.unstorable');
-      const normalized = normalize(value);
-      return countCharacters(normalized) > max
-        ? helpers.error('string.max', { limit: max })
-        : normalized;
-    });
-  return wrapJoi(allowEmpty ? joi.allow('') : joi);
+  return defineSchema((joi) => {
+    const textSchema = joi
+      .string()
+      .trim()
+      .description(`At most ${max} characters`)
+      .custom((value: string, helpers) => {
+        if (UNSTORABLE_CHARACTER.test(value)) return helpers.error('text.unstorable');
+        const normalized = normalize(value);
+        return countCharacters(normalized) > max
+          ? helpers.error('string.max', { limit: max })
+          : normalized;
+      });
+    return allowEmpty ? textSchema.allow('') : textSchema;
+  });
 }
 
 /** Trimmed single-line text, such as a name. A line break becomes a space. */
@@ -114,12 +130,13 @@ export function text(options: TextOptions): Schema<string> {
 
 /** A trimmed string that matches `regex`. `message` is shown at the field when it does not. */
 export function pattern(regex: RegExp, message: string): Schema<string> {
-  return wrapJoi(Joi.string().trim().pattern(regex, message));
+  return defineSchema((joi) => joi.string().trim().pattern(regex, message));
 }
 
 export function email(): Schema<string> {
-  return wrapJoi(
-    Joi.string()
+  return defineSchema((joi) =>
+    joi
+      .string()
       .trim()
       .lowercase()
       .max(254)
@@ -129,8 +146,9 @@ export function email(): Schema<string> {
 }
 
 export function httpUrl(): Schema<string> {
-  return wrapJoi(
-    Joi.string()
+  return defineSchema((joi) =>
+    joi
+      .string()
       .trim()
       .max(2000)
       .uri({ scheme: ['http', 'https'] }),
@@ -139,29 +157,30 @@ export function httpUrl(): Schema<string> {
 
 export function uuid(): Schema<string> {
   // Joi's guid() also accepts brackets and colons, which PostgreSQL rejects.
-  return wrapJoi(
-    Joi.string()
+  return defineSchema((joi) =>
+    joi
+      .string()
       .lowercase()
       .pattern(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/),
   );
 }
 
 export function oneOf<const Value extends string>(values: readonly Value[]): Schema<Value> {
-  return wrapJoi(Joi.string().valid(...values));
+  return defineSchema((joi) => joi.string().valid(...values));
 }
 
 export function boolean(): Schema<boolean> {
-  return wrapJoi(Joi.boolean());
+  return defineSchema((joi) => joi.boolean());
 }
 
 const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
 
 export function integer({ min = 0, max = MAX_POSTGRES_INTEGER }: Bounds = {}): Schema<number> {
-  return wrapJoi(Joi.number().integer().min(min).max(max));
+  return defineSchema((joi) => joi.number().integer().min(min).max(max));
 }
 
 export function number(): Schema<number> {
-  return wrapJoi(Joi.number());
+  return defineSchema((joi) => joi.number());
 }
 
 export function year(): Schema<number> {
@@ -170,17 +189,18 @@ export function year(): Schema<number> {
 
 /** A total or balance, which can be zero or negative. */
 export function minor(): Schema<Minor> {
-  return wrapJoi(Joi.number().strict().integer());
+  return defineSchema((joi) => joi.number().strict().integer());
 }
 
 /** The amount of one record, as input. */
 export function amount({ min = 1 }: Pick<Bounds, 'min'> = {}): Schema<Minor> {
-  return wrapJoi(Joi.number().strict().integer().min(min).max(MAX_RECORD_MINOR));
+  return defineSchema((joi) => joi.number().strict().integer().min(min).max(MAX_RECORD_MINOR));
 }
 
 export function day(): Schema<Day> {
-  return wrapJoi(
-    Joi.string()
+  return defineSchema((joi) =>
+    joi
+      .string()
       .description('YYYY-MM-DD')
       .custom((value: string, helpers) => (isDay(value) ? value : helpers.error('day.invalid'))),
   );
@@ -191,8 +211,9 @@ const TIME_WITH_OFFSET =
   /^T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
 
 export function timestamp(): Schema<Timestamp> {
-  return wrapJoi(
-    Joi.string()
+  return defineSchema((joi) =>
+    joi
+      .string()
       .description('ISO 8601, with a UTC offset')
       .custom((value: string, helpers) =>
         isDay(value.slice(0, 10)) && TIME_WITH_OFFSET.test(value.slice(10))

@@ -1,4 +1,5 @@
 import type Joi from 'joi';
+import { compileSchema } from './compile-schema';
 import type { Schema } from './schema';
 
 /** A sentence for the user, by field name. */
@@ -57,7 +58,7 @@ export function validateInput<Value>(
   schema: Schema<Value>,
   input: unknown,
 ): ValidationResult<Value> {
-  const result = schema.joi.validate(input, VALIDATION_OPTIONS);
+  const result = compileSchema(schema).validate(input, VALIDATION_OPTIONS);
   if (!result.error) return { value: result.value as Value };
 
   const messages = new Map<string, string>();

@@ -7,7 +7,6 @@ const periodFields = {
   year: schema.year(),
   quarter: schema.optional(schema.integer({ min: 1, max: 4 })),
 };
-export const periodSchema = schema.object(periodFields);
 
 const access = { fundRole: 'view' } as const;
 const input = schema.object({ ...fundIdField, ...periodFields });

@@ -1,7 +1,7 @@
+import { compileSchema } from '@philanthropy/core/api/compile-schema';
 import { DEFAULT_PAGE_SIZE, type Page, type PageInput } from '@philanthropy/core/api/page';
 import { createFieldRefusal, RefusalError } from '@philanthropy/core/api/refusal';
 import * as schema from '@philanthropy/core/api/schema';
-import Joi from 'joi';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { Database } from './connect';
 import {
@@ -17,7 +17,7 @@ const KEY_SCHEMAS = {
   day: schema.day(),
   timestamp: schema.timestamp(),
   // Not schema.text(), which would trim the key.
-  text: { joi: Joi.string().allow('').pattern(/\0/, { invert: true }).required() },
+  text: schema.defineSchema((joi) => joi.string().allow('').pattern(/\0/, { invert: true })),
 };
 
 export interface PageOrder {
@@ -37,7 +37,7 @@ function parseCursor(cursor: string): unknown {
 function decodeCursor(cursor: string, order: PageOrder): unknown[] {
   const values = parseCursor(cursor);
   return Object.values(order.keys).map((keyType, index): unknown => {
-    const result = KEY_SCHEMAS[keyType].joi.validate(
+    const result = compileSchema(KEY_SCHEMAS[keyType]).validate(
       Array.isArray(values) ? values[index] : undefined,
     );
     if (result.error) {

@@ -1,3 +1,4 @@
+import { compileSchema } from '@philanthropy/core/api/compile-schema';
 import type { Schema } from '@philanthropy/core/api/schema';
 
 export interface JsonSchema {
@@ -15,7 +16,8 @@ function addNullToEnums(schema: JsonSchema): void {
   Object.values(schema.properties ?? {}).forEach(addNullToEnums);
 }
 
-export function toJsonSchema({ joi }: Schema<unknown>): JsonSchema {
+export function toJsonSchema(source: Schema<unknown>): JsonSchema {
+  const joi = compileSchema(source);
   const schema: JsonSchema = joi['~standard'].jsonSchema.output({ target: 'draft-2020-12' });
   addNullToEnums(schema);
   return schema;

@@ -1,4 +1,5 @@
 import { buildRequest } from '@philanthropy/core/api/build-request';
+import { compileSchema } from '@philanthropy/core/api/compile-schema';
 import { getEndpointKey, type Endpoint } from '@philanthropy/core/api/endpoint';
 import type { FastifyInstance } from 'fastify';
 
@@ -49,7 +50,7 @@ export function createApiClient(server: FastifyInstance, token?: string): ApiCli
     if (endpoint.output.contentType) return { ...result, body: response.rawPayload };
 
     const body: unknown = response.json();
-    const { error } = endpoint.output.joi.validate(body, { convert: false });
+    const { error } = compileSchema(endpoint.output).validate(body, { convert: false });
     if (error)
       throw new Error(`${getEndpointKey(endpoint)} broke its output schema: ${error.message}`);
     return { ...result, body };

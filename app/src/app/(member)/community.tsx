@@ -1,1 +1,3 @@
-export { CommunityScreen as default } from '@/features/community/community-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('CommunityScreen');

@@ -1,1 +1,3 @@
-export { DiscoverScreen as default } from '@/features/nonprofits/discover-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('DiscoverScreen');

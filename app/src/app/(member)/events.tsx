@@ -1,1 +1,3 @@
-export { EventsScreen as default } from '@/features/events/events-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('EventsScreen');

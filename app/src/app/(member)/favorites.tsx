@@ -1,1 +1,3 @@
-export { FavoritesScreen as default } from '@/features/favorites/favorites-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('FavoritesScreen');

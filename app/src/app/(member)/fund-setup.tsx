@@ -1,1 +1,3 @@
-export { FundSetupScreen as default } from '@/features/funds/fund-setup-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('FundSetupScreen');

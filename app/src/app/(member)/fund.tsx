@@ -1,1 +1,3 @@
-export { FundScreen as default } from '@/features/funds/fund-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('FundScreen');

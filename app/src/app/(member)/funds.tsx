@@ -1,1 +1,3 @@
-export { AllFundsScreen as default } from '@/features/delegates/all-funds-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('AllFundsScreen');

@@ -1,1 +1,3 @@
-export { InboxScreen as default } from '@/features/notifications/inbox-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('InboxScreen');

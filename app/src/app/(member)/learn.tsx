@@ -1,1 +1,3 @@
-export { LearnScreen as default } from '@/features/library/learn-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('LearnScreen');

@@ -1,1 +1,3 @@
-export { MoreScreen as default } from '@/shell/more-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('MoreScreen');

@@ -1,1 +1,3 @@
-export { NotificationLinkScreen as default } from '@/features/notifications/notification-link-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('NotificationLinkScreen');

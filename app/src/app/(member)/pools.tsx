@@ -1,1 +1,3 @@
-export { PoolsScreen as default } from '@/features/pools/pools-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('PoolsScreen');

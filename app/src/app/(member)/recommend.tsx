@@ -1,1 +1,3 @@
-export { RecommendScreen as default } from '@/features/grants/recommend-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('RecommendScreen');

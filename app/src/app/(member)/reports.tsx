@@ -1,1 +1,3 @@
-export { ReportsScreen as default } from '@/features/reports/reports-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('ReportsScreen');

@@ -1,1 +1,3 @@
-export { SchedulesScreen as default } from '@/features/schedules/schedules-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('SchedulesScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/features/settings/settings-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('SettingsScreen');

@@ -8,7 +8,7 @@ import { ActionButton } from '@/forms/action-button';
 import { Form } from '@/forms/form';
 import { TextField } from '@/forms/text-field';
 import { useApiForm } from '@/forms/use-api-form';
-import { getDeviceName } from '@/platform/device';
+import { readDeviceName } from '@/platform/device-name';
 import { startSession } from '@/session/session';
 import { Button } from '@/ui/button';
 import { EntryScreen } from '@/ui/entry-screen';
@@ -16,11 +16,17 @@ import { Row } from '@/ui/layout';
 
 const FAILURE_MESSAGE = "Can't reach sign-in, try again";
 
-function EmailStep({ onCodeSent }: { onCodeSent: (email: string) => void }): ReactNode {
+interface CodeRequest {
+  email: string;
+  deviceName: string | undefined;
+}
+
+function EmailStep({ onCodeSent }: { onCodeSent: (request: CodeRequest) => void }): ReactNode {
   const form = useApiForm({
     endpoint: authEndpoints.requestCode,
     defaultValues: {},
-    onSuccess: (_output, { email }) => onCodeSent(email),
+    onSuccess: async (_output, { email }) =>
+      onCodeSent({ email, deviceName: await readDeviceName() }),
   });
   return (
     <EntryScreen
@@ -42,14 +48,14 @@ function EmailStep({ onCodeSent }: { onCodeSent: (email: string) => void }): Rea
 
 function CodeStep({
   email,
+  deviceName,
   onChangeAddress,
-}: {
-  email: string;
+}: CodeRequest & {
   onChangeAddress: () => void;
 }): ReactNode {
   const form = useApiForm({
     endpoint: authEndpoints.verifyCode,
-    defaultValues: { email, device_name: getDeviceName() },
+    defaultValues: { email, device_name: deviceName },
     onSuccess: startSession,
   });
   return (
@@ -81,10 +87,10 @@ function CodeStep({
 }
 
 export function SignInScreen(): ReactNode {
-  const [email, setEmail] = useState<string>();
-  return email ? (
-    <CodeStep email={email} onChangeAddress={() => setEmail(undefined)} />
+  const [codeRequest, setCodeRequest] = useState<CodeRequest>();
+  return codeRequest ? (
+    <CodeStep {...codeRequest} onChangeAddress={() => setCodeRequest(undefined)} />
   ) : (
-    <EmailStep onCodeSent={setEmail} />
+    <EmailStep onCodeSent={setCodeRequest} />
   );
 }

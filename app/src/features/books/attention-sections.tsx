@@ -10,7 +10,7 @@ import { useToday } from '@/session/current-user';
 import { useAmountFormatter } from '@/ui/amount';
 import { joinDetails } from '@/ui/list-row';
 import { Section } from '@/ui/section';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 
 function describeAge(submittedOn: Day, today: Day): string {
   const dayCount = (Date.parse(today) - Date.parse(submittedOn)) / DAY_MS;

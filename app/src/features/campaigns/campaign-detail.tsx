@@ -14,7 +14,7 @@ import { Section } from '@/ui/section';
 import { StatusChip } from '@/ui/status-chip';
 import { Text } from '@/ui/text';
 import { useSelection } from '@/views/list-detail';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 import { QueryView } from '@/views/query-view';
 import { GoalProgress } from './goal-progress';
 import { getCampaignChip } from './labels';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
 import { ActionButton } from '@/forms/action-button';
 import { DialogButton } from '@/ui/dialog-button';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 
 /** Draws nothing until the member has blocked someone. */
 export function BlockedPeopleButton(): ReactNode {

@@ -4,7 +4,7 @@ import { useApiList } from '@/api/queries';
 import { DialogButton } from '@/ui/dialog-button';
 import { joinDetails, type ListRowProps } from '@/ui/list-row';
 import { StatusChip } from '@/ui/status-chip';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 import { DelegateEditor } from './delegate-forms';
 import { ROLE_LABELS } from './labels';
 

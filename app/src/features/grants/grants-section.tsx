@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
 import { useAmountFormatter } from '@/ui/amount';
 import { Section } from '@/ui/section';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 import { describeGrantRow } from './labels';
 
 interface GrantsSectionProps {

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
 import { useAmountFormatter } from '@/ui/amount';
 import { Section } from '@/ui/section';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 import { describeGrantRow } from './labels';
 
 /** The grants that await the owner. It draws nothing for a delegate, or while there are none. */

@@ -4,8 +4,7 @@ import { libraryEndpoints } from '@philanthropy/core/library/endpoints';
 import { buildResourceSearchText } from '@philanthropy/core/library/rules';
 import type { Resource, ResourceKind, ResourceSummary } from '@philanthropy/core/library/schemas';
 import { normalizeForSearch } from '@philanthropy/core/text/normalize-for-search';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useApiQuery, type ApiList } from '@/api/queries';
+import { useApiQuery, useList, type ApiList } from '@/api/queries';
 import { queryClient } from '@/api/query-client';
 import { buildListOptions, buildQueryOptions } from '@/api/query-options';
 import { ConnectionError, sendRequest } from '@/api/send-request';
@@ -48,13 +47,11 @@ async function fetchResourcePage(
 
 /** Searches on the server, or in the stored library when the server cannot be reached. */
 export function useResourceList(filters: ResourceFilters): ApiList<ResourceSummary> {
-  return useInfiniteQuery({
+  return useList({
     ...buildListOptions(listResources, filters),
-    queryFn: ({ pageParam }) => fetchResourcePage(filters, pageParam || undefined),
+    queryFn: ({ pageParam }) => fetchResourcePage(filters, pageParam.cursor),
     networkMode: 'always',
     refetchOnReconnect: true,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    placeholderData: keepPreviousData,
   });
 }
 

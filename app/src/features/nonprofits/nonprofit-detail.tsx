@@ -1,5 +1,6 @@
 import { favoriteEndpoints } from '@philanthropy/core/favorites/endpoints';
 import { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
+import type { Nonprofit } from '@philanthropy/core/nonprofits/schemas';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { findListedItem } from '@/api/find-listed-item';
@@ -15,12 +16,26 @@ import { Screen } from '@/ui/screen';
 import { QueryView } from '@/views/query-view';
 import { NonprofitProfile } from './nonprofit-facts';
 
+/** The fields that a search result lacks. */
+const EMPTY_DETAILS = {
+  description: '',
+  impact_notes: '',
+  vetting_expires_on: null,
+  contact_email: null,
+};
+
+function findListedNonprofit(id: string): Nonprofit | undefined {
+  const searchResult = findListedItem(nonprofitEndpoints.searchNonprofits, id);
+  const favorite = findListedItem(favoriteEndpoints.listFavorites, id);
+  return searchResult ? { ...EMPTY_DETAILS, ...favorite, ...searchResult } : favorite;
+}
+
 export function NonprofitDetail({ id }: { id: string }): ReactNode {
   const fund = useSelectedFund();
   const nonprofitQuery = useApiQuery(
     nonprofitEndpoints.getNonprofit,
     { id },
-    { placeholderData: findListedItem(favoriteEndpoints.listFavorites, id) },
+    { placeholderData: () => findListedNonprofit(id) },
   );
   return (
     <QueryView query={nonprofitQuery}>

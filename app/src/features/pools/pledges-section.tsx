@@ -6,7 +6,7 @@ import { useApiList } from '@/api/queries';
 import { useFlags } from '@/features/flags/use-flags';
 import { useAmountFormatter } from '@/ui/amount';
 import { Section } from '@/ui/section';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 import { LeavePoolButton } from './leave-pool-button';
 
 /** The fund's open pledges, if it has any. An owner can leave one here even with pools switched off. */

@@ -13,7 +13,7 @@ import { joinDetails } from '@/ui/list-row';
 import { buildPlainOptions } from '@/ui/option';
 import { Tabs } from '@/ui/tabs';
 import { Text } from '@/ui/text';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 
 export function AnnualReceipts({ fund }: { fund: Fund }): ReactNode {
   const formatAmount = useAmountFormatter();

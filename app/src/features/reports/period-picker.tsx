@@ -1,7 +1,6 @@
 import { getYear } from '@philanthropy/core/calendar/day';
-import type { Period } from '@philanthropy/core/calendar/period';
+import { parsePeriod, type Period } from '@philanthropy/core/calendar/period';
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
-import { periodSchema } from '@philanthropy/core/reports/endpoints';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,10 +25,9 @@ const styles = StyleSheet.create({
 
 /** The period in the address, so that it survives a reload. Without a valid one, this year. */
 export function useSelectedPeriod(): Period {
-  const { year, quarter } = useLocalSearchParams();
+  const { year, quarter } = useLocalSearchParams<{ year?: string; quarter?: string }>();
   const thisYear = getYear(useToday());
-  const result = periodSchema.joi.validate({ year, quarter });
-  return result.error ? { year: thisYear } : (result.value as Period);
+  return parsePeriod(year, quarter) ?? { year: thisYear };
 }
 
 export function selectPeriod({ year, quarter }: Period): void {

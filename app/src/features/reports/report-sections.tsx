@@ -11,7 +11,7 @@ import { Row } from '@/ui/layout';
 import { joinDetails } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 import { OutcomeGrid } from './outcome-grid';
 
 const INITIAL_OUTCOME_COUNT = 4;

@@ -11,7 +11,7 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { StatusChip, type Status } from '@/ui/status-chip';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 import { QueryView } from '@/views/query-view';
 import { SCHEDULE_STATUS_CHIPS } from './labels';
 import { ScheduleActions } from './schedule-actions';

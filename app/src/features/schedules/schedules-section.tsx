@@ -5,7 +5,7 @@ import { useApiList } from '@/api/queries';
 import { useAmountFormatter } from '@/ui/amount';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/section';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 import { describeScheduleRow } from './labels';
 
 export function SchedulesSection({ fundId }: { fundId: string }): ReactNode {

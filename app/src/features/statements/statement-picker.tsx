@@ -1,11 +1,12 @@
-import { addMonths, getQuarter, getYear, type Day } from '@philanthropy/core/calendar/day';
+import type { FieldMessages } from '@philanthropy/core/api/validate-input';
+import { addMonths, getQuarter, getYear, isDay, type Day } from '@philanthropy/core/calendar/day';
 import { getPeriodRange, type DayRange } from '@philanthropy/core/calendar/period';
 import { statementEndpoints } from '@philanthropy/core/statements/endpoints';
 import { checkStatementDays } from '@philanthropy/core/statements/rules';
 import { useState, type ReactNode } from 'react';
 import { DownloadButton } from '@/forms/download-button';
 import { FieldFrame } from '@/forms/field';
-import { toFieldMessages, validateFormValues } from '@/forms/validate-form';
+import { toFieldMessages } from '@/forms/field-messages';
 import { useToday } from '@/session/current-user';
 import { DateInput } from '@/ui/date-input';
 import { Column, Grid, Row } from '@/ui/layout';
@@ -20,6 +21,13 @@ function listPresets(today: Day): (DayRange & { label: string })[] {
     { label: 'Last quarter', ...getPeriodRange(lastQuarter) },
     { label: 'Last year', ...getPeriodRange({ year: year - 1 }) },
   ];
+}
+
+function findDayErrors(days: { starts_on: Day; ends_on: Day }): FieldMessages | undefined {
+  if (!isDay(days.starts_on)) return { starts_on: 'Choose a date.' };
+  if (!isDay(days.ends_on)) return { ends_on: 'Choose a date.' };
+  const refusal = checkStatementDays(days);
+  return refusal && toFieldMessages(refusal);
 }
 
 interface DayInputProps {
@@ -45,10 +53,7 @@ export function StatementPicker({ fundId }: { fundId: string }): ReactNode {
     lastDay: today,
   });
   const input = { fund_id: fundId, starts_on: firstDay, ends_on: lastDay };
-  const refusal = checkStatementDays(input);
-  const errors =
-    validateFormValues(getStatementPdf.input, input).fields ??
-    (refusal && toFieldMessages(refusal));
+  const errors = findDayErrors(input);
   const buttonProps = { input, isDisabled: errors !== undefined };
 
   return (

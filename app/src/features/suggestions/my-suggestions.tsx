@@ -4,7 +4,7 @@ import { useApiList } from '@/api/queries';
 import { formatLocalTimestamp } from '@/platform/locale';
 import { Section } from '@/ui/section';
 import { useSelection } from '@/views/list-detail';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 import { SUGGESTION_STATUS_CHIPS } from './labels';
 
 export function MySuggestions(): ReactNode {

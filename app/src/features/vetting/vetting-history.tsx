@@ -5,7 +5,7 @@ import { formatLocalDay } from '@/platform/locale';
 import { joinDetails, type ListRowProps } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 
 function describeVettingRow(vetting: Vetting): ListRowProps {
   return {

@@ -1,1 +1,3 @@
-export { ApplicationsScreen as default } from '@/features/members/staff/applications-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('ApplicationsScreen');

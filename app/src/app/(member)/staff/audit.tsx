@@ -1,1 +1,3 @@
-export { AuditScreen as default } from '@/features/audit/audit-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('AuditScreen');

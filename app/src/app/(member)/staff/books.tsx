@@ -1,1 +1,3 @@
-export { BooksScreen as default } from '@/features/books/books-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('BooksScreen');

@@ -1,1 +1,3 @@
-export { CausesScreen as default } from '@/features/causes/causes-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('CausesScreen');

@@ -1,1 +1,3 @@
-export { StaffEventsScreen as default } from '@/features/events/staff/staff-events-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('StaffEventsScreen');

@@ -1,1 +1,3 @@
-export { FlagsScreen as default } from '@/features/flags/flags-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('FlagsScreen');

@@ -1,1 +1,3 @@
-export { StaffFundsScreen as default } from '@/features/funds/staff/staff-funds-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('StaffFundsScreen');

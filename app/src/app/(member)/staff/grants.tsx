@@ -1,1 +1,3 @@
-export { GrantQueueScreen as default } from '@/features/grants/staff/grant-queue-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('GrantQueueScreen');

@@ -1,1 +1,3 @@
-export { StaffGroupsScreen as default } from '@/features/community/staff/staff-groups-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('StaffGroupsScreen');

@@ -1,1 +1,3 @@
-export { ImportsScreen as default } from '@/features/imports/imports-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('ImportsScreen');

@@ -1,1 +1,3 @@
-export { ConsoleScreen as default } from '@/features/queues/console-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('ConsoleScreen');

@@ -1,1 +1,3 @@
-export { StaffIntroductionsScreen as default } from '@/features/introductions/staff/staff-introductions-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('StaffIntroductionsScreen');

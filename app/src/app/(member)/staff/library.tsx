@@ -1,1 +1,3 @@
-export { StaffLibraryScreen as default } from '@/features/library/staff/staff-library-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('StaffLibraryScreen');

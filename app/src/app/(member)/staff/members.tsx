@@ -1,1 +1,3 @@
-export { MembersScreen as default } from '@/features/members/staff/members-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('MembersScreen');

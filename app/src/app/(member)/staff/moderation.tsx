@@ -1,1 +1,3 @@
-export { ModerationScreen as default } from '@/features/community/staff/moderation-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('ModerationScreen');

@@ -1,1 +1,3 @@
-export { StaffNonprofitsScreen as default } from '@/features/nonprofits/staff/staff-nonprofits-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('StaffNonprofitsScreen');

@@ -1,1 +1,3 @@
-export { OrganisationScreen as default } from '@/features/organisation/organisation-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('OrganisationScreen');

@@ -1,1 +1,3 @@
-export { OutcomeQueueScreen as default } from '@/features/outcome-requests/staff/outcome-queue-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('OutcomeQueueScreen');

@@ -1,1 +1,3 @@
-export { PaymentRunsScreen as default } from '@/features/payments/payment-runs-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('PaymentRunsScreen');

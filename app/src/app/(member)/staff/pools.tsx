@@ -1,1 +1,3 @@
-export { StaffPoolsScreen as default } from '@/features/pools/staff/staff-pools-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('StaffPoolsScreen');

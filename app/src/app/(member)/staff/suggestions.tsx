@@ -1,1 +1,3 @@
-export { SuggestionQueueScreen as default } from '@/features/suggestions/staff/suggestion-queue-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('SuggestionQueueScreen');

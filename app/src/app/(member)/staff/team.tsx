@@ -1,1 +1,3 @@
-export { TeamScreen as default } from '@/features/staff-accounts/team-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('TeamScreen');

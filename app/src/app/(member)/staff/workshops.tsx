@@ -1,1 +1,3 @@
-export { StaffWorkshopsScreen as default } from '@/features/workshops/staff/staff-workshops-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('StaffWorkshopsScreen');

@@ -14,7 +14,7 @@ import { joinDetails } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { useSelection } from '@/views/list-detail';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 import { QueryView } from '@/views/query-view';
 import { describePostRow } from './describe-post';
 import { AddMembersForm, EditGroupForm } from './group-forms';

@@ -11,7 +11,7 @@ import { useAmountFormatter } from '@/ui/amount';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
 import { Section } from '@/ui/section';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 import { ContributionFacts } from '../contribution-facts';
 import { describeContributionRow } from '../describe-contribution-row';
 import { CorrectionForm } from './contribution-form';

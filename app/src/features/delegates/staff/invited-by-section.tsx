@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
 import { joinDetails } from '@/ui/list-row';
 import { Section } from '@/ui/section';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 import { ROLE_LABELS } from '../labels';
 
 /** The fundholders who have invited a user as their delegate. */

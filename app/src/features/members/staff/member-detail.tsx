@@ -13,7 +13,7 @@ import { joinDetails, type ListRowProps } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { StatusChip } from '@/ui/status-chip';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 import { QueryView } from '@/views/query-view';
 import { getUserName, MEMBER_TYPE_LABELS, USER_STATUS_CHIPS } from '../labels';
 import { MemberDecisions } from './member-decisions';

@@ -13,7 +13,7 @@ import { DownloadButton } from '@/forms/download-button';
 import { useCanManage } from '@/session/current-user';
 import { Section } from '@/ui/section';
 import { Tabs } from '@/ui/tabs';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 import { isOccasionOpen } from '../labels';
 
 const GUESTS_PER_PAGE = 25;

@@ -10,7 +10,7 @@ import { useAmountFormatter } from '@/ui/amount';
 import { DialogButton } from '@/ui/dialog-button';
 import { Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
-import { InlineList } from '@/views/paged-list';
+import { InlineList } from '@/views/inline-list';
 import { EditPoolForm } from './pool-editor';
 
 const CLOSE_CONFIRMATION = {

@@ -1,6 +1,5 @@
 import { drawAsPicture, Skia } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
-import { PixelRatio } from 'react-native';
 import { Bar, CartesianChart, Pie, PolarChart } from 'victory-native';
 import type { Chart } from './chart';
 
@@ -67,13 +66,12 @@ function BarChart({ items, width, height }: Chart): ReactElement {
 
 /**
  * Draws a chart once, on the CPU. Unlike a live canvas, the resulting image needs no WebGL, takes
- * no touches and is always included when a view is captured.
+ * no touches and is always included when a view is captured. `chart` is sized in pixels.
  */
 export async function renderChart(chart: Chart): Promise<string> {
-  const width = PixelRatio.getPixelSizeForLayoutSize(chart.width);
-  const height = PixelRatio.getPixelSizeForLayoutSize(chart.height);
+  const { width, height } = chart;
   const ChartComponent = chart.kind === 'donut' ? DonutChart : BarChart;
-  const picture = await drawAsPicture(<ChartComponent {...chart} width={width} height={height} />);
+  const picture = await drawAsPicture(<ChartComponent {...chart} />);
 
   const surface = Skia.Surface.Make(width, height);
   if (!surface) throw new Error(`Skia could not allocate a surface of ${width}x${height}`);

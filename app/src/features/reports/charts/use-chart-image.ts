@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { PixelRatio } from 'react-native';
 import type { Chart } from './chart';
-import { loadChartRenderer } from './load-chart-renderer';
+import { requestChartImage } from './request-chart-image';
 
 /** The URI of a chart as an image. The engine loads with the first chart that has a width. */
 export function useChartImage({ items, ...layout }: Chart): UseQueryResult<string> {
@@ -8,7 +9,12 @@ export function useChartImage({ items, ...layout }: Chart): UseQueryResult<strin
   const chart = { ...layout, items: items.map(({ value, color }) => ({ value, color })) };
   return useQuery({
     queryKey: ['chart', chart],
-    queryFn: async () => (await loadChartRenderer())(chart),
+    queryFn: () =>
+      requestChartImage({
+        ...chart,
+        width: PixelRatio.getPixelSizeForLayoutSize(chart.width),
+        height: PixelRatio.getPixelSizeForLayoutSize(chart.height),
+      }),
     enabled: chart.width > 0,
     staleTime: 'static',
     networkMode: 'always',

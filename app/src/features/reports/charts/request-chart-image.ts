@@ -1,0 +1,1 @@
+export { renderChart as requestChartImage } from './render-chart';
