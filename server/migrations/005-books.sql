@@ -18,6 +18,8 @@ ALTER TABLE funds ADD reference text NOT NULL GENERATED ALWAYS AS
 
 -- Who approved the grant last. Null before its first approval, and for an imported grant.
 ALTER TABLE grants ADD approved_by uuid REFERENCES users;
+-- The lowest two-person threshold that was in force at any of the grant's approvals.
+ALTER TABLE grants ADD two_person_threshold_major integer;
 CREATE INDEX grants_by_payment_day ON grants (paid_on, sequence) WHERE paid_on IS NOT NULL;
 
 CREATE TABLE contribution_reversals (

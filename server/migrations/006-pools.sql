@@ -40,6 +40,7 @@ CREATE TABLE pool_pledges (
 );
 CREATE UNIQUE INDEX pool_pledges_open ON pool_pledges (fund_id, pool_id) WHERE ended_at IS NULL;
 CREATE INDEX ON pool_pledges (pool_id, sequence);
+CREATE INDEX ON pool_pledges (fund_id);
 CREATE TRIGGER final_status BEFORE UPDATE ON pool_pledges
   FOR EACH ROW WHEN (OLD.ended_at IS NOT NULL) EXECUTE FUNCTION reject_change();
 
@@ -52,7 +53,6 @@ CREATE TABLE pledge_amounts (
   pledged_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON pledge_amounts (pledge_id);
-CREATE INDEX ON pledge_amounts (pledged_by);
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON pledge_amounts
   FOR EACH STATEMENT EXECUTE FUNCTION reject_change();
 

@@ -36,8 +36,6 @@ CREATE TABLE nonprofit_suggestions (
   website text,
   note text NOT NULL,
   status suggestion_status NOT NULL DEFAULT 'pending',
-  -- The activity whose announcement carries the result.
-  result_activity_id integer REFERENCES activity,
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON nonprofit_suggestions (nonprofit_id);

@@ -14,6 +14,8 @@ CREATE TABLE notifications (
   body text NOT NULL,
   path text NOT NULL,
   is_security_notice boolean NOT NULL,
+  -- The body names the activity's actor, so the row is deleted with their account.
+  is_actor_named boolean NOT NULL DEFAULT false,
   is_read boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL,
   UNIQUE (user_id, activity_id, announcement_index)

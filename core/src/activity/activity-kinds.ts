@@ -109,6 +109,7 @@ export const ACTIVITY_LABELS = {
   'staff.removed': 'Staff role taken away',
   'successor.named': 'Successor named',
   'successor.removed': 'Successor removed',
+  'suggestion.answered': 'Suggestion answered',
   'suggestion.merged': 'Suggestion merged with a duplicate',
   'suggestion.submitted': 'Nonprofit suggested',
   'workshop.created': 'Workshop added',
@@ -121,5 +122,9 @@ export interface ActivityDetails {
   reason?: string;
   /** In the currency of the activity's fund. */
   amount_minor?: Minor;
+  /** The names of the fields that an edit set. */
+  fields?: string[];
+  /** The users whom the activity affects, where its subject is not a user. */
+  user_ids?: string[];
   [name: string]: string | number | boolean | string[] | null | undefined;
 }

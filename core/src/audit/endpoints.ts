@@ -26,7 +26,7 @@ const auditEntrySchema = schema.object({
   fund_id: schema.nullable(schema.uuid()),
   fund_name: schema.nullable(schema.string()),
   subject_id: schema.nullable(schema.uuid()),
-  /** The person or nonprofit that the entry is about, where it is about one. */
+  /** The name or title of what the entry is about. For a grant, that is its recipient. */
   subject_name: schema.nullable(schema.string()),
   amount_minor: schema.nullable(schema.minor()),
   currency: schema.nullable(schema.string()),

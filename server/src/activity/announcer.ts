@@ -25,6 +25,10 @@ export interface Announcement {
   fundId?: string | null;
   /** Sent whatever the preferences, since whoever misuses an account could switch them off first. */
   isSecurityNotice?: boolean;
+  /** Neither mailed nor pushed. */
+  isInboxOnly?: boolean;
+  /** The body names whoever acted, so the notification is deleted with their account. */
+  isActorNamed?: boolean;
   /** An address with no inbox, which gets the mail alone. */
   nonMemberEmail?: string;
 }

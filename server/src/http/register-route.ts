@@ -46,11 +46,14 @@ async function runUseCase(
   const input = readInput(endpoint, request);
   if (!caller) return route.handle({ ...services, clientAddress: request.ip }, input);
 
-  const context = { ...services, caller, idempotency: readIdempotency(endpoint, request, input) };
-  if (typeof endpoint.access === 'string') return route.handle(context, input);
-
-  const fundId = await authorizeFund(services.db, caller, endpoint.access, input);
-  return route.handle({ ...context, fundId }, input);
+  const { access } = endpoint;
+  const fundId =
+    typeof access === 'string'
+      ? undefined
+      : await authorizeFund(services.db, caller, access, input);
+  // The default fund can change, and a replay must not return a record of one that the caller has left.
+  const idempotency = readIdempotency(endpoint, request, { ...input, fundId });
+  return route.handle({ ...services, caller, idempotency, fundId }, input);
 }
 
 function addRoute(server: FastifyInstance, services: Services, route: Route): void {

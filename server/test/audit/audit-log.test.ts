@@ -7,6 +7,7 @@ import {
   createFund,
   createGrant,
 } from '../support/giving-factories';
+import { createEvent } from '../support/programme-factories';
 import { setUpTestApp } from '../support/set-up-test-app';
 
 const app = await setUpTestApp({ config: { timeZone: 'Pacific/Auckland' } });
@@ -73,4 +74,13 @@ test('a grant that waits for its owner is not in the log', async () => {
   });
 
   expect(JSON.stringify(await listEntries({ fund_id: familyFund.id }))).not.toContain(grant.id);
+});
+
+test('an entry about an event shows its title', async () => {
+  await createEvent(app, { title: 'Spring dinner' });
+
+  const { items } = await app.staff.call(auditEndpoints.listAuditEntries, {
+    kind: 'event.created',
+  });
+  expect(items).toMatchObject([{ subject_name: 'Spring dinner' }]);
 });

@@ -7,7 +7,8 @@ import { afterEach, expect, test } from 'vitest';
 import { features } from '../../src/features/features';
 import { setUpGroup } from '../community/set-up-group';
 import { createMember, createStaff } from '../support/account-factories';
-import { createPost } from '../support/community-factories';
+import { createGroup, createPost } from '../support/community-factories';
+import { readNotifications } from '../support/read-notifications';
 import { setUpTestApp } from '../support/set-up-test-app';
 
 const app = await setUpTestApp();
@@ -77,4 +78,13 @@ test('staff still moderate while Community is off', async () => {
     (await app.staff.call(communityStaffEndpoints.moderatePost, { id: post.id, hidden: true }))
       .hidden,
   ).toBe(true);
+});
+
+test('a group that staff prepare while Community is off notifies no one', async () => {
+  const member = await createMember(app);
+  await app.staff.call(flagEndpoints.updateFlags, { community: false });
+  await createGroup(app, [member]);
+
+  expect(await readNotifications(app, member)).toMatchObject([{ category: 'account' }]);
+  expect(app.mailer.listMail(member.email)).toHaveLength(1);
 });

@@ -1,7 +1,9 @@
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
 import { memberEndpoints } from '@philanthropy/core/members/endpoints';
+import { staffAccountEndpoints } from '@philanthropy/core/staff-accounts/endpoints';
 import { expect, test } from 'vitest';
-import { createApplicant, createMember, signIn } from '../support/account-factories';
+import { createApplicant, createMember, signIn, type Account } from '../support/account-factories';
+import { handOverFund } from '../support/delegate-steps';
 import { createFund } from '../support/giving-factories';
 import { importFile } from '../support/import-factories';
 import { setUpTestApp } from '../support/set-up-test-app';
@@ -68,4 +70,24 @@ test('an owner twice in one file is a problem', async () => {
 
 test('staff cannot import a fund of their own', async () => {
   expect((await importFundsOf(app.staff.email)).problems[0].message).toContain('your own fund');
+});
+
+async function importAndHandOver(email: string): Promise<Account> {
+  await importFundsOf(email);
+  const owner = await signIn(app, email);
+  await handOverFund(app, await owner.call(fundEndpoints.getFund));
+  return owner;
+}
+
+test('the same file adds nothing after the fund was handed over', async () => {
+  const { email } = await importAndHandOver('retired@example.test');
+
+  expect(await importFundsOf(email)).toMatchObject({ problems: [], created: 0, unchanged: 1 });
+});
+
+test('an imported member with no fund is still a member after a time as staff', async () => {
+  const { id, email } = await importAndHandOver('trustee@example.test');
+  await app.staff.call(staffAccountEndpoints.addStaff, { email, role: 'auditor' });
+
+  expect((await app.staff.call(staffAccountEndpoints.removeStaff, { id })).status).toBe('approved');
 });

@@ -1,15 +1,20 @@
 import { authEndpoints } from '@philanthropy/core/auth/endpoints';
 import { communityEndpoints } from '@philanthropy/core/community/endpoints';
+import { eventEndpoints } from '@philanthropy/core/events/endpoints';
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
+import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
 import { leavingEndpoints } from '@philanthropy/core/leaving/endpoints';
 import { memberEndpoints } from '@philanthropy/core/members/endpoints';
 import { returnEndpoints } from '@philanthropy/core/returns/endpoints';
+import { staffAccountEndpoints } from '@philanthropy/core/staff-accounts/endpoints';
 import { successionEndpoints } from '@philanthropy/core/succession/endpoints';
 import { expect, test } from 'vitest';
 import { setUpGroup } from '../community/set-up-group';
 import { createApplicant, createMember, createStaff, signIn } from '../support/account-factories';
 import { createReply } from '../support/community-factories';
 import { createFund, createGrant, readFund } from '../support/giving-factories';
+import { createEvent } from '../support/programme-factories';
+import { readNotifications } from '../support/read-notifications';
 import { findColumnsContaining } from '../support/search-database';
 import { setUpTestApp } from '../support/set-up-test-app';
 import { startTestApp } from '../support/start-test-app';
@@ -188,4 +193,30 @@ test('of the last two staff leaving at once, one stays', async ({ onTestFinished
   const responses = await Promise.all(staff.map(deleteAccount));
 
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+});
+
+test('members keep the notifications of what former staff did', async () => {
+  const fund = await createFund(app, { balanceMinor: 500_00 });
+  const { id } = await createGrant(app, fund);
+  const colleague = await createStaff(app);
+  await colleague.call(grantEndpoints.reviewGrant, { id, status: 'approved' });
+  await app.staff.call(staffAccountEndpoints.removeStaff, { id: colleague.id });
+  await app.runJobs();
+
+  await deleteAccount(colleague);
+
+  expect((await readNotifications(app, fund.owner))[0].title).toBe('A grant was approved');
+});
+
+test('a guest keeps the notification of a seat that the leaver had freed', async () => {
+  const [leaver, guest] = [await createMember(app), await createMember(app)];
+  const { id } = await createEvent(app, { capacity: 1 });
+  await leaver.call(eventEndpoints.answerEvent, { id, answer: 'yes' });
+  await guest.call(eventEndpoints.answerEvent, { id, answer: 'yes' });
+  await leaver.call(eventEndpoints.answerEvent, { id, answer: 'no' });
+  await app.runJobs();
+
+  await deleteAccount(leaver);
+
+  expect((await readNotifications(app, guest))[0].title).toBe('A seat has opened for you');
 });

@@ -4,6 +4,7 @@ import { paymentEndpoints } from '@philanthropy/core/payments/endpoints';
 import { expect, test } from 'vitest';
 import { createStaff } from '../support/account-factories';
 import { createDelegate, createFund, createGrant } from '../support/giving-factories';
+import { readNotifications } from '../support/read-notifications';
 import { setUpTestApp } from '../support/set-up-test-app';
 
 const app = await setUpTestApp();
@@ -86,3 +87,39 @@ test.each(['downloadPaymentFile', 'payRunGrants'])(
     expect((await approver.request(paymentEndpoints[endpointName], { id })).body).toEqual(REFUSAL);
   },
 );
+
+test('raising the threshold does not free an approved grant', async ({ onTestFinished }) => {
+  const grant = await createApprovedGrant();
+  await setThreshold(50_000);
+  onTestFinished(() => setThreshold(25_000));
+
+  expect(await payGrant(approver, grant)).toEqual(REFUSAL);
+});
+
+test('approving again under a higher threshold does not free it', async ({ onTestFinished }) => {
+  const { id } = await createApprovedGrant();
+  await setThreshold(50_000);
+  onTestFinished(() => setThreshold(25_000));
+  await approver.call(grantEndpoints.withdrawApproval, { id, reason: 'Check again.' });
+  await approver.call(grantEndpoints.reviewGrant, { id, status: 'approved' });
+
+  expect(await payGrant(approver, { id })).toEqual(REFUSAL);
+});
+
+test('lowering the threshold holds for an approved grant', async ({ onTestFinished }) => {
+  const grant = await createApprovedGrant(500_00);
+  await setThreshold(500);
+  onTestFinished(() => setThreshold(25_000));
+
+  expect(await payGrant(approver, grant)).toEqual(REFUSAL);
+});
+
+test('the other staff are told of a new threshold', async ({ onTestFinished }) => {
+  const earlierCount = (await readNotifications(app, approver)).length;
+  await setThreshold(50_000);
+  onTestFinished(() => setThreshold(25_000));
+
+  const notifications = await readNotifications(app, approver);
+  expect(notifications).toHaveLength(earlierCount + 1);
+  expect(notifications[0].body).toContain('changed the two-person threshold');
+});

@@ -1,9 +1,11 @@
 import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
+import { outcomeRequestEndpoints } from '@philanthropy/core/outcome-requests/endpoints';
 import { returnEndpoints } from '@philanthropy/core/returns/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { createStaff } from '../support/account-factories';
 import { createReturn } from '../support/books-factories';
 import { createDelegate, createFund, createGrant, readFund } from '../support/giving-factories';
+import { createGrantWithContact } from '../support/outcome-factories';
 import { readNotifications } from '../support/read-notifications';
 import { setUpTestApp } from '../support/set-up-test-app';
 
@@ -100,4 +102,17 @@ test('the owner is told how much came back', async () => {
 
 test('the database rejects deleting a return', async () => {
   await expect(app.pool.query('DELETE FROM grant_returns')).rejects.toThrow('is permanent');
+});
+
+test.each([
+  [499_99, 'awaiting'],
+  [500_00, 'waived'],
+])('a return of %i out of 50000 leaves the outcome request %s', async (amount, status) => {
+  const { grant } = await createGrantWithContact(app);
+  await createReturn(app, grant, amount);
+
+  const { request } = await app.staff.call(outcomeRequestEndpoints.getOutcomeRequest, {
+    id: grant.id,
+  });
+  expect(request.status).toBe(status);
 });

@@ -1,8 +1,11 @@
 import { authEndpoints } from '@philanthropy/core/auth/endpoints';
+import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
+import { paymentEndpoints } from '@philanthropy/core/payments/endpoints';
 import { queueEndpoints } from '@philanthropy/core/queues/endpoints';
 import { staffAccountEndpoints } from '@philanthropy/core/staff-accounts/endpoints';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { createMember, createStaff, signIn } from '../support/account-factories';
+import { createFund, createGrant } from '../support/giving-factories';
 import { startTestApp } from '../support/start-test-app';
 
 let app;
@@ -67,4 +70,30 @@ test('a member who was made staff is still a member after removal', async () => 
     role: 'member',
     status: 'approved',
   });
+});
+
+test('removed staff are told by mail', async () => {
+  const colleague = await createStaff(app);
+  await app.staff.call(staffAccountEndpoints.removeStaff, { id: colleague.id });
+  await app.runJobs();
+
+  expect(app.mailer.listMail(colleague.email)).toMatchObject([
+    { subject: 'Your access to the staff console has ended' },
+  ]);
+});
+
+test('staff without a name show to colleagues by their address', async () => {
+  const email = 'nameless@example.test';
+  await app.staff.call(staffAccountEndpoints.addStaff, { email, role: 'staff' });
+  const colleague = await signIn(app, email);
+  const { id } = await createGrant(app, await createFund(app, { balanceMinor: 500_00 }), {
+    status: 'approved',
+  });
+
+  const run = await colleague.call(paymentEndpoints.createPaymentRun, { grant_ids: [id] });
+
+  expect(run.creator_name).toBe(email);
+  expect((await app.staff.call(grantEndpoints.getGrant, { id })).timeline.at(-1).actor_name).toBe(
+    email,
+  );
 });

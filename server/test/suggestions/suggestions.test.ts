@@ -4,6 +4,7 @@ import { suggestionEndpoints } from '@philanthropy/core/suggestions/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { createMember, createStaff } from '../support/account-factories';
 import { createNonprofit } from '../support/giving-factories';
+import { importFile } from '../support/import-factories';
 import { readNotifications } from '../support/read-notifications';
 import { setUpTestApp } from '../support/set-up-test-app';
 
@@ -220,4 +221,36 @@ test('the 21st suggestion in a day is refused', async () => {
   for (let count = 0; count < 20; count++) await suggestNonprofit();
 
   expect((await suggestNonprofit()).status).toBe(429);
+});
+
+function importEligibility(answer) {
+  return importFile(app, 'nonprofits', [
+    'Name,Country,Eligible,Description',
+    `${name},GH,${answer},Lessons`,
+  ]);
+}
+
+test.each([
+  ['yes', 'eligible'],
+  ['no', 'not_eligible'],
+  ['', 'pending'],
+])('an import with eligible "%s" leaves the suggestion %s', async (answer, status) => {
+  await suggestNonprofit();
+  await importEligibility(answer);
+
+  expect((await member.call(suggestionEndpoints.listMySuggestions)).items).toMatchObject([
+    { status },
+  ]);
+});
+
+test('the result of an import reaches the inbox, and is not mailed', async () => {
+  await suggestNonprofit();
+  await app.runJobs();
+  const mailCount = app.mailer.messages.length;
+  await importEligibility('yes');
+
+  expect(await listResultNotifications()).toMatchObject([
+    { body: `${name} is eligible for grants.` },
+  ]);
+  expect(app.mailer.messages).toHaveLength(mailCount);
 });

@@ -3,7 +3,8 @@ import {
   type Delegate,
   type DelegateRole,
 } from '@philanthropy/core/delegates/endpoints';
-import type { Account } from './account-factories';
+import { successionEndpoints } from '@philanthropy/core/succession/endpoints';
+import { createMember, type Account, type StaffedServer } from './account-factories';
 import type { OwnedFund } from './giving-factories';
 
 export function inviteDelegate(
@@ -28,5 +29,14 @@ export async function getDelegateId(fund: OwnedFund, account: Account): Promise<
 export async function removeDelegate(fund: OwnedFund, account: Account): Promise<void> {
   await fund.owner.call(delegateEndpoints.removeDelegate, {
     id: await getDelegateId(fund, account),
+  });
+}
+
+/** Makes a new member the owner. The previous owner loses access. */
+export async function handOverFund(app: StaffedServer, fund: { id: string }): Promise<void> {
+  await app.staff.call(successionEndpoints.handOverFund, {
+    id: fund.id,
+    new_owner_id: (await createMember(app)).id,
+    reason: 'Retiring',
   });
 }

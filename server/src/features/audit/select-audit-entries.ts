@@ -14,6 +14,7 @@ const SUBJECT_NAME = sql<string | null>`coalesce(
   (SELECT name FROM pools WHERE id = activity.subject_id),
   (SELECT title FROM campaigns WHERE id = activity.subject_id),
   (SELECT title FROM resources WHERE id = activity.subject_id),
+  (SELECT title FROM occasions WHERE id = activity.subject_id),
   (SELECT name FROM groups WHERE id = activity.subject_id)
 )`;
 

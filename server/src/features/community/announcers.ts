@@ -59,7 +59,7 @@ async function announceMembersAdded({ db }: Services, activity: Activity): Promi
   if (!group) return [];
   return [
     {
-      recipientIds: activity.details.user_ids as string[],
+      recipientIds: activity.details.user_ids ?? [],
       category: 'community',
       title: 'You’ve been added to a group',
       body: `The advisory team has added you to ${group.name}.`,

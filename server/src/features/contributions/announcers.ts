@@ -3,13 +3,27 @@ import type { Contribution } from '@philanthropy/core/contributions/endpoints';
 import { getContributionPath } from '@philanthropy/core/contributions/path';
 import { formatAmount } from '@philanthropy/core/money/format-amount';
 import type { Announcer, Announcers } from '../../activity/announcer';
-import { appendReason } from '../notifications/announcers/append-reason';
-import { getActivityFund } from '../notifications/announcers/get-activity-fund';
+import { appendReason } from '../../activity/append-reason';
+import { getActivityFund } from '../funds/get-activity-fund';
 import { getContribution } from './queries';
 
 function describeContribution({ amount_minor, currency, received_on }: Contribution): string {
   return `${formatAmount(amount_minor, currency)} on ${formatDay(received_on)}`;
 }
+
+const announceContribution: Announcer = async ({ db }, activity) => {
+  const { name, recipientIds } = await getActivityFund(db, activity);
+  const contribution = await getContribution(db, String(activity.subject_id));
+  return [
+    {
+      recipientIds,
+      category: 'fund',
+      title: 'A contribution has arrived',
+      body: `${name} received a contribution of ${describeContribution(contribution)}.`,
+      path: getContributionPath(contribution.id),
+    },
+  ];
+};
 
 const announceReversal: Announcer = async ({ db }, activity) => {
   const { name, recipientIds } = await getActivityFund(db, activity);
@@ -34,5 +48,6 @@ const announceReversal: Announcer = async ({ db }, activity) => {
 
 export const contributionAnnouncers: Announcers = {
   'contribution.corrected': announceReversal,
+  'contribution.recorded': announceContribution,
   'contribution.reversed': announceReversal,
 };

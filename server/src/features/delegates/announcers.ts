@@ -1,6 +1,6 @@
 import type { Activity, Announcer, Announcers } from '../../activity/announcer';
+import { getActivityFund } from '../funds/get-activity-fund';
 import { getUser } from '../members/queries';
-import { getActivityFund } from '../notifications/announcers/get-activity-fund';
 
 const INVITATION_TEXT = 'A fundholder has invited you to be a delegate of their charitable fund.';
 const NEWCOMER_INSTRUCTIONS =
@@ -49,6 +49,7 @@ function createOwnerAnnouncer(title: string, predicate: string): Announcer {
         title,
         body: `${delegate.display_name} ${predicate} ${fund.name}.`,
         path: '/settings?id=delegates',
+        isActorNamed: true,
       },
     ];
   };

@@ -1,8 +1,8 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
 import type { Delegate, delegateEndpoints } from '@philanthropy/core/delegates/endpoints';
 import type { FundContext } from '../../services';
+import { lockOwnedFund } from '../funds/lock-owned-fund';
 import { endLapsedSchedules } from '../schedules/end-lapsed-schedules';
-import { lockOwnedFund } from './lock-owned-fund';
 import { getDelegate } from './queries';
 import { recordDelegateActivity } from './record-delegate-activity';
 

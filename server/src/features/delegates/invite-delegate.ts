@@ -5,7 +5,7 @@ import type { Delegate, delegateEndpoints } from '@philanthropy/core/delegates/e
 import { checkFundAdmitsPeople } from '@philanthropy/core/delegates/rules';
 import { enforceRateLimit } from '../../db/enforce-rate-limit';
 import { getNow, type FundContext } from '../../services';
-import { lockOwnedFund } from './lock-owned-fund';
+import { lockOwnedFund } from '../funds/lock-owned-fund';
 import { getDelegate } from './queries';
 import { recordDelegateActivity } from './record-delegate-activity';
 

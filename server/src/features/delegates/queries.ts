@@ -51,6 +51,7 @@ export function selectInvitations(db: Database, user: { id: string; email: strin
           where('fund_access.user_id', 'is', null),
           where('fund_access.invited_email', '=', user.email),
           where('fund_access.is_declined', '=', false),
+          where('funds.status', '<>', 'declined'),
         ]),
       ),
     );

@@ -2,7 +2,7 @@ import { RefusalError } from '@philanthropy/core/api/refusal';
 import type { Transaction } from '../../db/connect';
 import { lockFund } from '../../ledger/lock-fund';
 import type { CallerContext, FundContext } from '../../services';
-import { lockOwnedFund } from './lock-owned-fund';
+import { lockOwnedFund } from '../funds/lock-owned-fund';
 import { getDelegate, selectInvitations } from './queries';
 import {
   recordDelegateActivity,

@@ -1,6 +1,7 @@
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
 import { defineRoute } from '../../http/route';
 import type { Feature } from '../feature';
+import { fundAnnouncers } from './announcers';
 import { createFund } from './create-fund';
 import { getFundYears } from './get-fund-years';
 import { fundPersonalData } from './personal-data';
@@ -18,5 +19,6 @@ export const fundsFeature: Feature = {
     defineRoute(fundEndpoints.setFundStatus, setFundStatus),
     defineRoute(fundEndpoints.searchFunds, searchFunds),
   ],
+  announcers: fundAnnouncers,
   personalData: fundPersonalData,
 };

@@ -5,7 +5,7 @@ import { normalizeForSearch } from '@philanthropy/core/text/normalize-for-search
 import { recordActivity } from '../../activity/record-activity';
 import type { FundContext } from '../../services';
 import { requireKnownCauses } from '../causes/queries';
-import { lockOwnedFund } from '../delegates/lock-owned-fund';
+import { lockOwnedFund } from './lock-owned-fund';
 import { getFund } from './queries';
 
 export async function updateFund(

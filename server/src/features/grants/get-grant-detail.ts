@@ -2,6 +2,7 @@ import type { ActivityKind } from '@philanthropy/core/activity/activity-kinds';
 import type { GrantDetail, GrantOrigin, TimelineEntry } from '@philanthropy/core/grants/schemas';
 import type { Database } from '../../db/connect';
 import type { CallerContext } from '../../services';
+import { selectUserName } from '../members/queries';
 import { getGrant } from './queries';
 
 /** The activity that a grant's timeline shows, by who performs it. Members see no staff names. */
@@ -30,8 +31,8 @@ async function getTimeline(
   const isStaff = caller.role !== 'member';
   const rows = await db
     .selectFrom('activity')
-    .leftJoin('users', 'users.id', 'activity.actor_id')
-    .select(['activity.kind', 'activity.created_at', 'activity.details', 'users.display_name'])
+    .select(['activity.kind', 'activity.created_at', 'activity.details'])
+    .select(selectUserName('activity.actor_id').as('actor_name'))
     .where('activity.subject_id', '=', grantId)
     .where('activity.kind', 'in', [
       ...MEMBER_STEPS,
@@ -41,10 +42,10 @@ async function getTimeline(
     .orderBy('activity.id')
     .execute();
 
-  return rows.map(({ kind, created_at, details, display_name }) => ({
+  return rows.map(({ kind, created_at, details, actor_name }) => ({
     kind,
     at: created_at,
-    actor_name: isStaff || MEMBER_STEPS.includes(kind) ? display_name : null,
+    actor_name: isStaff || MEMBER_STEPS.includes(kind) ? actor_name : null,
     reason: details.reason ?? null,
   }));
 }

@@ -1,12 +1,12 @@
 import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
 import { defineRoute } from '../../http/route';
 import type { Feature } from '../feature';
+import { grantAnnouncers } from './announcers';
 import { cancelGrant } from './cancel-grant';
 import { getGrantDetail } from './get-grant-detail';
 import { listGrantQueue, listGrants } from './queries';
 import { recommendGrant } from './recommend-grant';
 import { reviewGrant, withdrawApproval } from './review-grant';
-import { signOffAnnouncers } from './sign-off-announcers';
 import { signOffGrant } from './sign-off-grant';
 
 export const grantsFeature: Feature = {
@@ -20,5 +20,5 @@ export const grantsFeature: Feature = {
     defineRoute(grantEndpoints.reviewGrant, reviewGrant),
     defineRoute(grantEndpoints.withdrawApproval, withdrawApproval),
   ],
-  announcers: signOffAnnouncers,
+  announcers: grantAnnouncers,
 };

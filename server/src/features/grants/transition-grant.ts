@@ -11,7 +11,7 @@ import { lockFund, type LockedFund } from '../../ledger/lock-fund';
 import { getFundRole, getToday, type CallerContext } from '../../services';
 import { getRecipientFacts } from '../nonprofits/queries';
 import { enqueueGrantLetter } from '../outcome-requests/send-request';
-import { checkPayment, getPaymentFacts } from '../payments/payment-facts';
+import { checkPayment, getPaymentFacts, TWO_PERSON_THRESHOLD } from '../payments/payment-facts';
 import { moveGrantMoney } from './move-grant-money';
 import { getGrant } from './queries';
 
@@ -80,11 +80,13 @@ export async function transitionGrant(
     is_hidden_from_staff: change.transition === 'cancelBeforeSignOff',
     decline_reason: transition.to === 'declined' ? (reason ?? null) : null,
     paid_on: change.paidOn ?? null,
-    ...(change.transition === 'approve' && { approved_by: caller.id }),
   };
   await transaction
     .updateTable('grants')
     .set(columns)
+    .$if(change.transition === 'approve', (query) =>
+      query.set({ approved_by: caller.id, two_person_threshold_major: TWO_PERSON_THRESHOLD }),
+    )
     .where('id', '=', grant.id)
     .where('status', '=', transition.from)
     .returning('id')

@@ -4,13 +4,14 @@ import type { Import, ImportSummary } from '@philanthropy/core/imports/schemas';
 import type { Database, Transaction } from '../../db/connect';
 import { fetchPage } from '../../db/fetch-page';
 import type { Services } from '../../services';
+import { selectUserName } from '../members/queries';
 
 function selectImportSummaries(db: Database) {
   return db
     .selectFrom('imports')
-    .innerJoin('users', 'users.id', 'imports.requested_by')
+
     .select(['imports.id', 'imports.kind', 'imports.status', 'imports.created_at'])
-    .select('users.display_name as requested_by_name');
+    .select(selectUserName('imports.requested_by').$notNull().as('requested_by_name'));
 }
 
 export function listImports({ db }: Services, input: PageInput): Promise<Page<ImportSummary>> {

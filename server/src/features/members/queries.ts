@@ -58,7 +58,7 @@ export function searchUsers(
   });
 }
 
-/** For staff screens: the name of the user in `idColumn`, or their address while they have none. */
+/** The name of the user in `idColumn`. Staff who were added by address have none, and show as that. */
 export function selectUserName(idColumn: string): RawBuilder<string | null> {
   return sql<string | null>`(
     SELECT coalesce(nullif(named.display_name, ''), named.email)

@@ -1,6 +1,7 @@
 import { memberEndpoints } from '@philanthropy/core/members/endpoints';
 import { defineRoute } from '../../http/route';
 import type { Feature } from '../feature';
+import { memberAnnouncers } from './announcers';
 import { memberPersonalData } from './personal-data';
 import { getUser, searchUsers } from './queries';
 import { setUserStatus } from './set-user-status';
@@ -13,5 +14,6 @@ export const membersFeature: Feature = {
     defineRoute(memberEndpoints.getUser, ({ db }, { id }) => getUser(db, id)),
     defineRoute(memberEndpoints.setUserStatus, setUserStatus),
   ],
+  announcers: memberAnnouncers,
   personalData: memberPersonalData,
 };

@@ -26,9 +26,9 @@ async function insertNotifications(
   const { rows } = await sql<{ id: string }>`
     INSERT INTO notifications
       (user_id, activity_id, announcement_index, fund_id, category, title, body, path,
-        is_security_notice, created_at)
+        is_security_notice, is_actor_named, created_at)
     SELECT id, ${activity.id}, ${announcementIndex}, ${fundId}, ${category}, ${title}, ${body},
-      ${path}, ${announcement.isSecurityNotice ?? false}, ${activity.created_at}
+      ${path}, ${announcement.isSecurityNotice ?? false}, ${announcement.isActorNamed ?? false}, ${activity.created_at}
     FROM users WHERE id = ANY(${recipientIds}::uuid[]) AND status <> 'deleted'
     ON CONFLICT DO NOTHING
     RETURNING id
@@ -44,6 +44,7 @@ function deliverAnnouncements(
   return services.db.transaction().execute(async (transaction) => {
     for (const [index, announcement] of announcements.entries()) {
       const notificationIds = await insertNotifications(transaction, activity, announcement, index);
+      if (announcement.isInboxOnly) continue;
       for (const id of notificationIds) {
         await enqueueJob(transaction, mailNotificationJob, { notification_id: id }, MAIL_PRIORITY);
       }

@@ -31,13 +31,12 @@ export const notificationPersonalData: PersonalData = {
       .whereRef('funds.id', '=', 'notifications.fund_id')
       .where('funds.owner_id', '=', caller.id)
       .execute();
-    // What others were told about a member's actions can name the member. Staff are never named.
-    if (caller.role !== 'member') return;
     await transaction
       .deleteFrom('notifications')
       .using('activity')
       .whereRef('activity.id', '=', 'notifications.activity_id')
       .where('activity.actor_id', '=', caller.id)
+      .where('notifications.is_actor_named', '=', true)
       .execute();
   },
 };

@@ -3,7 +3,7 @@ import type { Database } from '../../db/connect';
 
 /**
  * The notifications that their users may read now. The inbox, mail and push all start here, so a
- * suspension or a lost role in a fund also stops what was queued before it.
+ * suspension, a lost role in a fund or a flag also stops what was queued before it.
  */
 export function selectReadableNotifications(db: Database) {
   return db
@@ -11,6 +11,11 @@ export function selectReadableNotifications(db: Database) {
     .innerJoin('users', 'users.id', 'notifications.user_id')
     .where((where) =>
       where('users.status', '=', 'approved').or('notifications.category', '=', 'account'),
+    )
+    .where((where) =>
+      where('notifications.category', '<>', 'community').or(
+        where.selectFrom('flags').select('community').$asScalar(),
+      ),
     )
     .where((where) =>
       where.or([

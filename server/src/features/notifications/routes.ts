@@ -1,9 +1,6 @@
 import { notificationEndpoints } from '@philanthropy/core/notifications/endpoints';
 import { defineRoute } from '../../http/route';
 import type { Feature } from '../feature';
-import { fundAnnouncers } from './announcers/fund-announcers';
-import { grantAnnouncers } from './announcers/grant-announcers';
-import { membershipAnnouncers } from './announcers/membership-announcers';
 import { getUnreadCount, listNotifications, markAllRead, markRead } from './inbox';
 import { mailNotificationJob } from './mail-notification';
 import { notificationPersonalData } from './personal-data';
@@ -24,6 +21,5 @@ export const notificationsFeature: Feature = {
     defineRoute(notificationEndpoints.registerPushToken, registerPushToken),
   ],
   jobs: [mailNotificationJob, pushNotificationsJob, checkPushReceiptsJob],
-  announcers: { ...membershipAnnouncers, ...fundAnnouncers, ...grantAnnouncers },
   personalData: notificationPersonalData,
 };

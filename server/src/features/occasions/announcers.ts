@@ -19,7 +19,7 @@ async function listRecipientIds(
   { subject_id, details }: Activity,
   guestStatuses: GuestStatus[] | undefined,
 ): Promise<string[]> {
-  if (!guestStatuses) return Array.isArray(details.user_ids) ? details.user_ids : [];
+  if (!guestStatuses) return details.user_ids ?? [];
   const guests = await db
     .selectFrom('guests')
     .select('user_id')

@@ -1,6 +1,7 @@
 import { organisationEndpoints } from '@philanthropy/core/organisation/endpoints';
 import { defineRoute } from '../../http/route';
 import type { Feature } from '../feature';
+import { announceSettingChange } from './announce-change';
 import { getOrganisation } from './queries';
 import { updateOrganisation } from './update-organisation';
 
@@ -9,4 +10,5 @@ export const organisationFeature: Feature = {
     defineRoute(organisationEndpoints.getOrganisation, ({ db }) => getOrganisation(db)),
     defineRoute(organisationEndpoints.updateOrganisation, updateOrganisation),
   ],
+  announcers: { 'organisation.updated': announceSettingChange },
 };

@@ -26,6 +26,7 @@ export function updateOrganisation(
     await recordActivity(transaction, context, {
       kind: 'organisation.updated',
       details: { fields, two_person_threshold_major, vetting_validity_months },
+      shouldAnnounce: true,
     });
     return { ...current, ...changes };
   });

@@ -1,6 +1,6 @@
 import type { Activity, Announcement } from '../../activity/announcer';
 import type { Services } from '../../services';
-import { getActivityFund } from '../notifications/announcers/get-activity-fund';
+import { getActivityFund } from '../funds/get-activity-fund';
 import { selectOutcomes } from './queries';
 
 export async function announceOutcome(

@@ -8,6 +8,7 @@ import { recordActivity } from '../../activity/record-activity';
 import type { Transaction } from '../../db/connect';
 import { createOnce } from '../../db/create-once';
 import { getToday, type CallerContext } from '../../services';
+import { waiveAwaitedRequest } from '../outcome-requests/waive-awaited-request';
 import { getOutcome } from './queries';
 
 type NewOutcome = OutcomeContent & Pick<Outcome, 'id' | 'grant_id' | 'reported_on' | 'source'>;
@@ -46,13 +47,7 @@ export async function recordOutcome(
 
   const outcomeId = await createOnce(context, async (transaction, id) => {
     await insertOutcome(transaction, context, { ...content, id, grant_id, source: 'staff' });
-    // The report reached staff another way, so the request can no longer become overdue.
-    await transaction
-      .updateTable('outcome_requests')
-      .set({ status: 'waived' })
-      .where('grant_id', '=', grant_id)
-      .where('status', '=', 'awaiting')
-      .execute();
+    await waiveAwaitedRequest(transaction, grant_id);
   });
   return getOutcome(context.db, outcomeId);
 }

@@ -14,6 +14,12 @@ import { GRANT_REFERENCE } from '../../db/references';
 import { getFundRole, getToday, type Caller, type CallerContext } from '../../services';
 import { isEligibleOn } from '../nonprofits/queries';
 
+/** Raising the setting never frees a grant that has been approved. Lowering it holds at once. */
+export const TWO_PERSON_THRESHOLD = sql<number>`least(
+  grants.two_person_threshold_major,
+  (SELECT two_person_threshold_major FROM organisation)
+)`;
+
 const HAS_OTHER_PAYER = sql<boolean>`EXISTS (
   SELECT FROM users
   WHERE users.role = 'staff' AND users.status = 'approved' AND users.id <> grants.approved_by
@@ -41,9 +47,7 @@ export function selectPaymentFacts(db: Database, today: Day) {
       'nonprofits.name as nonprofit_name',
       isEligibleOn(today).as('eligible'),
       HAS_OTHER_PAYER.as('has_other_payer'),
-      sql<number>`(SELECT two_person_threshold_major FROM organisation)`.as(
-        'two_person_threshold_major',
-      ),
+      TWO_PERSON_THRESHOLD.as('two_person_threshold_major'),
       sql<string | null>`(
         SELECT run_id FROM payment_run_items WHERE grant_id = grants.id AND status = 'held'
       )`.as('holding_run_id'),

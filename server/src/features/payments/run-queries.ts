@@ -9,6 +9,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/connect';
 import { fetchPage } from '../../db/fetch-page';
 import { getToday, type CallerContext, type Services } from '../../services';
+import { selectUserName } from '../members/queries';
 import { addBlocker, selectPaymentFacts } from './payment-facts';
 
 const RUN_TOTALS = sql<{ held_count: number; paid_count: number; total_minor: Minor }>`(
@@ -23,10 +24,10 @@ const RUN_TOTALS = sql<{ held_count: number; paid_count: number; total_minor: Mi
 function selectRuns(db: Database) {
   return db
     .selectFrom('payment_runs')
-    .innerJoin('users', 'users.id', 'payment_runs.created_by')
+
     .crossJoinLateral(RUN_TOTALS.as('totals'))
     .selectAll(['payment_runs', 'totals'])
-    .select('users.display_name as creator_name');
+    .select(selectUserName('payment_runs.created_by').$notNull().as('creator_name'));
 }
 
 export function selectRunItems(db: Database, runId: string, today: Day) {

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Activity, Announcer, Announcers } from '../../activity/announcer';
 import type { Database } from '../../db/connect';
 import { readFlags } from '../../db/read-flags';
-import { getActivityFund } from '../notifications/announcers/get-activity-fund';
+import { getActivityFund } from '../funds/get-activity-fund';
 
 function getActivityPool(db: Database, activity: Activity) {
   return db

@@ -2,6 +2,7 @@ import { recordActivity } from '../../activity/record-activity';
 import type { Transaction } from '../../db/connect';
 import { lockFund } from '../../ledger/lock-fund';
 import { getNow, type CallerContext, type FundContext } from '../../services';
+import { lockOwnedFund } from '../funds/lock-owned-fund';
 import { findOpenPledge, requirePoolExists } from './pledge-queries';
 
 interface PledgeEnding {
@@ -38,6 +39,12 @@ export async function endPledge(
 
 export async function leavePool(context: FundContext, { id }: { id: string }): Promise<void> {
   await requirePoolExists(context.db, id);
-  const ending: PledgeEnding = { poolId: id, fundId: context.fundId, kind: 'pledge.left' };
-  await context.db.transaction().execute((transaction) => endPledge(transaction, context, ending));
+  await context.db.transaction().execute(async (transaction) => {
+    await lockOwnedFund(transaction, context);
+    await endPledge(transaction, context, {
+      poolId: id,
+      fundId: context.fundId,
+      kind: 'pledge.left',
+    });
+  });
 }

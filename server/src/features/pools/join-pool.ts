@@ -6,7 +6,7 @@ import type { Pledge } from '@philanthropy/core/pools/schemas';
 import { recordActivity } from '../../activity/record-activity';
 import { createOnce } from '../../db/create-once';
 import { getNow, type FundContext } from '../../services';
-import { lockOwnedFund } from '../delegates/lock-owned-fund';
+import { lockOwnedFund } from '../funds/lock-owned-fund';
 import { lockPool } from './lock-pool';
 import { findOpenPledge, selectPledges } from './pledge-queries';
 

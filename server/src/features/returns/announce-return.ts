@@ -1,9 +1,9 @@
 import { formatAmount } from '@philanthropy/core/money/format-amount';
 import { toMinor } from '@philanthropy/core/money/minor';
 import type { Announcer } from '../../activity/announcer';
+import { appendReason } from '../../activity/append-reason';
+import { getActivityFund } from '../funds/get-activity-fund';
 import { getGrant } from '../grants/queries';
-import { appendReason } from '../notifications/announcers/append-reason';
-import { getActivityFund } from '../notifications/announcers/get-activity-fund';
 
 export const announceReturn: Announcer = async ({ db }, activity) => {
   const { name, recipientIds } = await getActivityFund(db, activity);

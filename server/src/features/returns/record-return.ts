@@ -2,12 +2,13 @@ import type { InputOf } from '@philanthropy/core/api/endpoint';
 import { createNotFoundError, enforceRule } from '@philanthropy/core/api/refusal';
 import { checkConflictOfInterest } from '@philanthropy/core/funds/rules';
 import type { GrantReturn, returnEndpoints } from '@philanthropy/core/returns/endpoints';
-import { checkReturn } from '@philanthropy/core/returns/rules';
+import { checkReturn, getReturnableAmount } from '@philanthropy/core/returns/rules';
 import { recordActivity } from '../../activity/record-activity';
 import { createOnce } from '../../db/create-once';
 import { getFundRole, getNow, getToday, type CallerContext } from '../../services';
 import { reopenFundIfClosed } from '../closing/reopen-fund';
 import { lockGrant } from '../grants/transition-grant';
+import { waiveAwaitedRequest } from '../outcome-requests/waive-awaited-request';
 import { selectReturns } from './queries';
 
 export async function recordReturn(
@@ -36,6 +37,8 @@ export async function recordReturn(
       .execute();
     await fund.moveMoney('returnPayment', [{ id, amount_minor }]);
     await reopenFundIfClosed(transaction, context, fund);
+    const isFullyReturned = amount_minor === getReturnableAmount({ ...grant, returns });
+    if (isFullyReturned) await waiveAwaitedRequest(transaction, grantId);
     await recordActivity(transaction, context, {
       kind: 'grant.returned',
       subjectId: grantId,

@@ -5,7 +5,7 @@ import { END_SENTENCES, SKIP_SENTENCES } from '@philanthropy/core/schedules/sent
 import type { NotNull } from 'kysely';
 import type { Activity, Announcer, Announcers } from '../../activity/announcer';
 import type { Database } from '../../db/connect';
-import { getActivityFund } from '../notifications/announcers/get-activity-fund';
+import { getActivityFund } from '../funds/get-activity-fund';
 import { getSchedule } from './queries';
 
 /** Completes "The monthly grant of $500.00 from FUND to NONPROFIT ...". */

@@ -1,14 +1,14 @@
 import type { PersonalData } from '../feature';
 import { selectSchedules } from './queries';
 
-/** A schedule is the fund's record, so it stays. It ends once its author's account is deleted. */
+/** A schedule is its fund's record: only the owner downloads it, and it outlives its author. */
 export const schedulePersonalData: PersonalData = {
   async exportData(db, userId) {
     const scheduled_grants = await selectSchedules(db)
       .clearSelect()
       .select(['nonprofits.name as nonprofit_name', 'amount_minor', 'currency', 'purpose'])
       .select(['recognition', 'dedication', 'frequency', 'starts_on', 'grant_schedules.status'])
-      .where('author_id', '=', userId)
+      .where('funds.owner_id', '=', userId)
       .orderBy('grant_schedules.sequence')
       .execute();
     return { scheduled_grants };

@@ -1,5 +1,6 @@
 import { secondFactorEndpoints } from '@philanthropy/core/second-factor/endpoints';
 import type { Announcer } from '../../activity/announcer';
+import { createAccountAnnouncer } from '../../activity/create-account-announcer';
 import { defineRoute } from '../../http/route';
 import type { Feature } from '../feature';
 import { confirmEnrolment, startEnrolment } from './enrolment';
@@ -8,16 +9,12 @@ import { secondFactorPersonalData } from './personal-data';
 import { verifySecondFactor } from './verify-second-factor';
 
 function createSecurityAnnouncer(title: string, description: string): Announcer {
-  return async (_services, { subject_id }) => [
-    {
-      recipientIds: subject_id ? [subject_id] : [],
-      category: 'account',
-      isSecurityNotice: true,
-      title,
-      body: `${description} If you didn’t ask for this, contact the advisory team at once.`,
-      path: '/settings',
-    },
-  ];
+  return createAccountAnnouncer({
+    title,
+    body: `${description} If you didn’t ask for this, contact the advisory team at once.`,
+    path: '/settings',
+    isSecurityNotice: true,
+  });
 }
 
 export const secondFactorFeature: Feature = {

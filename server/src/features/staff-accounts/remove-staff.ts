@@ -11,7 +11,7 @@ async function isMemberInOwnRight(transaction: Transaction, userId: string): Pro
     .selectFrom('activity')
     .select('id')
     .where('subject_id', '=', userId)
-    .where('kind', '=', 'application.approved')
+    .where('kind', 'in', ['application.approved', 'import.member_added'])
     .executeTakeFirst();
   const ownFund = await transaction
     .selectFrom('funds')
@@ -33,6 +33,7 @@ export function removeStaff(context: CallerContext, { id }: { id: string }): Pro
       kind: 'staff.removed',
       subjectId: id,
       details: { role: user.role },
+      shouldAnnounce: true,
     });
     return transaction
       .updateTable('users')

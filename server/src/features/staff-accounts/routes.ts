@@ -1,12 +1,12 @@
 import type { Page, PageInput } from '@philanthropy/core/api/page';
 import type { User } from '@philanthropy/core/members/schemas';
 import { staffAccountEndpoints } from '@philanthropy/core/staff-accounts/endpoints';
-import type { Announcer } from '../../activity/announcer';
 import { fetchPage } from '../../db/fetch-page';
 import { defineRoute } from '../../http/route';
 import type { Services } from '../../services';
 import type { Feature } from '../feature';
 import { addStaff } from '../members/add-staff';
+import { staffAnnouncers } from './announcers';
 import { removeStaff } from './remove-staff';
 
 function listStaff({ db }: Services, input: PageInput): Promise<Page<User>> {
@@ -14,24 +14,11 @@ function listStaff({ db }: Services, input: PageInput): Promise<Page<User>> {
   return fetchPage(query, input, { direction: 'asc', keys: { sequence: 'integer' } });
 }
 
-const announceNewRole: Announcer = async (_services, { subject_id, details }) => [
-  {
-    recipientIds: subject_id ? [subject_id] : [],
-    category: 'account',
-    title: 'You have access to the staff console',
-    body:
-      details.role === 'auditor'
-        ? 'You are now an auditor: you can read the console and change nothing.'
-        : 'You are now a member of staff.',
-    path: '/staff',
-  },
-];
-
 export const staffAccountsFeature: Feature = {
   routes: [
     defineRoute(staffAccountEndpoints.listStaff, listStaff),
     defineRoute(staffAccountEndpoints.addStaff, addStaff),
     defineRoute(staffAccountEndpoints.removeStaff, removeStaff),
   ],
-  announcers: { 'staff.added': announceNewRole },
+  announcers: staffAnnouncers,
 };

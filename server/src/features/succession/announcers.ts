@@ -1,5 +1,5 @@
 import type { Announcer, Announcers } from '../../activity/announcer';
-import { getActivityFund } from '../notifications/announcers/get-activity-fund';
+import { getActivityFund } from '../funds/get-activity-fund';
 
 // The reason stays in the audit log: it can be about a death or a dispute.
 const announceHandOver: Announcer = async ({ db }, activity) => {

@@ -5,7 +5,7 @@ import type { Succession, successionEndpoints } from '@philanthropy/core/success
 import { recordActivity } from '../../activity/record-activity';
 import type { Transaction } from '../../db/connect';
 import { getNow, type FundContext } from '../../services';
-import { lockOwnedFund } from '../delegates/lock-owned-fund';
+import { lockOwnedFund } from '../funds/lock-owned-fund';
 
 export async function getSuccession({ db, caller, fundId }: FundContext): Promise<Succession> {
   const successor = await db

@@ -65,12 +65,13 @@ export function mergeSuggestions(
     if (suggestions.some((suggestion) => suggestion.has_created_nonprofit)) {
       await deleteUnusedNonprofit(transaction, id);
     }
-    if (target.eligible) await resolveSuggestions(transaction, target_id, true);
     await recordActivity(transaction, context, {
       kind: 'suggestion.merged',
       subjectId: target_id,
       details: { duplicate_id: id },
-      shouldAnnounce: target.eligible,
     });
+    if (target.eligible) {
+      await resolveSuggestions(transaction, context, { nonprofitId: target_id, eligible: true });
+    }
   });
 }

@@ -35,9 +35,6 @@ export const suggestionsFeature: Feature = {
     defineRoute(suggestionEndpoints.listNonprofitSuggestions, listNonprofitSuggestions),
     defineRoute(suggestionEndpoints.mergeSuggestions, mergeSuggestions),
   ],
-  announcers: {
-    'nonprofit.vetted': announceSuggestionResult,
-    'suggestion.merged': announceSuggestionResult,
-  },
+  announcers: { 'suggestion.answered': announceSuggestionResult },
   personalData,
 };

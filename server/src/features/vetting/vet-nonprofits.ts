@@ -40,13 +40,12 @@ export async function recordVetting(
         sanctions_checked,
       })
       .execute();
-    await resolveSuggestions(transaction, id, eligible);
     await recordActivity(transaction, context, {
       kind: 'nonprofit.vetted',
       subjectId: id,
       details: { eligible, sanctions_checked, eligible_until: columns.eligible_until },
-      shouldAnnounce: true,
     });
+    await resolveSuggestions(transaction, context, { nonprofitId: id, eligible });
   }
   await publishThemes(transaction, input.nonprofit_ids);
 }

@@ -40,6 +40,14 @@ interface RowOutcome {
   is_new_member: boolean;
 }
 
+/** With the funds that were handed over, or an earlier file would set them up a second time. */
+const EVER_OWNED_FUND_IDS = sql`
+  SELECT id FROM funds WHERE owner_id = users.id
+  UNION ALL
+  SELECT fund_id FROM activity
+  WHERE kind = 'fund.handed_over' AND details ->> 'previous_owner_id' = users.id::text
+`;
+
 async function classifyRows({ transaction, actor }: ImportRun): Promise<RowOutcome[]> {
   // Setting up a fund takes the same lock, so no owner can open another one meanwhile.
   await sql`
@@ -60,8 +68,8 @@ async function classifyRows({ transaction, actor }: ImportRun): Promise<RowOutco
     LATERAL (
       SELECT bool_or(funds.currency = staged.currency) FILTER (WHERE funds.search_name = staged.search_name)
           AS has_same_currency,
-        bool_or(funds.status IN ('pending', 'active')) AS has_open_fund
-      FROM funds WHERE funds.owner_id = users.id AND funds.status <> 'declined'
+        bool_or(funds.status IN ('pending', 'active') AND funds.owner_id = users.id) AS has_open_fund
+      FROM funds WHERE funds.id IN (${EVER_OWNED_FUND_IDS}) AND funds.status <> 'declined'
     ) owned
     ORDER BY row_number
   `.execute(transaction);

@@ -3,6 +3,7 @@ import { buildVettingColumns } from '../../nonprofits/derived-columns';
 import { getOrganisation } from '../../organisation/queries';
 import type { ImportPlan, ImportRun } from '../importer';
 import { DEFAULT_CAUSE } from './match-nonprofits';
+import { resolveImportedSuggestions } from './resolve-imported-suggestions';
 
 type Vetting = ReturnType<typeof buildVettingColumns>;
 
@@ -135,6 +136,7 @@ export async function planNonprofitWrites(
       await publishImportedThemes(run);
       if (created >= MIN_CREATED_COUNT_TO_ANALYZE)
         await sql`ANALYZE nonprofits`.execute(transaction);
+      await resolveImportedSuggestions(run);
     },
   };
 }

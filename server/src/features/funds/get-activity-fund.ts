@@ -1,10 +1,9 @@
-import type { Activity } from '../../../activity/announcer';
-import type { Database } from '../../../db/connect';
-import { listFundUserIds } from '../../funds/queries';
+import type { Activity } from '../../activity/announcer';
+import type { Database } from '../../db/connect';
+import { listFundUserIds } from './queries';
 
-export interface ActivityFund {
+interface ActivityFund {
   name: string;
-  currency: string;
   owner_id: string;
   /** The owner and the delegates, without whoever acted. */
   recipientIds: string[];
@@ -14,7 +13,7 @@ export interface ActivityFund {
 export async function getActivityFund(db: Database, activity: Activity): Promise<ActivityFund> {
   const { id, ...fund } = await db
     .selectFrom('funds')
-    .select(['id', 'name', 'currency', 'owner_id'])
+    .select(['id', 'name', 'owner_id'])
     .where('id', '=', activity.fund_id)
     .executeTakeFirstOrThrow();
   const userIds = await listFundUserIds(db, id);
