@@ -4,9 +4,11 @@ import fastify, { type FastifyInstance } from 'fastify';
 import { features } from './features/features';
 import { buildOpenApiDocument } from './http/build-openapi-document';
 import { handleError } from './http/handle-error';
+import { createProxyTrust } from './http/proxy-trust';
 import { registerRoute } from './http/register-route';
 import { SECURITY_HEADERS } from './http/security-headers';
 import { serveWebApp } from './http/serve-web-app';
+import { redactError } from './redact-error';
 import type { Services } from './services';
 
 export interface ServerOptions {
@@ -18,6 +20,12 @@ export interface ServerOptions {
 }
 
 const MAX_BODY_BYTES = 1024 * 1024;
+
+// Fastify's own log lines use this too, such as the one for a download that fails halfway.
+function serializeError(error: Error) {
+  const { message, stack = '' } = redactError(error);
+  return { type: error.name, message, stack };
+}
 
 // Many HTTP clients send the JSON content type with every request, also with an empty body.
 function acceptEmptyJsonBody(server: FastifyInstance): void {
@@ -35,12 +43,12 @@ export async function buildServer(
   services: Services,
   options: ServerOptions = {},
 ): Promise<FastifyInstance> {
-  const { webDirectory, extraOrigins = [], trustedProxyCount = 0 } = options;
+  const { webDirectory, extraOrigins = [], trustedProxyCount } = options;
   const server = fastify({
     // Request lines are logged at `info`, and would hold client addresses and search terms.
-    logger: { level: 'warn' },
+    logger: { level: 'warn', serializers: { err: serializeError } },
     bodyLimit: MAX_BODY_BYTES,
-    trustProxy: (_address, hopIndex) => hopIndex < trustedProxyCount,
+    trustProxy: createProxyTrust(trustedProxyCount),
     frameworkErrors: handleError,
   });
   server.decorateRequest('caller', null);
@@ -51,7 +59,7 @@ export async function buildServer(
   await server.register(cors, {
     origin: [new URL(services.config.publicUrl).origin, ...extraOrigins],
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['content-disposition'],
+    exposedHeaders: ['content-disposition', 'retry-after'],
   });
 
   const routes = features.flatMap((feature) => feature.routes);

@@ -12,6 +12,7 @@ import { jobs } from './features/features';
 import { drainServer } from './http/drain-server';
 import { startWorker } from './jobs/worker';
 import { runEntryPoint } from './operator-error';
+import { redactError } from './redact-error';
 import type { Services } from './services';
 import { readProductionSettings } from './settings';
 
@@ -22,8 +23,8 @@ const WEB_DIRECTORY = fileURLToPath(new URL('../../app/dist', import.meta.url));
 
 // graphile-worker does not await the query that records a job's result. By default, a connection
 // lost during that query would end the process. The recovery job unlocks the job later.
-process.on('unhandledRejection', (error) => {
-  console.error('Unhandled rejection:', error instanceof Error ? error.stack : error);
+process.on('unhandledRejection', (reason) => {
+  console.error('Unhandled rejection:', redactError(reason).stack);
 });
 
 await runEntryPoint(async () => {

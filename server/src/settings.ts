@@ -13,7 +13,7 @@ interface Settings {
   PORT: number;
   TIME_ZONE: string;
   STAFF_SECOND_FACTOR: 'required' | 'optional';
-  TRUSTED_PROXY_COUNT: number;
+  TRUSTED_PROXY_COUNT?: number;
   /** Needed only where the Expo project has enhanced push security switched on. */
   EXPO_ACCESS_TOKEN?: string;
 }
@@ -39,7 +39,7 @@ const SETTING_SCHEMAS: Record<keyof Settings, Joi.Schema> = {
   PORT: Joi.number().port().default(3000),
   TIME_ZONE: Joi.string().custom(resolveTimeZone).default('UTC'),
   STAFF_SECOND_FACTOR: Joi.string().valid('required', 'optional').default('required'),
-  TRUSTED_PROXY_COUNT: Joi.number().integer().min(0).default(0),
+  TRUSTED_PROXY_COUNT: Joi.number().integer().min(0),
   EXPO_ACCESS_TOKEN: Joi.string(),
 };
 

@@ -14,10 +14,8 @@ export interface Mailer {
 }
 
 interface SmtpError {
-  code?: string;
   command?: string;
   response?: string;
-  responseCode?: number;
 }
 
 const SMTP_TIMEOUT_MS = 20_000;
@@ -43,13 +41,8 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
         await transport.sendMail({ ...content, to: { name: '', address: to } });
       } catch (error) {
         const recipientStatus = findInvalidRecipientStatus(error as SmtpError);
-        if (recipientStatus) {
-          console.error(`Mail dropped: the recipient was rejected with ${recipientStatus}`);
-          return;
-        }
-        // The original message can quote the recipient, and job errors are stored and logged.
-        const { code, command, responseCode } = error as SmtpError;
-        throw new Error(`SMTP delivery failed: ${JSON.stringify({ code, command, responseCode })}`);
+        if (!recipientStatus) throw error;
+        console.error(`Mail dropped: the recipient was rejected with ${recipientStatus}`);
       }
     },
   };

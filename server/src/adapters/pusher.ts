@@ -52,12 +52,6 @@ function inspectDeliveryError({ details }: ExpoPushErrorReceipt): boolean {
   return false;
 }
 
-// Expo's own message can quote a token, and job errors are stored and logged.
-function throwRedactedError(error: { code?: string; statusCode?: number }): never {
-  const { code, statusCode } = error;
-  throw new Error(`Expo push request failed: ${JSON.stringify({ code, statusCode })}`);
-}
-
 export function createExpoPusher(options: Partial<ExpoClientOptions>): Pusher {
   const expo = new Expo(options);
 
@@ -65,7 +59,7 @@ export function createExpoPusher(options: Partial<ExpoClientOptions>): Pusher {
     async sendPushes(pushes) {
       const result: PushResult = { tickets: [], unregisteredTokens: [] };
       for (const messages of expo.chunkPushNotifications(pushes.map(toExpoMessage))) {
-        const tickets = await expo.sendPushNotificationsAsync(messages).catch(throwRedactedError);
+        const tickets = await expo.sendPushNotificationsAsync(messages);
         for (const [index, ticket] of tickets.entries()) {
           const token = String(messages[index]?.to);
           if (ticket.status === 'ok') result.tickets.push({ id: ticket.id, token });
@@ -78,7 +72,7 @@ export function createExpoPusher(options: Partial<ExpoClientOptions>): Pusher {
     async findUnregisteredTokens(tickets) {
       const failedIds = new Set<string>();
       for (const ids of expo.chunkPushNotificationReceiptIds(tickets.map(({ id }) => id))) {
-        const receipts = await expo.getPushNotificationReceiptsAsync(ids).catch(throwRedactedError);
+        const receipts = await expo.getPushNotificationReceiptsAsync(ids);
         for (const [id, receipt] of Object.entries(receipts)) {
           if (receipt.status === 'error' && inspectDeliveryError(receipt)) failedIds.add(id);
         }

@@ -45,18 +45,22 @@ async function resolveFundId(
   return record.fund_id;
 }
 
-async function isHiddenFromStaff(
+/** False for an unknown fund, and for a grant that its owner has not signed off. */
+async function isVisibleToStaff(
   db: Database,
   { fundOf }: FundAccess,
   { id }: FundInput,
+  fundId: string,
 ): Promise<boolean> {
-  if (fundOf !== 'grant' || !id) return false;
-  const grant = await db
-    .selectFrom('grants')
-    .select('is_hidden_from_staff')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  return grant.is_hidden_from_staff;
+  const query =
+    fundOf === 'grant' && id
+      ? db
+          .selectFrom('grants')
+          .select('id')
+          .where('id', '=', id)
+          .where('is_hidden_from_staff', '=', false)
+      : db.selectFrom('funds').select('id').where('id', '=', fundId);
+  return (await query.executeTakeFirst()) !== undefined;
 }
 
 /** Returns the ID of the fund that the request is about. Someone else's fund is `not_found`. */
@@ -68,7 +72,7 @@ export async function authorizeFund(
 ): Promise<string> {
   const fundId = await resolveFundId(db, caller, access, input);
   const isStaffRead = access.allowsStaff && caller.role !== 'member';
-  if (isStaffRead && !(await isHiddenFromStaff(db, access, input))) return fundId;
+  if (isStaffRead && (await isVisibleToStaff(db, access, input, fundId))) return fundId;
 
   const role = getFundRole(caller, fundId);
   if (role === null) throw createNotFoundError();

@@ -26,6 +26,7 @@ const RULE_REFUSAL_STATUS = 409;
 
 export function sendRefusal(reply: FastifyReply, refusal: Refusal): FastifyReply {
   if ('retry_after_seconds' in refusal) reply.header('retry-after', refusal.retry_after_seconds);
+  reply.header('cache-control', 'no-store');
   return reply.code(REQUEST_REFUSAL_STATUSES[refusal.error] ?? RULE_REFUSAL_STATUS).send(refusal);
 }
 
@@ -49,7 +50,6 @@ export function handleError(
     sendRefusal(reply, refusal);
     return;
   }
-  // A PostgreSQL error carries row values in its other properties, so only these are logged.
-  request.log.error({ route: request.routeOptions.url, code: error.code, stack: error.stack });
+  request.log.error({ route: request.routeOptions.url, err: error }, 'Request failed');
   reply.code(500).send({ error: 'internal_error' });
 }

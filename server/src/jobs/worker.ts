@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { Logger, parseCronItems, run, runOnce, type RunnerOptions } from 'graphile-worker';
 import type { Pool } from 'pg';
+import { redactError } from '../redact-error';
 import type { Services } from '../services';
 import type { Job } from './job';
 
@@ -10,13 +11,22 @@ const errorLogger = new Logger(() => (level: string, message) => {
   if (level === 'error') console.error(message);
 });
 
+/** The queue logs a job's error and stores it in the job's row. */
+async function runJob(job: Job, services: Services, payload: unknown): Promise<void> {
+  try {
+    await job.run(services, payload);
+  } catch (error) {
+    throw redactError(error);
+  }
+}
+
 function buildRunnerOptions(pool: Pool, services: Services, jobs: readonly Job[]): RunnerOptions {
   return {
     pgPool: pool,
     logger: errorLogger,
     noHandleSignals: true,
     taskList: Object.fromEntries(
-      jobs.map((job) => [job.name, (payload: unknown) => job.run(services, payload)]),
+      jobs.map((job) => [job.name, (payload: unknown) => runJob(job, services, payload)]),
     ),
   };
 }

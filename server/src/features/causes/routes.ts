@@ -1,5 +1,6 @@
-import { RefusalError } from '@philanthropy/core/api/refusal';
-import { causeEndpoints, type Cause } from '@philanthropy/core/causes/endpoints';
+import { createFieldRefusal, RefusalError } from '@philanthropy/core/api/refusal';
+import { validateInput } from '@philanthropy/core/api/validate-input';
+import { causeEndpoints, causeSlugSchema, type Cause } from '@philanthropy/core/causes/endpoints';
 import { normalizeForSearch } from '@philanthropy/core/text/normalize-for-search';
 import { recordActivity } from '../../activity/record-activity';
 import { defineRoute } from '../../http/route';
@@ -9,6 +10,10 @@ import { listCauses } from './queries';
 
 function createCause(context: CallerContext, { label }: { label: string }): Promise<Cause> {
   const slug = normalizeForSearch(label).replaceAll(' ', '-');
+  // Normalizing can empty the slug or lengthen it past the limit, and no input could then name it.
+  if (validateInput(causeSlugSchema, slug).fields) {
+    throw new RefusalError(createFieldRefusal('label', 'Use a short name, in letters.'));
+  }
   return context.db.transaction().execute(async (transaction) => {
     await recordActivity(transaction, context, { kind: 'cause.created', details: { cause: slug } });
     return transaction

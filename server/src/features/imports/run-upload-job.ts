@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import type { Import } from '@philanthropy/core/imports/schemas';
 import type { Database } from '../../db/connect';
 import type { Job } from '../../jobs/job';
+import { redactError } from '../../redact-error';
 import { getNow, type Services } from '../../services';
 import { inspectUpload } from './files/inspect-upload';
 import { runImport } from './run-import';
@@ -77,9 +78,8 @@ async function runUpload(services: Services, upload: Upload, state: RunState): P
   });
 }
 
-// A PostgreSQL error carries row values in its other properties.
 function logFailure(error: unknown): void {
-  console.error(error instanceof Error ? error.stack : error);
+  console.error(redactError(error).stack);
 }
 
 export const runUploadJob: Job<RunId> = {

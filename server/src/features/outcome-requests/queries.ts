@@ -1,5 +1,6 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
 import type { Page } from '@philanthropy/core/api/page';
+import { createNotFoundError } from '@philanthropy/core/api/refusal';
 import type { outcomeRequestEndpoints } from '@philanthropy/core/outcome-requests/endpoints';
 import type { OutcomeRequest } from '@philanthropy/core/outcome-requests/schemas';
 import type { Database } from '../../db/connect';
@@ -30,6 +31,12 @@ export async function getOutcomeRequest(
   { db }: Services,
   { id }: { id: string },
 ): Promise<{ request: OutcomeRequest | null }> {
+  await db
+    .selectFrom('grants')
+    .select('id')
+    .where('id', '=', id)
+    .where('is_hidden_from_staff', '=', false)
+    .executeTakeFirstOrThrow(createNotFoundError);
   return { request: (await selectRequestByGrant(db, id).executeTakeFirst()) ?? null };
 }
 

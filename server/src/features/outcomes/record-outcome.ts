@@ -23,6 +23,7 @@ export async function insertOutcome(
     .selectFrom('grants')
     .select(['fund_id', 'status'])
     .where('id', '=', outcome.grant_id)
+    .where('is_hidden_from_staff', '=', false)
     .executeTakeFirstOrThrow(createNotFoundError);
   enforceRule(checkGrantPaid(grant));
 

@@ -3,8 +3,8 @@ import type { NonprofitSummary } from '@philanthropy/core/nonprofits/schemas';
 import type { StaffSuggestion, Suggestion } from '@philanthropy/core/suggestions/schemas';
 import { sql } from 'kysely';
 import { fetchPage, type PageOrder } from '../../db/fetch-page';
-import type { CallerContext, Services } from '../../services';
-import { selectNonprofitSummaries } from '../nonprofits/queries';
+import type { CallerContext } from '../../services';
+import { getNonprofit, selectNonprofitSummaries } from '../nonprofits/queries';
 
 const LATEST_FIRST: PageOrder = { direction: 'desc', keys: { 'suggestions.sequence': 'integer' } };
 
@@ -25,16 +25,17 @@ export function listMySuggestions(
   return fetchPage(selectMySuggestions(context), input, LATEST_FIRST);
 }
 
-export function listNonprofitSuggestions(
-  { db }: Services,
+export async function listNonprofitSuggestions(
+  context: CallerContext,
   { id, ...page }: PageInput & { id: string },
 ): Promise<Page<StaffSuggestion>> {
-  const query = db
+  const nonprofit = await getNonprofit(context, { id });
+  const query = context.db
     .selectFrom('nonprofit_suggestions as suggestions')
     .innerJoin('users', 'users.id', 'suggestions.user_id')
     .selectAll('suggestions')
     .select('users.display_name as member_name')
-    .where('suggestions.nonprofit_id', '=', id);
+    .where('suggestions.nonprofit_id', '=', nonprofit.id);
   return fetchPage(query, page, LATEST_FIRST);
 }
 

@@ -6,7 +6,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { fetchPage } from '../../db/fetch-page';
 import { getToday, type CallerContext, type Services } from '../../services';
 import { selectUserName } from '../members/queries';
-import { selectNonprofits } from '../nonprofits/queries';
+import { getNonprofit, selectNonprofits } from '../nonprofits/queries';
 
 export function isVettingExpiring(services: Services): RawBuilder<boolean> {
   return sql<boolean>`nonprofits.eligible_until <= ${addDays(getToday(services), EXPIRY_WARNING_DAYS)}`;
@@ -23,14 +23,15 @@ export function listExpiringNonprofits(
   });
 }
 
-export function listVettings(
-  { db }: Services,
+export async function listVettings(
+  context: CallerContext,
   input: PageInput & { id: string },
 ): Promise<Page<Vetting>> {
-  const query = db
+  const nonprofit = await getNonprofit(context, input);
+  const query = context.db
     .selectFrom('vettings')
     .selectAll()
     .select(selectUserName('vettings.vetted_by').$notNull().as('vetted_by_name'))
-    .where('nonprofit_id', '=', input.id);
+    .where('nonprofit_id', '=', nonprofit.id);
   return fetchPage(query, input, { direction: 'desc', keys: { sequence: 'integer' } });
 }
