@@ -18,11 +18,17 @@ const ESM_PACKAGES = [
 
 function defineProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJest, babelOptions] = transform['\\.[jt]sx?$'];
+  // Metro implements import() itself. Jest needs it compiled to require.
+  const sourceOptions = { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] };
   return {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/test/support/set-up-device.ts'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: {
+      '/app/src/.+\\.tsx?$': [babelJest, sourceOptions],
+      '\\.mjs$': [babelJest, babelOptions],
+    },
     transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   };

@@ -164,8 +164,10 @@ test("the organisation's settings reach a member's pay-in details and documents"
   await expect(staff.getText('Settings saved.')).toBeVisible();
 
   const member = await openApp(fund.owner, '/fund?id=overview', PHONE);
-  await expect(member.getGroup('How to add money')).toContainText(/account 418822.*F-[0-9A-F]{8}/);
-  await member.pressButton('Yearly receipts');
+  await member.pressButton('Add money');
+  await expect(member.dialog).toContainText(/account 418822.*F-[0-9A-F]{8}/);
+  await member.pressDialogButton('Close');
+  await member.pressButton('Receipts');
   const receipt = await readPdf(await downloadFile(member, /^PDF receipt for/));
   expect(receipt.text).toMatch(/Larkspur Trust.*Receipt for 2024.*USD 1,234\.56/);
   await member.pressDialogButton('Close');

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useController, type RefCallBack } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import type { ApiForm } from './use-api-form';
@@ -42,6 +43,16 @@ export function useField<Value>({
     error: fieldState.error?.message,
     attachInput: field.ref,
   };
+}
+
+// On a phone, the return key is also how a user closes the keyboard to reach the next field.
+const MAX_SHORT_FORM_FIELD_COUNT = Platform.OS === 'web' ? 2 : 1;
+
+/** The handler of Enter in a one-line input. A longer form is submitted only by its button. */
+export function submitShortForm(
+  form: Pick<ApiForm<unknown>, 'mountedFieldNames' | 'submit'>,
+): void {
+  if (form.mountedFieldNames.size <= MAX_SHORT_FORM_FIELD_COUNT) form.submit();
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {

@@ -7,17 +7,20 @@ import {
   parseDecimal,
   type AmountProblem,
 } from '@philanthropy/core/money/parse-amount';
+import { useAtomValue } from 'jotai';
 import { useEffect, useState, type ReactNode } from 'react';
 import { DECIMAL_SEPARATOR } from '@/platform/locale';
-import { formatVisibleAmount } from '@/ui/amount';
+import { areAmountsHiddenAtom, formatVisibleAmount, HIDDEN_AMOUNT } from '@/ui/amount';
 import { TextInput, type TextInputProps } from '@/ui/text-input';
-import { FieldFrame, useField, type FieldProps } from './field';
+import { FieldFrame, submitShortForm, useField, type FieldProps } from './field';
 
 interface ParsedFieldProps<Values, Value> extends FieldProps<Values> {
   parseText: (text: string) => { value: Value } | { problem: string };
   formatValue: (value: Value) => string;
   /** Says how the text was read. */
   describeValue?: (value: Value) => string;
+  /** Shown in place of a prefilled value until the input is focused. */
+  mask?: string;
   inputProps?: Partial<TextInputProps>;
 }
 
@@ -25,6 +28,7 @@ function ParsedField<Values, Value>({
   parseText,
   formatValue,
   describeValue,
+  mask,
   inputProps,
   ...props
 }: ParsedFieldProps<Values, Value>): ReactNode {
@@ -36,6 +40,9 @@ function ParsedField<Values, Value>({
       ? value.unparsedText
       : formatValue(value);
   });
+
+  const [hasBeenFocused, setHasBeenFocused] = useState(false);
+  const isMasked = mask !== undefined && text !== '' && !hasBeenFocused;
 
   function storeText(newText: string): void {
     if (newText.trim() === '') return setValue(null);
@@ -61,13 +68,15 @@ function ParsedField<Values, Value>({
     <FieldFrame
       {...props}
       error={error && parsed && 'problem' in parsed ? parsed.problem : error}
-      aside={parsed && 'value' in parsed ? describeValue?.(parsed.value) : undefined}
+      aside={!isMasked && parsed && 'value' in parsed ? describeValue?.(parsed.value) : undefined}
     >
       <TextInput
         ref={attachInput}
         label={props.label}
-        value={text}
+        value={isMasked ? mask : text}
         onChangeText={changeText}
+        onFocus={() => setHasBeenFocused(true)}
+        onSubmitEditing={() => submitShortForm(props.form)}
         isInvalid={error !== undefined}
         autoComplete="off"
         {...inputProps}
@@ -92,6 +101,8 @@ export function AmountField<Values>({
   currency,
   ...props
 }: FieldProps<Values> & { currency: string }): ReactNode {
+  const areAmountsHidden = useAtomValue(areAmountsHiddenAtom);
+
   function parseText(text: string): { value: Minor } | { problem: string } {
     const parsed = parseAmount(text, currency, DECIMAL_SEPARATOR);
     return parsed.problem
@@ -104,6 +115,7 @@ export function AmountField<Values>({
       parseText={parseText}
       formatValue={(amount) => formatPlainAmount(amount, currency).replace('.', DECIMAL_SEPARATOR)}
       describeValue={(amount) => `Read as ${formatVisibleAmount(amount, currency)}`}
+      mask={areAmountsHidden ? HIDDEN_AMOUNT : undefined}
       inputProps={{ inputMode: 'decimal', placeholder: currency }}
     />
   );

@@ -1,11 +1,12 @@
 import { countCharacters } from '@philanthropy/core/text/count-characters';
 import type { ReactNode } from 'react';
 import { TextInput, type TextInputProps } from '@/ui/text-input';
-import { FieldFrame, useField, type FieldProps } from './field';
+import { FieldFrame, submitShortForm, useField, type FieldProps } from './field';
 
 const INPUT_PROPS_BY_KIND = {
   line: { autoComplete: 'off' },
-  paragraph: { multiline: true },
+  // iOS scrolls a multiline input clear of the keyboard only if it grows instead of scrolling.
+  paragraph: { multiline: true, scrollEnabled: false },
   name: { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'off' },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false, autoComplete: 'email' },
   url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
@@ -44,6 +45,7 @@ export function TextField<Values>({
         value={value}
         onChangeText={changeText}
         isInvalid={error !== undefined}
+        onSubmitEditing={kind === 'paragraph' ? undefined : () => submitShortForm(props.form)}
         {...INPUT_PROPS_BY_KIND[kind]}
         {...inputProps}
       />

@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
 import { OFFLINE_MESSAGE, useIsOnline } from '@/platform/connectivity';
 import { Button, type ButtonProps } from '@/ui/button';
+import { useShouldButtonGrow } from '@/ui/button-row';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
-/** The button of every write. Offline, it is disabled and says why. */
+/** The button of every write. Offline, it is disabled. A plain one leaves the reason to the banner. */
 export function WriteButton(props: ButtonProps): ReactNode {
   const isOnline = useIsOnline();
+  const shouldGrow = useShouldButtonGrow();
   return (
-    <Column gap="xs" style={{ maxWidth: '100%' }}>
+    <Column gap="xs" style={{ maxWidth: '100%', flexGrow: shouldGrow ? 1 : 0 }}>
       <Button {...props} isDisabled={props.isDisabled || !isOnline} />
-      {!isOnline && (
+      {!isOnline && props.variant !== 'plain' && (
         <Text variant="small" tone="caution" isCentered>
           {OFFLINE_MESSAGE}
         </Text>

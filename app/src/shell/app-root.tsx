@@ -40,14 +40,11 @@ export function AppRoot(): ReactNode {
     <QueryClientProvider client={queryClient}>
       <PaletteContext value={palette}>
         <StatusBar style="auto" />
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={{ flex: 1, backgroundColor: palette.canvas }}
-        >
-          <SafeAreaView style={{ flex: 1 }}>
+        <SafeAreaView style={{ flex: 1, backgroundColor: palette.canvas }}>
+          <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
             <Slot />
-          </SafeAreaView>
-        </KeyboardAvoidingView>
+          </KeyboardAvoidingView>
+        </SafeAreaView>
       </PaletteContext>
     </QueryClientProvider>
   );

@@ -25,6 +25,8 @@ export interface Destination {
   shortLabel?: string;
   icon: Glyph;
   flag?: FlagName;
+  /** A screen without a link of its own, which counts as part of this section. */
+  childPath?: string;
 }
 
 /** The sections of the navigation, in order. Other staff tools are listed in the console. */
@@ -34,9 +36,16 @@ export const DESTINATIONS: readonly Destination[] = [
   { group: 'Staff', href: '/staff/funds', label: 'Funds', icon: Wallet },
   { group: 'Staff', href: '/staff/nonprofits', label: 'Nonprofits', icon: BadgeCheck },
   { group: 'Staff', href: '/staff/applications', label: 'Applications', icon: UserCheck },
-  { group: 'Giving', href: '/', label: 'Home', icon: House },
-  { group: 'Giving', href: '/fund', label: 'Fund & history', shortLabel: 'Fund', icon: Landmark },
-  { group: 'Giving', href: '/discover', label: 'Discover', icon: Compass },
+  { group: 'Giving', href: '/', label: 'Home', icon: House, childPath: '/fund-setup' },
+  {
+    group: 'Giving',
+    href: '/fund',
+    label: 'Fund & history',
+    shortLabel: 'Fund',
+    icon: Landmark,
+    childPath: '/schedules',
+  },
+  { group: 'Giving', href: '/discover', label: 'Discover', icon: Compass, childPath: '/recommend' },
   { group: 'Giving', href: '/reports', label: 'Reports', icon: ChartPie },
   { group: 'Giving', href: '/favorites', label: 'Favorites', icon: Star },
   {

@@ -35,7 +35,8 @@ function SwitcherButton({ funds, selectedFund }: { funds: Fund[]; selectedFund: 
   const styles = useStyles();
   const layout = useLayout();
   const pathname = usePathname();
-  const currentGroup = useDestinations().find(({ isCurrent }) => isCurrent)?.group;
+  const currentSection = useDestinations().find(({ isCurrent }) => isCurrent);
+  const currentGroup = currentSection?.group;
   const invitationCount = useInvitations().data?.length ?? 0;
   const [isOpen, setIsOpen] = useState(false);
 
@@ -85,7 +86,10 @@ function SwitcherButton({ funds, selectedFund }: { funds: Fund[]; selectedFund: 
           funds={sortFunds(funds)}
           selectedFundId={selectedFund.id}
           invitationCount={invitationCount}
-          isOnFundScreen={currentGroup === 'Giving' || pathname === '/settings'}
+          isOnFundScreen={
+            (currentGroup === 'Giving' && pathname === currentSection?.href) ||
+            pathname === '/settings'
+          }
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -33,6 +33,8 @@ export function SideNavigation({ layout }: { layout: 'rail' | 'sidebar' }): Reac
       <ScrollView
         contentContainerStyle={!isCompact && styles.sidebarContent}
         showsVerticalScrollIndicator={false}
+        // Touches in the fund switcher's dialog pass through this view.
+        keyboardShouldPersistTaps="handled"
       >
         <Row justify={isCompact ? 'center' : 'flex-start'} style={styles.brand}>
           <Emblem size={40} />

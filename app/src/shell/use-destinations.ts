@@ -39,7 +39,8 @@ export function useDestinations(): VisibleDestination[] {
     return group !== 'Giving' || isMember || hasFund;
   });
   const current = destinations.findLast(
-    ({ href }) => pathname === href || pathname.startsWith(`${href}/`),
+    ({ href, childPath }) =>
+      pathname === href || pathname === childPath || pathname.startsWith(`${href}/`),
   );
   return destinations.map((destination) => ({
     ...destination,

@@ -1,5 +1,6 @@
 import { formatAmount } from '@philanthropy/core/money/format-amount';
 import type { Minor } from '@philanthropy/core/money/minor';
+import { maskAmounts } from '@philanthropy/core/notifications/mask-amounts';
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { DEVICE_LOCALE } from '@/platform/locale';
@@ -23,6 +24,12 @@ const amountFormatterAtom = atom((get) =>
 /** Every amount on screen goes through this, so that one switch hides them all. */
 export function useAmountFormatter(): AmountFormatter {
   return useAtomValue(amountFormatterAtom);
+}
+
+/** For free text that can mention an amount, such as a note or the reason for a correction. */
+export function useAmountMask(): (text: string) => string {
+  const areAmountsHidden = useAtomValue(areAmountsHiddenAtom);
+  return (text) => (areAmountsHidden ? maskAmounts(text, HIDDEN_AMOUNT) : text);
 }
 
 /** For code outside a component. */

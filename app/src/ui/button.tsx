@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { useShouldButtonGrow } from './button-row';
 import { Icon, type Glyph } from './icon';
 import { Text } from './text';
 import { createStyleHook, radius, space, usePalette, type Tone } from './theme';
@@ -18,10 +19,11 @@ const useStyles = createStyleHook((palette) => ({
     alignItems: 'center',
     gap: space.sm,
     maxWidth: '100%',
-    paddingHorizontal: 20,
+    paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: radius.control,
   },
+  growing: { flexGrow: 1, paddingHorizontal: space.md },
   filled: { backgroundColor: palette.accent, outlineOffset: 2 },
   outlined: { borderWidth: 1, borderColor: palette.controlBorder },
   plain: { paddingHorizontal: space.xs },
@@ -53,6 +55,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
+  const shouldGrow = useShouldButtonGrow();
   const tone = TONES[variant];
   return (
     <Touchable
@@ -60,7 +63,12 @@ export function Button({
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
       aria-label={accessibleLabel}
-      style={[styles.base, styles[variant], isDisabled && styles.disabled]}
+      style={[
+        styles.base,
+        shouldGrow && styles.growing,
+        styles[variant],
+        isDisabled && styles.disabled,
+      ]}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={palette[tone]} />

@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { ShouldButtonGrowContext } from './button-row';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { createStyleHook, radius, space } from './theme';
+import { ToastHost } from './toast';
 import { useLayout } from './use-layout';
 
 const useStyles = createStyleHook((palette) => ({
@@ -13,9 +15,10 @@ const useStyles = createStyleHook((palette) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: space.xl,
     backgroundColor: palette.scrim,
   },
-  phoneScrim: { justifyContent: 'flex-end' },
+  phoneScrim: { justifyContent: 'flex-end', paddingHorizontal: 0 },
   sheet: {
     width: '100%',
     maxWidth: 540,
@@ -63,44 +66,47 @@ export function Dialog({
   const isPhone = useLayout() === 'phone';
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-      supportedOrientations={['portrait', 'landscape']}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, isPhone && styles.phoneScrim, { paddingTop: insets.top }]}
+    <ShouldButtonGrowContext value={false}>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        aria-label={title}
+        onRequestClose={onClose}
+        supportedOrientations={['portrait', 'landscape']}
       >
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <View
-          style={[
-            styles.sheet,
-            isWide && styles.wideSheet,
-            Boolean(toolbar) && styles.tallSheet,
-            isPhone && [styles.phoneSheet, { paddingBottom: insets.bottom }],
-          ]}
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.scrim, isPhone && styles.phoneScrim, { paddingTop: insets.top }]}
         >
-          <Row justify="space-between" style={styles.header}>
-            <Text variant="heading" headingLevel={2}>
-              {title}
-            </Text>
-            <IconButton label="Close" icon={X} onPress={onClose} />
-          </Row>
-          {toolbar ? <Column style={styles.toolbar}>{toolbar}</Column> : null}
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
-          {footer ? <Column style={styles.footer}>{footer}</Column> : null}
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <View
+            style={[
+              styles.sheet,
+              isWide && styles.wideSheet,
+              Boolean(toolbar) && styles.tallSheet,
+              isPhone && [styles.phoneSheet, { paddingBottom: insets.bottom }],
+            ]}
+          >
+            <Row justify="space-between" style={styles.header}>
+              <Text variant="heading" headingLevel={2}>
+                {title}
+              </Text>
+              <IconButton label="Close" icon={X} onPress={onClose} />
+            </Row>
+            {toolbar ? <Column style={styles.toolbar}>{toolbar}</Column> : null}
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+            <ToastHost isInDialog />
+            {footer ? <Column style={styles.footer}>{footer}</Column> : null}
+          </View>
+        </KeyboardAvoidingView>
+      </Modal>
+    </ShouldButtonGrowContext>
   );
 }

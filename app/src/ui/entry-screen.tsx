@@ -2,11 +2,13 @@ import { DARK_PALETTE, LIGHT_PALETTE } from '@philanthropy/core/theme/palette';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Emblem } from './emblem';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 import { PaletteContext, space } from './theme';
 import { ToastHost } from './toast';
 import { useLayout } from './use-layout';
+
+const PRODUCT_NAME = 'Philanthropy Membership';
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
@@ -23,7 +25,7 @@ function Cover(): ReactNode {
         <Emblem size={72} />
         <Column>
           <Text variant="eyebrow" tone="brass">
-            Philanthropy Membership
+            {PRODUCT_NAME}
           </Text>
           <Text variant={isWide ? 'display' : 'title'}>
             {'Give with intent.\nSee what changed.'}
@@ -50,7 +52,14 @@ export function EntryScreen({
       {!isPhone && <Cover />}
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
         <Column gap="xl" style={styles.content}>
-          {isPhone && <Emblem size={56} />}
+          {isPhone && (
+            <Row>
+              <Emblem size={56} />
+              <Text variant="eyebrow" tone="brass">
+                {PRODUCT_NAME}
+              </Text>
+            </Row>
+          )}
           <Column gap="sm">
             <Text variant="title" headingLevel={1}>
               {title}

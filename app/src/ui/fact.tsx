@@ -31,6 +31,7 @@ export function Fact({ label, note, children, isTotal, isNumeric }: FactProps): 
     <Row
       wrap
       align="baseline"
+      justify={isNumeric ? 'flex-end' : undefined}
       role="group"
       aria-label={label}
       style={[styles.row, isTotal && styles.total]}

@@ -8,6 +8,7 @@ import { OptionDialog } from './select';
 import { Text } from './text';
 import { createStyleHook, radius, space } from './theme';
 import { Touchable } from './touchable';
+import { useLayout } from './use-layout';
 
 const useStyles = createStyleHook((palette) => ({
   bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
@@ -20,6 +21,7 @@ const useStyles = createStyleHook((palette) => ({
     borderColor: palette.controlBorder,
     columnGap: 2,
   },
+  narrowPill: { paddingRight: 10 },
   activePill: { borderColor: palette.accent, backgroundColor: palette.selected },
 }));
 
@@ -43,16 +45,18 @@ export function FilterSelect<Value extends string | number>({
 }: FilterSelectProps<Value>): ReactNode {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
+  // Beside the rail, four filters fit on one line only without their chevrons.
+  const isNarrow = useLayout() === 'rail';
   const isActive = value !== undefined;
   const valueLabel = options.find((option) => option.value === value)?.label ?? value;
   return (
     <>
       <Touchable aria-label={`${label}: ${valueLabel ?? 'All'}`} onPress={() => setIsOpen(true)}>
-        <Row style={[styles.pill, isActive && styles.activePill]}>
+        <Row style={[styles.pill, isNarrow && styles.narrowPill, isActive && styles.activePill]}>
           <Text variant="caption" tone={isActive ? 'accent' : 'ink'}>
             {valueLabel ?? label}
           </Text>
-          <Icon glyph={ChevronDown} size={14} />
+          {!isNarrow && <Icon glyph={ChevronDown} size={14} />}
         </Row>
       </Touchable>
       {isOpen && (

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
-import { createStyleHook, radius, space, type Space } from './theme';
+import { createStyleHook, LIST_GUTTER, radius, space, type Space } from './theme';
 
 interface FlexProps extends ViewProps {
   gap?: Space;
@@ -17,7 +17,7 @@ const useStyles = createStyleHook((palette) => ({
   gridCell: { flexGrow: 1, flexShrink: 1 },
   divider: { height: 1, backgroundColor: palette.hairline },
   panel: {
-    padding: space.xl,
+    padding: LIST_GUTTER,
     borderWidth: 1,
     borderColor: palette.hairline,
     borderRadius: radius.panel,

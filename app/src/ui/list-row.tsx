@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
 import { CountBadge, StatusChip, type Status } from './status-chip';
@@ -10,6 +10,7 @@ import { Touchable } from './touchable';
 const useStyles = createStyleHook((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   ruledRow: { borderBottomWidth: 1, borderColor: palette.hairline, paddingRight: space.sm },
+  inlineRow: { gap: space.md },
   selected: { backgroundColor: palette.selected },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.lg },
   ruledBody: {
@@ -18,6 +19,15 @@ const useStyles = createStyleHook((palette) => ({
     paddingRight: LIST_GUTTER - space.sm,
   },
 }));
+
+// A figure or a chip moves to its own line before it would squeeze the text below this width.
+const MIN_TEXT_WIDTH = 132 * PixelRatio.getFontScale();
+const MAX_LINE_COUNT = Math.ceil(2 * PixelRatio.getFontScale());
+
+const lineStyles = StyleSheet.create({
+  line: { rowGap: space.xs },
+  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
+});
 
 export interface ListRowProps {
   title: string;
@@ -54,19 +64,24 @@ function RowContent({
       {leading}
       {icon && <Icon glyph={icon} tone="brass" />}
       <Column fill gap="xs">
-        <Row justify="space-between" align="flex-start">
-          <Text variant="strong" numberOfLines={2}>
+        <Row wrap align="flex-start" style={lineStyles.line}>
+          <Text variant="strong" numberOfLines={MAX_LINE_COUNT} style={lineStyles.text}>
             {title}
           </Text>
           {value !== undefined && (
-            <Text variant="strong" isNumeric style={{ flexShrink: 0 }}>
+            <Text variant="strong" isNumeric>
               {value}
             </Text>
           )}
         </Row>
         {Boolean(subtitle || status) && (
-          <Row justify="space-between">
-            <Text variant="small" tone="muted" numberOfLines={2}>
+          <Row wrap style={lineStyles.line}>
+            <Text
+              variant="small"
+              tone="muted"
+              numberOfLines={MAX_LINE_COUNT}
+              style={lineStyles.text}
+            >
               {subtitle}
             </Text>
             {status && <StatusChip {...status} />}
@@ -86,7 +101,11 @@ export function ListRow(props: ListRowProps): ReactNode {
   return (
     <View
       testID="list-row"
-      style={[styles.row, !isInline && styles.ruledRow, isSelected && styles.selected]}
+      style={[
+        styles.row,
+        isInline ? styles.inlineRow : styles.ruledRow,
+        isSelected && styles.selected,
+      ]}
     >
       {onPress ? (
         <Touchable

@@ -15,9 +15,11 @@ const useStyles = createStyleHook((palette) => ({
     paddingHorizontal: space.lg,
     borderWidth: 1,
     borderRadius: radius.control,
-    backgroundColor: palette.surface,
+    borderColor: palette.hairline,
+    backgroundColor: palette.selected,
   },
-  message: { flex: 1, paddingVertical: space.md },
+  body: { rowGap: 0 },
+  message: { flexGrow: 1, flexBasis: 170, paddingVertical: space.md },
 }));
 
 export interface NoticeProps {
@@ -30,17 +32,20 @@ export interface NoticeProps {
 export function Notice({ message, tone = 'muted', action, children }: NoticeProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
+  const isWarning = tone === 'caution' || tone === 'danger';
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.notice, { borderColor: tone === 'muted' ? palette.hairline : palette[tone] }]}
+      style={[styles.notice, isWarning && { borderColor: palette[tone] }]}
     >
       <Icon glyph={GLYPHS[tone]} tone={tone} />
-      <Text variant="small" style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button variant="plain" {...action} />}
+      <Row fill wrap style={styles.body}>
+        <Text variant="small" style={styles.message}>
+          {message}
+        </Text>
+        {action && <Button variant="plain" {...action} />}
+      </Row>
       {children}
     </Row>
   );

@@ -6,17 +6,23 @@ import { Button } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { createStyleHook, LIST_GUTTER, READING_WIDTH, space } from './theme';
-import { useLayout } from './use-layout';
+import { useIsShortWindow, useLayout } from './use-layout';
 
 const GUTTERS = { phone: LIST_GUTTER, rail: space.xl, sidebar: 40 };
 const WIDE_CONTENT_WIDTH = 1080;
+const LONG_NAME_LENGTH = 48;
 
 const useStyles = createStyleHook((palette) => ({
   scrollContent: { flexGrow: 1, alignItems: 'center', paddingTop: space.xl, paddingBottom: 80 },
   content: { width: '100%', flexGrow: 1 },
+  longName: { fontSize: 19, lineHeight: 26 },
+  shortListHeader: { paddingTop: space.xs, paddingBottom: 0, rowGap: 0 },
   titleRow: { minHeight: 48 },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
   backBar: { paddingHorizontal: space.md, borderBottomWidth: 1, borderColor: palette.hairline },
+  // In a short window, the header scrolls rather than leave no room for the list.
+  listHeaderScroll: { flexGrow: 0 },
+  list: { flex: 1, minHeight: '35%' },
   listHeader: { paddingHorizontal: LIST_GUTTER, paddingTop: space.xl, paddingBottom: space.sm },
 }));
 
@@ -55,7 +61,11 @@ function Header({ title, isName, eyebrow, subtitle, actions }: HeaderProps): Rea
             {eyebrow}
           </Text>
         )}
-        <Text variant={isName ? 'name' : 'title'} headingLevel={1}>
+        <Text
+          variant={isName ? 'name' : 'title'}
+          headingLevel={1}
+          style={isName && title.length > LONG_NAME_LENGTH && styles.longName}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && <Text tone="muted">{subtitle}</Text>}
@@ -101,15 +111,23 @@ export function ListScreen({
   ...header
 }: HeaderProps & { toolbar?: ReactNode; children: ReactNode }): ReactNode {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   const { backHref } = header;
   return (
     <Column fill gap="none">
       {backHref && <BackBar onPress={() => goBack(backHref)} />}
-      <Column gap="sm" style={styles.listHeader}>
-        <Header {...header} />
-        {toolbar}
-      </Column>
-      <View style={{ flex: 1 }}>{children}</View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        scrollsToTop={false}
+        style={styles.listHeaderScroll}
+      >
+        <Column gap="sm" style={[styles.listHeader, isShortWindow && styles.shortListHeader]}>
+          <Header {...header} />
+          {toolbar}
+        </Column>
+      </ScrollView>
+      <View style={styles.list}>{children}</View>
     </Column>
   );
 }

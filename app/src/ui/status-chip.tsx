@@ -5,7 +5,7 @@ import { Text } from './text';
 import { radius, space, usePalette, type Tone } from './theme';
 
 const styles = StyleSheet.create({
-  chip: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  chip: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   dot: { width: 6, height: 6, borderRadius: radius.pill },
   badge: {
     minWidth: 20,
@@ -47,7 +47,7 @@ export function CountBadge({ count = 0 }: { count?: number }): ReactNode {
   if (count === 0) return null;
   return (
     <View style={[styles.badge, { backgroundColor: palette.brass }]}>
-      <Text variant="caption" tone="onAccent" isCentered isNumeric>
+      <Text variant="caption" tone="onAccent" isCentered isNumeric maxFontSizeMultiplier={1.4}>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
     </View>

@@ -5,6 +5,7 @@ import {
   View,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
+import { TEXT_INPUT_KEY_PROPS } from '@/platform/keyboard-navigation';
 import { Icon } from './icon';
 import { createStyleHook, fonts, radius, space, TOUCH_TARGET, usePalette } from './theme';
 
@@ -50,6 +51,7 @@ export function TextInput({ label, isInvalid, style, ...props }: TextInputProps)
       aria-label={label}
       aria-invalid={isInvalid}
       placeholderTextColor={palette.muted}
+      {...TEXT_INPUT_KEY_PROPS}
       {...props}
       style={[
         styles.box,

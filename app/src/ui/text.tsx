@@ -23,10 +23,19 @@ const variants = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  base: { flexShrink: 1 },
+  // Without minWidth, a browser lets one long word push its row off the screen.
+  base: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
   numeric: { fontVariant: ['tabular-nums'] },
 });
+
+// Large type grows less with the device's text size, or a long word would break across lines.
+const MAX_FONT_SCALES: Partial<Record<keyof typeof variants, number>> = {
+  display: 1.15,
+  title: 1.3,
+  heading: 1.7,
+  name: 1.6,
+};
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
@@ -50,6 +59,7 @@ export function Text({
   const headingProps = headingLevel && ({ role: 'heading', 'aria-level': headingLevel } as const);
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...headingProps}
       {...props}
       style={[

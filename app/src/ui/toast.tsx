@@ -1,6 +1,6 @@
-import { atom, getDefaultStore, useAtomValue } from 'jotai';
+import { atom, getDefaultStore, useAtom, useAtomValue } from 'jotai';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { IconButton } from './button';
 import { Notice, type NoticeProps } from './notice';
@@ -9,6 +9,8 @@ import { space } from './theme';
 const TOAST_DURATION_MS = 4000;
 
 const toastAtom = atom<NoticeProps | null>(null);
+/** In the order of mounting, so the last belongs to the topmost dialog. */
+const hostIdsAtom = atom<string[]>([]);
 
 export function showToast(toast: NoticeProps): void {
   AccessibilityInfo.announceForAccessibility(toast.message);
@@ -28,12 +30,26 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  dialogHost: { paddingHorizontal: space.xl, paddingBottom: space.lg },
   toast: { width: '100%', maxWidth: 440 },
   transient: { pointerEvents: 'none' },
 });
 
-export function ToastHost(): ReactNode {
+function useIsTopmostHost(): boolean {
+  const hostId = useId();
+  const [hostIds, setHostIds] = useAtom(hostIdsAtom);
+  useEffect(() => {
+    setHostIds((ids) => [...ids, hostId]);
+    return () => setHostIds((ids) => ids.filter((id) => id !== hostId));
+  }, [hostId, setHostIds]);
+  return hostIds.at(-1) === hostId;
+}
+
+/** A modal covers the screen's host, so each dialog has its own, for the toasts shown while it is open. */
+export function ToastHost({ isInDialog }: { isInDialog?: boolean }): ReactNode {
   const toast = useAtomValue(toastAtom);
+  const [earlierToast] = useState(isInDialog ? toast : null);
+  const isTopmost = useIsTopmostHost();
   // A failure, or anything with an action, stays until it is dismissed.
   const isTransient = toast?.tone === 'positive' && !toast.action;
 
@@ -43,10 +59,10 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast, isTransient]);
 
-  if (!toast) return null;
+  if (!toast || toast === earlierToast || !isTopmost) return null;
   return (
-    <View style={styles.host}>
-      <View style={[styles.toast, isTransient && styles.transient]}>
+    <View style={isInDialog ? styles.dialogHost : styles.host}>
+      <View style={[!isInDialog && styles.toast, isTransient && styles.transient]}>
         <Notice {...toast}>
           {!isTransient && <IconButton label="Dismiss" icon={X} onPress={dismissToast} />}
         </Notice>

@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { getControlKeyProps } from '@/platform/keyboard-navigation';
 import { TOUCH_TARGET } from './theme';
 
 const styles = StyleSheet.create({
@@ -22,6 +23,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 export function Touchable({ style, role = 'button', ...props }: TouchableProps): ReactNode {
   return (
     <Pressable
+      {...getControlKeyProps(role)}
       {...props}
       role={role}
       style={({ hovered, pressed }) => [

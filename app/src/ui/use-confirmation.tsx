@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from './button';
+import { ButtonRow } from './button-row';
 import { Dialog } from './dialog';
-import { Row } from './layout';
 import { Text } from './text';
 
 export interface Confirmation {
@@ -35,14 +35,14 @@ export function useConfirmation(): ConfirmationControl {
     confirmationDialog: request && (
       <Dialog title={request.title} onClose={() => answerRequest(false)}>
         <Text>{request.message}</Text>
-        <Row wrap justify="flex-end">
+        <ButtonRow justify="flex-end">
           <Button label="Go back" onPress={() => answerRequest(false)} />
           <Button
             variant="filled"
             label={request.confirmLabel}
             onPress={() => answerRequest(true)}
           />
-        </Row>
+        </ButtonRow>
       </Dialog>
     ),
   };

@@ -9,3 +9,9 @@ export function useLayout(): Layout {
   if (effectiveWidth >= 1100) return 'sidebar';
   return effectiveWidth >= 740 ? 'rail' : 'phone';
 }
+
+/** True for a phone on its side, and for text that is large against the window's height. */
+export function useIsShortWindow(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < 480;
+}

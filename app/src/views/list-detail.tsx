@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFocusRegion } from '@/platform/keyboard-navigation';
 import { BackBar, goBack } from '@/ui/screen';
 import { createStyleHook } from '@/ui/theme';
 import { useLayout } from '@/ui/use-layout';
@@ -55,6 +56,7 @@ export function ListDetail({ children, renderDetail, placeholder }: ListDetailPr
   const isPhone = useLayout() === 'phone';
   const { selectedId, clearSelection } = useSelection();
   const hasSelection = selectedId !== undefined;
+  const focusProps = useFocusRegion(selectedId);
 
   return (
     <View style={styles.panes}>
@@ -64,7 +66,7 @@ export function ListDetail({ children, renderDetail, placeholder }: ListDetailPr
         </View>
       )}
       {(!isPhone || hasSelection) && (
-        <View key={selectedId} testID="detail-pane" style={styles.detail}>
+        <View key={selectedId} testID="detail-pane" {...focusProps} style={styles.detail}>
           {isPhone && <BackBar onPress={clearSelection} />}
           {hasSelection ? renderDetail(selectedId) : placeholder}
         </View>

@@ -1,9 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow, type ListRowProps } from '@/ui/list-row';
 import { ListScreen, type HeaderProps } from '@/ui/screen';
+import { useLayout } from '@/ui/use-layout';
 import { ListDetail, useSelection } from './list-detail';
 import { PagedList, type PagedListProps } from './paged-list';
 
@@ -15,8 +16,8 @@ interface RecordBrowserProps<Item> extends HeaderProps, Omit<PagedListProps<Item
   describeRow: (item: Item) => ListRowProps;
   /** `item` is the selected row where the list holds it. A link or a decision can leave it out. */
   renderDetail: (id: string, item: Item | undefined) => ReactNode;
-  /** A prompt such as "Choose a grant", or a whole pane. */
-  placeholder: ReactNode;
+  /** A prompt such as "Choose a grant", or a whole pane. Without one, a tablet shows the first record. */
+  placeholder?: ReactNode;
   /** Adds a button that opens an editor for a new record in the detail pane. */
   create?: false | { label: string; render: () => ReactNode };
 }
@@ -37,6 +38,8 @@ export function RecordBrowser<Item extends { id: string }>(
     ...screenProps
   } = props;
   const { selectedId, selectRecord } = useSelection();
+  const isPhone = useLayout() === 'phone';
+  const defaultId = isPhone || placeholder ? undefined : list.data?.[0]?.id;
 
   function renderSelection(id: string): ReactNode {
     if (create && id === NEW_RECORD_ID) return create.render();
@@ -46,10 +49,15 @@ export function RecordBrowser<Item extends { id: string }>(
     );
   }
 
+  function renderPlaceholder(): ReactNode {
+    if (defaultId) return <Fragment key={defaultId}>{renderSelection(defaultId)}</Fragment>;
+    return typeof placeholder === 'string' ? <EmptyState title={placeholder} /> : placeholder;
+  }
+
   function renderRow(item: Item): ReactNode {
     return (
       <ListRow
-        isSelected={item.id === selectedId}
+        isSelected={item.id === (selectedId ?? defaultId)}
         onPress={() => selectRecord(item.id)}
         {...describeRow(item)}
       />
@@ -72,12 +80,7 @@ export function RecordBrowser<Item extends { id: string }>(
   );
 
   return (
-    <ListDetail
-      renderDetail={renderSelection}
-      placeholder={
-        typeof placeholder === 'string' ? <EmptyState title={placeholder} /> : placeholder
-      }
-    >
+    <ListDetail renderDetail={renderSelection} placeholder={renderPlaceholder()}>
       <ListScreen {...screenProps} actions={allActions}>
         <PagedList list={list} empty={empty} header={header} renderItem={renderRow} />
       </ListScreen>

@@ -17,6 +17,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US', decimalSeparator: '.' }],
+  useCalendars: () => [{ timeZone: 'UTC' }],
 }));
 jest.mock('expo-crypto', () => ({
   randomUUID: () => require('node:crypto').randomUUID(),

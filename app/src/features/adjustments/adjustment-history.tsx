@@ -5,7 +5,7 @@ import type { Fund } from '@philanthropy/core/funds/schemas';
 import type { ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
 import { formatLocalTimestamp } from '@/platform/locale';
-import { useAmountFormatter } from '@/ui/amount';
+import { useAmountFormatter, useAmountMask } from '@/ui/amount';
 import { joinDetails, ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { useSelection } from '@/views/list-detail';
@@ -25,6 +25,7 @@ function AdjustmentRow({
 }): ReactNode {
   const { kind, party_name, amount_minor, reason, recorded_at } = adjustment;
   const formatAmount = useAmountFormatter();
+  const maskAmounts = useAmountMask();
   const { selectRecord } = useSelection();
   const selectionId = findSelectionId(adjustment);
   return (
@@ -34,7 +35,7 @@ function AdjustmentRow({
       value={amount_minor === null ? undefined : formatAmount(amount_minor, currency)}
       onPress={selectionId ? () => selectRecord(selectionId) : undefined}
     >
-      {reason !== null && <Text variant="small">{reason}</Text>}
+      {reason !== null && <Text variant="small">{maskAmounts(reason)}</Text>}
     </ListRow>
   );
 }

@@ -21,7 +21,7 @@ function AddressStep({ onCodeSent }: { onCodeSent: (email: string) => void }): R
         label="New e-mail address"
         hint="We’ll send a code there, to be sure it’s yours."
         kind="email"
-        inputProps={{ onSubmitEditing: form.submit, enterKeyHint: 'send' }}
+        inputProps={{ enterKeyHint: 'send' }}
       />
     </Form>
   );
@@ -51,7 +51,7 @@ function ConfirmationStep({
         name="code"
         label="Code"
         kind="code"
-        inputProps={{ autoFocus: true, onSubmitEditing: form.submit }}
+        inputProps={{ autoFocus: true }}
       />
     </Form>
   );

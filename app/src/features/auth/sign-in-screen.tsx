@@ -39,7 +39,7 @@ function EmailStep({ onCodeSent }: { onCodeSent: (request: CodeRequest) => void 
           name="email"
           label="E-mail address"
           kind="email"
-          inputProps={{ onSubmitEditing: form.submit, enterKeyHint: 'send' }}
+          inputProps={{ enterKeyHint: 'send' }}
         />
       </Form>
     </EntryScreen>
@@ -69,7 +69,7 @@ function CodeStep({
           name="code"
           label="Code"
           kind="code"
-          inputProps={{ autoFocus: true, onSubmitEditing: form.submit }}
+          inputProps={{ autoFocus: true }}
         />
       </Form>
       <Row wrap justify="space-between">

@@ -4,10 +4,11 @@ import type { ReactNode } from 'react';
 import { useCanReadReceipts } from '@/features/receipts/use-can-read-receipts';
 import { DownloadButton } from '@/forms/download-button';
 import { formatLocalDay } from '@/platform/locale';
-import { useAmountFormatter } from '@/ui/amount';
+import { useAmountFormatter, useAmountMask } from '@/ui/amount';
+import { ButtonRow } from '@/ui/button-row';
 import { Fact } from '@/ui/fact';
 import { Figure } from '@/ui/figure';
-import { Column, Divider, Row } from '@/ui/layout';
+import { Column, Divider } from '@/ui/layout';
 import { joinDetails } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
@@ -20,6 +21,7 @@ interface ContributionFactsProps {
 
 function ReversalNotice({ contribution }: { contribution: Contribution }): ReactNode {
   const { reversed_on, replacement_id, reversal_reason } = contribution;
+  const maskAmounts = useAmountMask();
   if (reversed_on === null) return null;
   const event = replacement_id
     ? 'A corrected entry replaced this one'
@@ -27,7 +29,7 @@ function ReversalNotice({ contribution }: { contribution: Contribution }): React
   return (
     <Notice
       tone="caution"
-      message={`${event}, so it no longer counts. The reason given: ${reversal_reason}`}
+      message={`${event}, so it no longer counts. The reason given: ${maskAmounts(reversal_reason ?? '')}`}
     />
   );
 }
@@ -35,6 +37,7 @@ function ReversalNotice({ contribution }: { contribution: Contribution }): React
 export function ContributionFacts({ contribution, actions }: ContributionFactsProps): ReactNode {
   const { id, amount_minor, currency, note } = contribution;
   const formatAmount = useAmountFormatter();
+  const maskAmounts = useAmountMask();
   const canReadReceipts = useCanReadReceipts(contribution.fund_id);
   const isVoid = contribution.reversed_on !== null;
   return (
@@ -42,13 +45,13 @@ export function ContributionFacts({ contribution, actions }: ContributionFactsPr
       <ReversalNotice contribution={contribution} />
       <Column gap="md">
         <Figure isPrimary label="Amount" value={formatAmount(amount_minor, currency)} />
-        {note !== '' && <Text>{note}</Text>}
+        {note !== '' && <Text>{maskAmounts(note)}</Text>}
         <Divider />
         <Fact label="Donor">{contribution.donor_name}</Fact>
         <Fact label="Received on">{formatLocalDay(contribution.received_on)}</Fact>
         <Fact label="Receipt">{joinDetails(contribution.receipt_number, isVoid && 'Void')}</Fact>
       </Column>
-      <Row wrap>
+      <ButtonRow>
         {canReadReceipts && (
           <DownloadButton
             label="Download receipt"
@@ -57,7 +60,7 @@ export function ContributionFacts({ contribution, actions }: ContributionFactsPr
           />
         )}
         {actions}
-      </Row>
+      </ButtonRow>
     </Column>
   );
 }

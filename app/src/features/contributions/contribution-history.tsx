@@ -2,7 +2,7 @@ import { contributionEndpoints } from '@philanthropy/core/contributions/endpoint
 import { CONTRIBUTION_ID_PREFIX } from '@philanthropy/core/contributions/path';
 import type { ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
-import { useAmountFormatter } from '@/ui/amount';
+import { useAmountFormatter, useAmountMask } from '@/ui/amount';
 import { ListRow } from '@/ui/list-row';
 import { useSelection } from '@/views/list-detail';
 import { PagedList } from '@/views/paged-list';
@@ -16,6 +16,7 @@ export function ContributionHistory({
   year?: number;
 }): ReactNode {
   const formatAmount = useAmountFormatter();
+  const maskAmounts = useAmountMask();
   const { selectedId, selectRecord } = useSelection();
   const contributions = useApiList(contributionEndpoints.listContributions, {
     fund_id: fundId,
@@ -26,7 +27,7 @@ export function ContributionHistory({
       list={contributions}
       renderItem={(contribution) => (
         <ListRow
-          {...describeContributionRow(contribution, formatAmount)}
+          {...describeContributionRow(contribution, formatAmount, maskAmounts)}
           isSelected={CONTRIBUTION_ID_PREFIX + contribution.id === selectedId}
           onPress={() => selectRecord(CONTRIBUTION_ID_PREFIX + contribution.id)}
         />

@@ -13,12 +13,13 @@ export function getContributionStatus({ reversed_on, replacement_id }: Contribut
 export function describeContributionRow(
   contribution: Contribution,
   formatAmount: AmountFormatter,
+  maskAmounts: (text: string) => string,
 ): ListRowProps {
   return {
     title: contribution.donor_name,
     subtitle: joinDetails(
       formatLocalDay(contribution.received_on),
-      contribution.reversal_reason ?? contribution.note,
+      maskAmounts(contribution.reversal_reason ?? contribution.note),
     ),
     value: formatAmount(contribution.amount_minor, contribution.currency),
     status: getContributionStatus(contribution),

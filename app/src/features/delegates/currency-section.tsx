@@ -50,7 +50,7 @@ export function CurrencySection({
           <Figure label="Total balance" value={formatTotal((fund) => fund.balance_minor)} />
           <Figure label="Available" value={formatTotal((fund) => fund.available_minor)} />
           <Figure
-            label="Paid this year"
+            label="Granted this year"
             value={formatTotal((fund) => fund.summary?.paid_this_year_minor)}
           />
         </Grid>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { FundGate } from '@/features/funds/fund-gate';
+import { ButtonRow } from '@/ui/button-row';
 import { DialogButton } from '@/ui/dialog-button';
-import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { InviteForm } from './delegate-forms';
 import { DelegateList } from './delegate-list';
@@ -15,11 +15,11 @@ export function DelegatesPane(): ReactNode {
           subtitle={`Advisors, managers and family who help with ${fund.name}. Only you can change its mission, its settings or its people.`}
         >
           <DelegateList isEditable fundId={fund.id} />
-          <Row>
+          <ButtonRow>
             <DialogButton variant="filled" label="Invite a delegate">
               {(close) => <InviteForm fundId={fund.id} onSuccess={close} />}
             </DialogButton>
-          </Row>
+          </ButtonRow>
         </Screen>
       )}
     </FundGate>

@@ -38,7 +38,6 @@ export function EventsScreen(): ReactNode {
       list={events}
       describeRow={describeEventRow}
       renderDetail={(id) => <EventDetail id={id} />}
-      placeholder="Choose an event"
       empty={{
         icon: CalendarDays,
         title: `No ${timeframe} events`,

@@ -5,7 +5,8 @@ import type { ReactNode } from 'react';
 import { sendRequest } from '@/api/send-request';
 import { useOptimisticWrite } from '@/forms/use-optimistic-write';
 import { WriteButton } from '@/forms/write-button';
-import { Column, Row } from '@/ui/layout';
+import { ButtonRow } from '@/ui/button-row';
+import { Column } from '@/ui/layout';
 import { Notice, type NoticeProps } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { useConfirmation, type Confirmation } from '@/ui/use-confirmation';
@@ -49,7 +50,7 @@ export function RsvpControls({ event }: { event: MemberEvent }): ReactNode {
   return (
     <Column gap="md" role="group" aria-label="Your answer">
       {answer && <Notice {...describeAnswer(answer, event.my_waitlist_position)} />}
-      <Row wrap align="flex-start">
+      <ButtonRow>
         {!hasRequestedSeat && (
           <WriteButton
             variant="filled"
@@ -63,9 +64,9 @@ export function RsvpControls({ event }: { event: MemberEvent }): ReactNode {
         {answer && (
           <WriteButton variant="plain" label="Delete my answer" onPress={() => leaveEvent(null)} />
         )}
-      </Row>
+      </ButtonRow>
       <Text variant="small" tone="muted">
-        Only our team sees your answer.
+        Only the advisory team sees your answer.
       </Text>
       {confirmationDialog}
     </Column>

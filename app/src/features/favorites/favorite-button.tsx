@@ -4,6 +4,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { sendRequest } from '@/api/send-request';
 import { useOptimisticWrite } from '@/forms/use-optimistic-write';
+import { useIsOnline } from '@/platform/connectivity';
 import { IconButton } from '@/ui/button';
 
 export function FavoriteButton({
@@ -19,12 +20,14 @@ export function FavoriteButton({
         nonprofit_id: id,
       }),
   );
+  const isOnline = useIsOnline();
   return (
     <IconButton
       icon={Star}
       tone={isFavorite ? 'brass' : 'muted'}
       isFilled={isFavorite}
       label={isFavorite ? `Remove ${name} from favorites` : `Add ${name} to favorites`}
+      isDisabled={!isOnline}
       onPress={() => setIsFavorite(!isFavorite)}
     />
   );

@@ -42,7 +42,6 @@ export function SavedNonprofitBrowser<Item extends NonprofitSummary>({
         ),
       })}
       renderDetail={(id) => <NonprofitDetail id={id} />}
-      placeholder="Choose a nonprofit"
       empty={{
         ...empty,
         children: <Button label="Discover nonprofits" onPress={() => router.push('/discover')} />,

@@ -1,29 +1,44 @@
 import type { Fund } from '@philanthropy/core/funds/schemas';
-import FileText from 'lucide-react-native/icons/file-text';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { AnnualReceipts } from '@/features/receipts/annual-receipts';
 import { useCanReadReceipts } from '@/features/receipts/use-can-read-receipts';
 import { StatementPicker } from '@/features/statements/statement-picker';
+import { ButtonRow } from '@/ui/button-row';
 import { DialogButton } from '@/ui/dialog-button';
-import { Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 
-export function DocumentsSection({ fund }: { fund: Fund }): ReactNode {
+function hasBooks(fund: Fund): boolean {
+  return fund.status === 'active' || fund.status === 'closed';
+}
+
+/** `children` are buttons that lead the row. Draws nothing for a fund that never opened. */
+export function DocumentButtons({
+  fund,
+  children,
+}: {
+  fund: Fund;
+  children?: ReactNode;
+}): ReactNode {
   const canReadReceipts = useCanReadReceipts(fund.id);
-  if (fund.status === 'pending' || fund.status === 'declined') return null;
+  if (!hasBooks(fund)) return null;
+  return (
+    <ButtonRow>
+      {children}
+      <DialogButton label="Statement">{() => <StatementPicker fundId={fund.id} />}</DialogButton>
+      {canReadReceipts && (
+        <DialogButton label="Receipts" title="Yearly receipts">
+          {() => <AnnualReceipts fund={fund} />}
+        </DialogButton>
+      )}
+    </ButtonRow>
+  );
+}
+
+export function DocumentsSection({ fund }: { fund: Fund }): ReactNode {
+  if (!hasBooks(fund)) return null;
   return (
     <Section title="Documents">
-      <Row wrap>
-        <DialogButton icon={FileText} label="Statement">
-          {() => <StatementPicker fundId={fund.id} />}
-        </DialogButton>
-        {canReadReceipts && (
-          <DialogButton icon={ReceiptText} label="Yearly receipts">
-            {() => <AnnualReceipts fund={fund} />}
-          </DialogButton>
-        )}
-      </Row>
+      <DocumentButtons fund={fund} />
     </Section>
   );
 }

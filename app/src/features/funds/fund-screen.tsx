@@ -1,6 +1,6 @@
 import { CONTRIBUTION_ID_PREFIX } from '@philanthropy/core/contributions/path';
 import type { Fund } from '@philanthropy/core/funds/schemas';
-import { useAtomValue } from 'jotai';
+import { useAtom } from 'jotai';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { AdjustmentHistory } from '@/features/adjustments/adjustment-history';
@@ -42,7 +42,7 @@ function BalanceSummary({ fund }: { fund: Fund }): ReactNode {
 }
 
 function FundHistory({ fund }: { fund: Fund }): ReactNode {
-  const { tab, ...filters } = useAtomValue(historyFiltersAtom);
+  const [{ tab, ...filters }, setFilters] = useAtom(historyFiltersAtom);
   const overview = <FundOverview fund={fund} />;
 
   function renderDetail(id: string): ReactNode {
@@ -64,7 +64,9 @@ function FundHistory({ fund }: { fund: Fund }): ReactNode {
           </>
         }
       >
-        {tab === 'grants' && <GrantHistory fund={fund} filters={filters} />}
+        {tab === 'grants' && (
+          <GrantHistory fund={fund} filters={filters} onClearFilters={() => setFilters({ tab })} />
+        )}
         {tab === 'contributions' && <ContributionHistory fundId={fund.id} year={filters.year} />}
         {tab === 'adjustments' && <AdjustmentHistory fund={fund} />}
       </ListScreen>

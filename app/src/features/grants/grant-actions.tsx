@@ -8,7 +8,7 @@ import { canRecommend, useSelectedFund } from '@/features/funds/selected-fund';
 import { GrantLetterButton } from '@/features/grant-letters/grant-letter-button';
 import { ActionButton } from '@/forms/action-button';
 import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
+import { ButtonRow } from '@/ui/button-row';
 import { useGrantActor } from './use-grant-actor';
 
 const CANCEL_CONFIRMATION = {
@@ -53,7 +53,7 @@ function CancelButton({ grant }: { grant: Grant }): ReactNode {
 export function GrantActions({ grant }: { grant: GrantDetail }): ReactNode {
   const scheduleId = grant.origin?.schedule_id;
   return (
-    <Row wrap>
+    <ButtonRow>
       <GiveAgainButton grant={grant} />
       {grant.status === 'paid' && <GrantLetterButton grantId={grant.id} />}
       <Button
@@ -64,6 +64,6 @@ export function GrantActions({ grant }: { grant: GrantDetail }): ReactNode {
         <Button label="View schedule" onPress={() => router.push(`/schedules?id=${scheduleId}`)} />
       ) : null}
       <CancelButton grant={grant} />
-    </Row>
+    </ButtonRow>
   );
 }

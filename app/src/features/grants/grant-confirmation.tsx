@@ -4,9 +4,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAmountFormatter } from '@/ui/amount';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Fact } from '@/ui/fact';
-import { Panel, Row } from '@/ui/layout';
+import { Panel } from '@/ui/layout';
 import { goBack, Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
 import { GrantTerms } from './grant-terms';
 
 const SUBMITTED_HEADER = {
@@ -27,20 +29,20 @@ export function GrantConfirmation({ grant, fund }: { grant: Grant; fund: Fund })
       {...(grant.status === 'awaiting_owner' ? SIGN_OFF_HEADER : SUBMITTED_HEADER)}
     >
       <Panel gap="md">
+        <Text variant="strong">{grant.nonprofit_name}</Text>
         <GrantTerms grant={grant} />
-        <Fact label="To">{grant.nonprofit_name}</Fact>
         <Fact isNumeric isTotal label="Still available">
           {formatAmount(fund.available_minor, fund.currency)}
         </Fact>
       </Panel>
-      <Row wrap>
+      <ButtonRow>
         <Button
           variant="filled"
           label="Follow this grant"
           onPress={() => router.replace(`/fund?id=${grant.id}`)}
         />
         <Button label="Done" onPress={() => goBack('/discover')} />
-      </Row>
+      </ButtonRow>
     </Screen>
   );
 }

@@ -11,7 +11,6 @@ import { useSelection } from '@/views/list-detail';
 import { PagedList } from '@/views/paged-list';
 import { describeGrantRow } from './labels';
 
-const NO_MATCH = { title: 'No grants match', message: 'Try another year, status or cause.' };
 const NO_GRANTS = {
   title: 'No grants yet',
   message: 'Every grant appears here, from recommendation to payment.',
@@ -21,12 +20,18 @@ const NO_GRANTS = {
 interface GrantHistoryProps {
   fund: Fund;
   filters: Pick<InputOf<typeof grantEndpoints.listGrants>, 'year' | 'status' | 'cause'>;
+  onClearFilters: () => void;
 }
 
-export function GrantHistory({ fund, filters }: GrantHistoryProps): ReactNode {
+export function GrantHistory({ fund, filters, onClearFilters }: GrantHistoryProps): ReactNode {
   const formatAmount = useAmountFormatter();
   const { selectedId, selectRecord } = useSelection();
   const grants = useApiList(grantEndpoints.listGrants, { fund_id: fund.id, ...filters });
+  const noMatch = {
+    title: 'No grants match',
+    message: 'Try another year, status or cause.',
+    children: <Button label="Clear filters" onPress={onClearFilters} />,
+  };
   return (
     <PagedList
       list={grants}
@@ -37,7 +42,7 @@ export function GrantHistory({ fund, filters }: GrantHistoryProps): ReactNode {
           onPress={() => selectRecord(grant.id)}
         />
       )}
-      empty={Object.values(filters).some(Boolean) ? NO_MATCH : NO_GRANTS}
+      empty={Object.values(filters).some(Boolean) ? noMatch : NO_GRANTS}
     />
   );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useCauses } from '@/features/causes/use-causes';
 import { ReturnFacts } from '@/features/returns/return-facts';
 import { formatLocalDay } from '@/platform/locale';
-import { useAmountFormatter } from '@/ui/amount';
+import { useAmountFormatter, useAmountMask } from '@/ui/amount';
 import { Fact } from '@/ui/fact';
 import { Figure } from '@/ui/figure';
 import { Column, Divider } from '@/ui/layout';
@@ -20,11 +20,12 @@ export function CommonTerms({
   children: ReactNode;
 }): ReactNode {
   const formatAmount = useAmountFormatter();
+  const maskAmounts = useAmountMask();
   const { getCauseLabel } = useCauses();
   return (
     <Column gap="md">
       <Figure isPrimary label="Amount" value={formatAmount(terms.amount_minor, terms.currency)} />
-      {terms.purpose !== '' && <Text>{terms.purpose}</Text>}
+      {terms.purpose !== '' && <Text>{maskAmounts(terms.purpose)}</Text>}
       <Divider />
       <Fact label="Use">{RESTRICTION_LABELS[terms.restriction]}</Fact>
       <Fact label="Cause">{getCauseLabel(terms.cause)}</Fact>
@@ -44,11 +45,6 @@ export function GrantTerms({ grant }: { grant: Grant & { origin?: GrantOrigin } 
       <Fact label="Campaign">{origin?.campaign_title}</Fact>
       <Fact label="Paid on">{grant.paid_on && formatLocalDay(grant.paid_on)}</Fact>
       <ReturnFacts grant={grant} />
-      {origin?.affirmation ? (
-        <Text variant="small" tone="muted">
-          {`${origin.recommender_name} affirmed: “${origin.affirmation}”`}
-        </Text>
-      ) : null}
     </CommonTerms>
   );
 }

@@ -2,7 +2,7 @@ import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
 import type { Grant } from '@philanthropy/core/grants/schemas';
 import type { ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
-import { useAmountFormatter } from '@/ui/amount';
+import { useAmountFormatter, useAmountMask } from '@/ui/amount';
 import { Section } from '@/ui/section';
 import { InlineList } from '@/views/inline-list';
 import { describeGrantRow } from './labels';
@@ -22,6 +22,7 @@ export function GrantsSection({
   onOpen,
 }: GrantsSectionProps): ReactNode {
   const formatAmount = useAmountFormatter();
+  const maskAmounts = useAmountMask();
   const grants = useApiList(grantEndpoints.listGrants, {
     fund_id: fundId,
     nonprofit_id: nonprofitId,
@@ -34,7 +35,7 @@ export function GrantsSection({
         emptyMessage="None yet."
         describeRow={(grant) => ({
           ...describeGrantRow(grant, formatAmount),
-          ...(nonprofitId && grant.purpose ? { title: grant.purpose } : {}),
+          ...(nonprofitId && grant.purpose ? { title: maskAmounts(grant.purpose) } : {}),
           onPress: onOpen && (() => onOpen(grant)),
         })}
       />

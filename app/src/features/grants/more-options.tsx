@@ -1,11 +1,14 @@
 import type { Fund } from '@philanthropy/core/funds/schemas';
+import { MAX_DEDICATION_LENGTH } from '@philanthropy/core/grants/schemas';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
+import { useCauses } from '@/features/causes/use-causes';
 import { useFlags } from '@/features/flags/use-flags';
 import { FREQUENCY_LABELS } from '@/features/schedules/labels';
-import { SelectField } from '@/forms/choice-fields';
+import { RadioField, SelectField } from '@/forms/choice-fields';
 import { DateField } from '@/forms/date-field';
+import { TextField } from '@/forms/text-field';
 import { useFormValue, type ApiForm } from '@/forms/use-api-form';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
@@ -16,7 +19,7 @@ import { createStyleHook, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { RECOGNITION_LABELS } from './labels';
 import { PoolAndCampaignFields } from './pool-and-campaign-fields';
-import { RecognitionFields } from './recognition-fields';
+import { buildRecognitionOptions } from './recognition-options';
 import type { RecommendValues, Timing } from './use-recommend-form';
 
 const TIMING_LABELS: Record<Timing, string> = { now: 'Once, now', ...FREQUENCY_LABELS };
@@ -27,20 +30,26 @@ const useStyles = createStyleHook((palette) => ({
   fields: { paddingTop: space.md, paddingBottom: space.xl },
 }));
 
-/** Recognition, timing and pool. Collapsed, it still states each choice. */
-export function MoreOptions({
-  form,
-  fund,
-}: {
+interface MoreOptionsProps {
   form: ApiForm<RecommendValues>;
   fund: Fund;
-}): ReactNode {
+  /** The slugs of the nonprofit's causes. */
+  causes: readonly string[];
+  /** Shown below the fields. */
+  children: ReactNode;
+}
+
+/** Timing, cause, pool and recognition. Collapsed, it still states each choice. */
+export function MoreOptions({ form, fund, causes, children }: MoreOptionsProps): ReactNode {
   const styles = useStyles();
   const recognition = useFormValue(form, 'recognition') ?? fund.default_recognition;
   const timing = useFormValue(form, 'timing') ?? 'now';
   const dedication = useFormValue(form, 'dedication');
   const poolId = useFormValue(form, 'pool_id');
   const campaignId = useFormValue(form, 'campaign_id');
+  const cause = useFormValue(form, 'cause');
+  const { getCauseLabel } = useCauses();
+  const causeOptions = causes.map((slug) => ({ value: slug, label: getCauseLabel(slug) }));
   const canUsePools = useFlags().pools && timing === 'now';
   // A draft or an earlier grant may disclose more than the fund's default, which must not go unseen.
   const [isExpanded, setIsExpanded] = useState(
@@ -52,6 +61,7 @@ export function MoreOptions({
     RECOGNITION_LABELS[recognition],
     dedication && 'With a dedication',
     TIMING_LABELS[timing],
+    causes.length > 1 && cause && getCauseLabel(cause),
     canUsePools && poolSummary,
   );
 
@@ -90,8 +100,31 @@ export function MoreOptions({
               hint="Nothing is held in advance. If the fund is short on the day, the grant is skipped and we tell you."
             />
           )}
+          {causes.length > 1 && (
+            <SelectField
+              form={form}
+              name="cause"
+              label="Cause"
+              options={causeOptions}
+              hint="Your reports count the grant under this cause."
+            />
+          )}
           {canUsePools && <PoolAndCampaignFields form={form} fund={fund} />}
-          <RecognitionFields form={form} fund={fund} />
+          <RadioField
+            form={form}
+            name="recognition"
+            label="Recognition"
+            options={buildRecognitionOptions(fund)}
+          />
+          <TextField
+            isOptional
+            form={form}
+            name="dedication"
+            label="Dedication"
+            maxLength={MAX_DEDICATION_LENGTH}
+            hint="Such as “In memory of my first coach”. It’s shown even on an anonymous grant."
+          />
+          {children}
         </Column>
       )}
     </Column>

@@ -69,7 +69,7 @@ export function PoolAndCampaignFields({
           tone="caution"
           message="Campaigns and pools didn’t load."
           action={{
-            label: 'Try again',
+            label: 'Retry',
             onPress: () => failedQueries.forEach((query) => void query.refetch()),
           }}
         />

@@ -5,24 +5,28 @@ import { MAX_PURPOSE_LENGTH } from '@philanthropy/core/grants/schemas';
 import { poolEndpoints } from '@philanthropy/core/pools/endpoints';
 import type { ReactNode } from 'react';
 import { useAllItems } from '@/api/queries';
-import { useCauses } from '@/features/causes/use-causes';
 import { useFlags } from '@/features/flags/use-flags';
-import { RadioField, SelectField } from '@/forms/choice-fields';
+import { RadioField } from '@/forms/choice-fields';
 import { Form } from '@/forms/form';
 import { AmountField } from '@/forms/parsed-field';
 import { TextField } from '@/forms/text-field';
 import { useFormValue, type ApiForm } from '@/forms/use-api-form';
 import { useCurrentUser } from '@/session/current-user';
+import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
+import { useLayout } from '@/ui/use-layout';
 import { RESTRICTION_LABELS } from './labels';
 import { MoreOptions } from './more-options';
+import { RecipientPreview } from './recipient-preview';
 import { RecommendLimitPanel } from './recommend-limit-panel';
 import {
   useRecommendForm,
   type RecommendFormProps,
   type RecommendValues,
 } from './use-recommend-form';
+
+const SUMMARY_COLUMN_WIDTH = '45%';
 
 const RESTRICTION_OPTIONS = [
   {
@@ -70,7 +74,6 @@ function SubmissionNotes({
 
 export function RecommendForm(props: RecommendFormProps): ReactNode {
   const { fund, nonprofit } = props;
-  const { getCauseLabel } = useCauses();
   const hasUsablePledge = useFlags().pools && fund.pledged_minor > 0;
   const pledgesQuery = useAllItems(
     poolEndpoints.listFundPledges,
@@ -81,19 +84,21 @@ export function RecommendForm(props: RecommendFormProps): ReactNode {
 
   const form = useRecommendForm(props, pledges);
   const isScheduled = useFormValue(form, 'timing') !== 'now';
-  const causeOptions = nonprofit.causes.map((cause) => ({
-    value: cause,
-    label: getCauseLabel(cause),
-  }));
+  const hasTwoColumns = useLayout() === 'sidebar';
 
-  return (
-    <Form form={form} submitLabel={isScheduled ? 'Schedule grant' : 'Submit recommendation'}>
-      <RecommendLimitPanel
-        form={form}
-        fund={fund}
-        nonprofitName={nonprofit.name}
-        pledges={isScheduled ? [] : pledges}
-      />
+  const submitLabel = isScheduled ? 'Schedule grant' : 'Submit recommendation';
+  const limitPanel = (
+    <RecommendLimitPanel
+      form={form}
+      fund={fund}
+      nonprofitName={nonprofit.name}
+      pledges={isScheduled ? [] : pledges}
+    />
+  );
+  const preview = <RecipientPreview form={form} fund={fund} />;
+  const notes = <SubmissionNotes form={form} fund={fund} />;
+  const fields = (
+    <>
       <AmountField form={form} name="amount_minor" label="Amount" currency={fund.currency} />
       <TextField
         form={form}
@@ -109,17 +114,35 @@ export function RecommendForm(props: RecommendFormProps): ReactNode {
         label="How they can use it"
         options={RESTRICTION_OPTIONS}
       />
-      {causeOptions.length > 1 && (
-        <SelectField
-          form={form}
-          name="cause"
-          label="Cause"
-          options={causeOptions}
-          hint="Your reports count the grant under this cause."
-        />
-      )}
-      <MoreOptions form={form} fund={fund} />
-      <SubmissionNotes form={form} fund={fund} />
-    </Form>
+      <MoreOptions form={form} fund={fund} causes={nonprofit.causes}>
+        {!hasTwoColumns && preview}
+      </MoreOptions>
+    </>
+  );
+
+  if (!hasTwoColumns) {
+    return (
+      <Form form={form} submitLabel={submitLabel}>
+        {limitPanel}
+        {fields}
+        {notes}
+      </Form>
+    );
+  }
+
+  // The preview sits at the foot of its column, so it stays beside the options that change it.
+  return (
+    <Row gap="xxxl" align="stretch">
+      <Column fill gap="xl">
+        {fields}
+      </Column>
+      <Column justify="space-between" style={{ width: SUMMARY_COLUMN_WIDTH }}>
+        {limitPanel}
+        <Form form={form} submitLabel={submitLabel}>
+          {preview}
+          {notes}
+        </Form>
+      </Column>
+    </Row>
   );
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useFormValue, type ApiForm } from '@/forms/use-api-form';
 import { useAmountFormatter } from '@/ui/amount';
 import { Fact } from '@/ui/fact';
-import { Panel } from '@/ui/layout';
+import { Column, Panel } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import type { RecommendValues } from './use-recommend-form';
 
@@ -26,14 +26,21 @@ export function RecommendLimitPanel({
   const formatAmount = useAmountFormatter();
   const poolId = useFormValue(form, 'pool_id');
   const pledge = pledges.find(({ pool_id }) => pool_id === poolId);
+  const amount = useFormValue(form, 'amount_minor');
+  const needsPledge =
+    pledges.length > 0 && typeof amount === 'number' && amount > fund.available_minor;
   return (
     <Panel gap="md">
-      <Fact label="To">{nonprofitName}</Fact>
-      <Fact label="From">{fund.name}</Fact>
+      <Column gap="none">
+        <Text variant="strong">{nonprofitName}</Text>
+        <Text variant="small" tone="muted">
+          From {fund.name}
+        </Text>
+      </Column>
       <Fact isNumeric isTotal label="Available to recommend">
         {formatAmount(getGrantLimit(fund, pledge?.unfulfilled_minor), fund.currency)}
       </Fact>
-      {pledges.length > 0 && (
+      {(pledge || needsPledge) && (
         <Text variant="small" tone="muted">
           {pledge
             ? `That includes the ${formatAmount(pledge.unfulfilled_minor, fund.currency)} left of the pledge to ${pledge.pool_name}.`

@@ -40,7 +40,7 @@ export function RecommendScreen(): ReactNode {
         if (result && 'frequency' in result) return <ScheduleConfirmation schedule={result} />;
         if (result) return <GrantConfirmation grant={result} fund={fund} />;
         return (
-          <Screen title={TITLE} backHref="/discover">
+          <Screen isWide title={TITLE} backHref="/discover">
             <QueryView query={nonprofitQuery}>
               {(nonprofit) => {
                 const formProps = { fund, nonprofit, onSuccess: setResult };

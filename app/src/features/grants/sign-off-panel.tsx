@@ -5,7 +5,8 @@ import type { GrantDetail } from '@philanthropy/core/grants/schemas';
 import type { ReactNode } from 'react';
 import { ActionButton } from '@/forms/action-button';
 import { ReasonButton } from '@/forms/reason-button';
-import { Panel, Row } from '@/ui/layout';
+import { ButtonRow } from '@/ui/button-row';
+import { Panel } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useGrantActor } from './use-grant-actor';
 
@@ -18,7 +19,7 @@ export function SignOffPanel({ grant }: { grant: GrantDetail }): ReactNode {
   return (
     <Panel>
       <Text>{`${recommenderName} recommended this. The amount is held, and the advisory team won’t see the grant until you agree.`}</Text>
-      <Row wrap>
+      <ButtonRow>
         <ActionButton
           variant="filled"
           label="Sign off"
@@ -36,7 +37,7 @@ export function SignOffPanel({ grant }: { grant: GrantDetail }): ReactNode {
           reasonField="reason"
           successMessage="Grant turned down."
         />
-      </Row>
+      </ButtonRow>
     </Panel>
   );
 }

@@ -26,6 +26,7 @@ export function SignOffSection({ fund }: { fund: Fund }): ReactNode {
         emptyMessage="Nothing is waiting."
         describeRow={(grant) => ({
           ...describeGrantRow(grant, formatAmount),
+          status: { label: 'Needs your answer', tone: 'caution' },
           onPress: () => router.push(`/fund?id=${grant.id}`),
         })}
       />

@@ -2,10 +2,12 @@ import { isFundOpen } from '@philanthropy/core/funds/rules';
 import type { Fund } from '@philanthropy/core/funds/schemas';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { PayInSection } from '@/features/contributions/pay-in-section';
+import { PAY_IN_TITLE, PayInDetails } from '@/features/contributions/pay-in-details';
 import { FUND_STATUS_CHIPS } from '@/features/funds/labels';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Panel, Row } from '@/ui/layout';
+import { Section } from '@/ui/section';
 import { StatusChip } from '@/ui/status-chip';
 import { Text } from '@/ui/text';
 import { Timeline } from '@/ui/timeline';
@@ -23,7 +25,8 @@ export function SetupStatus({ fund }: { fund: Fund }): ReactNode {
     { title: 'Fund set up', isDone: true },
     {
       title: 'Review by the advisory team',
-      subtitle: 'We tell you as soon as the fund is open.',
+      subtitle:
+        fund.status === 'pending' ? 'We’ll tell you as soon as the fund is open.' : undefined,
       isDone: fund.status === 'active',
     },
     {
@@ -42,8 +45,12 @@ export function SetupStatus({ fund }: { fund: Fund }): ReactNode {
       </Row>
       {fund.status_reason !== null && <Text>{fund.status_reason}</Text>}
       {isFundOpen(fund) && <Timeline steps={steps} />}
-      <PayInSection fund={fund} />
-      <Row wrap>
+      {fund.status === 'active' && (
+        <Section title={PAY_IN_TITLE}>
+          <PayInDetails fund={fund} />
+        </Section>
+      )}
+      <ButtonRow>
         {!isFundOpen(fund) && fund.my_role === 'owner' && (
           <Button
             variant="filled"
@@ -52,7 +59,7 @@ export function SetupStatus({ fund }: { fund: Fund }): ReactNode {
           />
         )}
         <Button label="Discover nonprofits" onPress={() => router.push('/discover')} />
-      </Row>
+      </ButtonRow>
     </Panel>
   );
 }

@@ -5,8 +5,9 @@ import {
 import type { ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
 import { ActionButton } from '@/forms/action-button';
+import { ButtonRow } from '@/ui/button-row';
 import { Fact } from '@/ui/fact';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -30,7 +31,7 @@ function AnswerButtons({
   introduction: MyIntroduction;
 }): ReactNode {
   return (
-    <Row wrap>
+    <ButtonRow>
       {!has_my_consent && (
         <ActionButton
           variant="filled"
@@ -54,7 +55,7 @@ function AnswerButtons({
           confirmLabel: 'Decline',
         }}
       />
-    </Row>
+    </ButtonRow>
   );
 }
 

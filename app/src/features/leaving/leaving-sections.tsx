@@ -4,8 +4,9 @@ import { describeRefusal } from '@/api/describe-error';
 import { useApiQuery } from '@/api/queries';
 import { DownloadButton } from '@/forms/download-button';
 import { useCurrentUser } from '@/session/current-user';
+import { ButtonRow } from '@/ui/button-row';
 import { DialogButton } from '@/ui/dialog-button';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -27,11 +28,11 @@ function DeletionSection(): ReactNode {
           obstacle ? (
             <Notice tone="caution" message={describeRefusal({ error: obstacle })} />
           ) : (
-            <Row>
+            <ButtonRow>
               <DialogButton variant="danger" label="Delete account" title="Delete your account?">
                 {() => <DeleteAccountForm />}
               </DialogButton>
-            </Row>
+            </ButtonRow>
           )
         }
       </QueryView>
@@ -47,13 +48,13 @@ export function LeavingSections(): ReactNode {
           One file with your profile, your activity and the records of any fund that you own. It
           isn’t encrypted, so keep it somewhere private.
         </Text>
-        <Row>
+        <ButtonRow>
           <DownloadButton
             label="Download my data"
             endpoint={leavingEndpoints.downloadMyData}
             input={{}}
           />
-        </Row>
+        </ButtonRow>
       </Section>
       <DeletionSection />
     </Column>

@@ -12,7 +12,6 @@ import { SearchInput } from '@/ui/text-input';
 import { QueryView } from '@/views/query-view';
 import { RecordBrowser } from '@/views/record-browser';
 import { useSearchTerm } from '@/views/use-search-term';
-import { RESOURCE_KIND_LABELS } from './labels';
 import { useResource, useResourceList, useStoredLibrary } from './queries';
 import { Reader } from './reader';
 
@@ -75,7 +74,6 @@ export function ResourceBrowser({
       list={resources}
       describeRow={({ title, summary }) => ({ title, subtitle: summary })}
       renderDetail={(id) => <ResourceDetail id={id} />}
-      placeholder={`Choose a ${RESOURCE_KIND_LABELS[kind].toLowerCase()}`}
       empty={{ icon: BookOpen, ...empty }}
     />
   );

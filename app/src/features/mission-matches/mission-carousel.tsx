@@ -1,6 +1,6 @@
 import type { MissionMatch } from '@philanthropy/core/mission-matches/endpoints';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { PixelRatio, ScrollView } from 'react-native';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { createStyleHook, LIST_GUTTER, radius, space } from '@/ui/theme';
@@ -23,7 +23,7 @@ const useStyles = createStyleHook((palette) => ({
   title: { paddingHorizontal: LIST_GUTTER },
   items: { gap: space.md, paddingHorizontal: LIST_GUTTER },
   item: {
-    width: 240,
+    width: Math.min(240 * PixelRatio.getFontScale(), 330),
     justifyContent: 'flex-start',
     gap: space.xs,
     padding: space.lg,

@@ -11,7 +11,7 @@ import { GrantsSection } from '@/features/grants/grants-section';
 import { RecommendButton } from '@/features/grants/recommend-button';
 import { ShortlistButton } from '@/features/shortlist/shortlist-button';
 import { ShortlistSection } from '@/features/shortlist/shortlist-section';
-import { Row } from '@/ui/layout';
+import { ButtonRow } from '@/ui/button-row';
 import { Screen } from '@/ui/screen';
 import { QueryView } from '@/views/query-view';
 import { NonprofitProfile } from './nonprofit-facts';
@@ -47,12 +47,12 @@ export function NonprofitDetail({ id }: { id: string }): ReactNode {
           actions={<FavoriteButton nonprofit={nonprofit} />}
         >
           {canRecommend(fund) && (
-            <Row wrap align="flex-start">
+            <ButtonRow>
               <RecommendButton nonprofit={nonprofit} />
               {nonprofit.vetted_on !== null && (
                 <ShortlistButton fundId={fund.id} nonprofitId={id} />
               )}
-            </Row>
+            </ButtonRow>
           )}
           {fund && (
             <ShortlistSection fundId={fund.id} nonprofitId={id} canEdit={canRecommend(fund)} />

@@ -1,9 +1,7 @@
 import type { Notification } from '@philanthropy/core/notifications/endpoints';
-import { maskAmounts } from '@philanthropy/core/notifications/mask-amounts';
-import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { formatLocalTimestamp } from '@/platform/locale';
-import { areAmountsHiddenAtom, HIDDEN_AMOUNT } from '@/ui/amount';
+import { useAmountMask } from '@/ui/amount';
 import { Icon } from '@/ui/icon';
 import { Column, Divider, Row } from '@/ui/layout';
 import { StatusChip } from '@/ui/status-chip';
@@ -25,7 +23,7 @@ export function NotificationRow({
   onPress: () => void;
 }): ReactNode {
   const styles = useStyles();
-  const areAmountsHidden = useAtomValue(areAmountsHiddenAtom);
+  const maskAmounts = useAmountMask();
   return (
     <Column gap="none" testID="list-row">
       <Touchable onPress={onPress} style={[styles.row, !is_read && styles.unread]}>
@@ -36,9 +34,7 @@ export function NotificationRow({
               <Text variant="strong">{title}</Text>
               {!is_read && <StatusChip label="New" tone="brass" />}
             </Row>
-            <Text variant="small">
-              {areAmountsHidden ? maskAmounts(body, HIDDEN_AMOUNT) : body}
-            </Text>
+            <Text variant="small">{maskAmounts(body)}</Text>
             <Text variant="small" tone="muted">
               {formatLocalTimestamp(created_at)}
             </Text>

@@ -9,6 +9,7 @@ import { useApiQuery } from '@/api/queries';
 import { OutcomeFields } from '@/features/outcomes/outcome-fields';
 import { Form } from '@/forms/form';
 import { useApiForm } from '@/forms/use-api-form';
+import { EntryScreen } from '@/ui/entry-screen';
 import { Column, Panel, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -58,20 +59,20 @@ function ReportPage({ token, link }: { token: string; link: OutcomeLink }): Reac
 export function ReportOutcomeScreen(): ReactNode {
   const { '#': token = '' } = useLocalSearchParams<{ '#'?: string }>();
   const linkQuery = useApiQuery(outcomeRequestEndpoints.readOutcomeLink, { token });
+  if (linkQuery.error instanceof RefusalError) {
+    return (
+      <EntryScreen
+        title="This link no longer works"
+        message="It has expired, or a newer one has replaced it. Use the link in our latest e-mail, or ask us for a new one."
+      />
+    );
+  }
   return (
     <Column fill role="main">
-      {linkQuery.error instanceof RefusalError ? (
-        <Screen title="This link no longer works">
-          <Text>
-            It has expired, or a newer one has replaced it. Use the link in our latest e-mail, or
-            ask us for a new one.
-          </Text>
-        </Screen>
-      ) : (
-        <QueryView query={linkQuery}>
-          {(link) => <ReportPage key={token} token={token} link={link} />}
-        </QueryView>
-      )}
+      {' '}
+      <QueryView query={linkQuery}>
+        {(link) => <ReportPage key={token} token={token} link={link} />}
+      </QueryView>
     </Column>
   );
 }

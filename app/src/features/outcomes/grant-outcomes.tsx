@@ -48,7 +48,9 @@ export function GrantOutcomes({ grant, action, renderControls }: GrantOutcomesPr
       <QueryView query={outcomesQuery}>
         {(outcomes) => (
           <Column gap="xl">
-            {outcomes.length === 0 && <Text tone="muted">None yet.</Text>}
+            {outcomes.length === 0 && (
+              <Text tone="muted">What this grant achieved appears here once it’s reported.</Text>
+            )}
             {outcomes.map(renderOutcome)}
           </Column>
         )}

@@ -6,9 +6,9 @@ import { describeRefusal } from '@/api/describe-error';
 import { canRecommend } from '@/features/funds/selected-fund';
 import { DECIMAL_SEPARATOR } from '@/platform/locale';
 import { useAmountFormatter } from '@/ui/amount';
+import { ButtonRow } from '@/ui/button-row';
 import { DialogButton } from '@/ui/dialog-button';
 import { Fact } from '@/ui/fact';
-import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { FindNonprofitPrompt } from './find-nonprofit-prompt';
@@ -30,7 +30,7 @@ function PledgeActions({ pool, fund }: PoolShareProps): ReactNode {
 
   const hasPledge = pool.my_pledged_minor > 0;
   return (
-    <Row wrap>
+    <ButtonRow>
       <DialogButton
         variant="filled"
         label={hasPledge ? 'Add to pledge' : 'Join'}
@@ -41,7 +41,7 @@ function PledgeActions({ pool, fund }: PoolShareProps): ReactNode {
       {hasPledge && (
         <LeavePoolButton variant="danger" label="Leave pool" poolId={pool.id} fundId={fund.id} />
       )}
-    </Row>
+    </ButtonRow>
   );
 }
 

@@ -4,7 +4,6 @@ import { poolEndpoints } from '@philanthropy/core/pools/endpoints';
 import type { Pool, PoolStatus } from '@philanthropy/core/pools/schemas';
 import { useAtom } from 'jotai';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useAllItems, useApiList } from '@/api/queries';
 import { CampaignDetail } from '@/features/campaigns/campaign-detail';
 import { CompactGoalProgress } from '@/features/campaigns/goal-progress';
@@ -12,11 +11,10 @@ import { getCampaignChip } from '@/features/campaigns/labels';
 import { createStoredAtom } from '@/platform/stored-atoms';
 import { useToday } from '@/session/current-user';
 import { Column } from '@/ui/layout';
+import { ListHeading } from '@/ui/list-heading';
 import { ListRow } from '@/ui/list-row';
 import type { HeaderProps } from '@/ui/screen';
 import { Tabs } from '@/ui/tabs';
-import { Text } from '@/ui/text';
-import { LIST_GUTTER, space } from '@/ui/theme';
 import { useSelection } from '@/views/list-detail';
 import { QueryView } from '@/views/query-view';
 import { RecordBrowser } from '@/views/record-browser';
@@ -35,25 +33,13 @@ const TABS = [
 
 const statusAtom = createStoredAtom<PoolStatus>('pools-status', 'open');
 
-const styles = StyleSheet.create({
-  groupHeading: { marginHorizontal: LIST_GUTTER, marginTop: space.xl, marginBottom: space.sm },
-});
-
-function GroupHeading({ title }: { title: string }): ReactNode {
-  return (
-    <Text variant="eyebrow" tone="brass" headingLevel={2} style={styles.groupHeading}>
-      {title}
-    </Text>
-  );
-}
-
 function CampaignRows({ campaigns }: { campaigns: Campaign[] }): ReactNode {
   const today = useToday();
   const { selectedId, selectRecord } = useSelection();
   if (campaigns.length === 0) return null;
   return (
     <>
-      <GroupHeading title="Campaigns" />
+      <ListHeading title="Campaigns" />
       {campaigns.map((campaign) => (
         <ListRow
           key={campaign.id}
@@ -116,7 +102,7 @@ export function PoolsBrowser({
           <QueryView query={campaignsQuery}>
             {(campaigns) => <CampaignRows campaigns={campaigns} />}
           </QueryView>
-          {Boolean(pools.data?.length) && <GroupHeading title="Pools" />}
+          {Boolean(pools.data?.length) && <ListHeading title="Pools" />}
         </Column>
       }
       list={pools}

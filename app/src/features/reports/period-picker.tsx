@@ -20,7 +20,9 @@ const QUARTER_OPTIONS = [
 
 const styles = StyleSheet.create({
   picker: { columnGap: space.xl, rowGap: space.xs },
-  quarters: { flexGrow: 1, flexShrink: 1, flexBasis: 330 },
+  // The year fills its line only where the quarters wrap below it.
+  year: { flexGrow: 1 },
+  quarters: { flexGrow: 100, flexShrink: 1, flexBasis: 330 },
 });
 
 /** The period in the address, so that it survives a reload. Without a valid one, this year. */
@@ -39,7 +41,9 @@ export function PeriodPicker({ fundId, period }: { fundId: string; period: Perio
   const years = useApiQuery(fundEndpoints.getFundYears, { fund_id: fundId }).data?.years;
   return (
     <Row wrap style={styles.picker}>
-      <SelectButton label="Year" text={String(period.year)} onPress={() => setIsOpen(true)} />
+      <View style={styles.year}>
+        <SelectButton label="Year" text={String(period.year)} onPress={() => setIsOpen(true)} />
+      </View>
       <View style={styles.quarters}>
         <Tabs
           options={QUARTER_OPTIONS}

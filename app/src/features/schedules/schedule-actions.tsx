@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useGrantActor } from '@/features/grants/use-grant-actor';
 import { ActionButton } from '@/forms/action-button';
 import { useToday } from '@/session/current-user';
-import { Row } from '@/ui/layout';
+import { ButtonRow } from '@/ui/button-row';
 
 const END_CONFIRMATION = {
   title: 'End this schedule?',
@@ -27,7 +27,7 @@ export function ScheduleActions({ schedule }: { schedule: Schedule }): ReactNode
 
   const isOverdue = schedule.frequency === 'once' && schedule.starts_on < today;
   return (
-    <Row wrap>
+    <ButtonRow>
       {status === 'active' ? (
         <ActionButton
           label="Pause"
@@ -53,6 +53,6 @@ export function ScheduleActions({ schedule }: { schedule: Schedule }): ReactNode
         confirmation={END_CONFIRMATION}
         successMessage="Schedule ended."
       />
-    </Row>
+    </ButtonRow>
   );
 }

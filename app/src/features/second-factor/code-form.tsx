@@ -35,7 +35,6 @@ export function CodeForm<Output>({
             autoFocus: true,
             autoCorrect: false,
             autoCapitalize: 'characters',
-            onSubmitEditing: form.submit,
           }}
         />
       </Form>

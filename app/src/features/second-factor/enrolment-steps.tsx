@@ -71,7 +71,6 @@ function ConfirmationForm({
         label="Authenticator code"
         hint="The 6 digits that the app now shows."
         kind="code"
-        inputProps={{ onSubmitEditing: form.submit }}
       />
     </Form>
   );

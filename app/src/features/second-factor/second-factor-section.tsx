@@ -2,9 +2,9 @@ import type { OutputOf } from '@philanthropy/core/api/endpoint';
 import { secondFactorEndpoints } from '@philanthropy/core/second-factor/endpoints';
 import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
+import { ButtonRow } from '@/ui/button-row';
 import { DialogButton } from '@/ui/dialog-button';
 import { Fact } from '@/ui/fact';
-import { Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { StatusChip } from '@/ui/status-chip';
 import { Text } from '@/ui/text';
@@ -29,7 +29,7 @@ function EnrolledSettings({ secondFactor, onCodesRenewed }: EnrolledSettingsProp
         <StatusChip label="On" tone="positive" />
       </Fact>
       <Fact label="Unused recovery codes">{recovery_code_count}</Fact>
-      <Row wrap>
+      <ButtonRow>
         <DialogButton label="New recovery codes">
           {() => (
             <>
@@ -59,7 +59,7 @@ function EnrolledSettings({ secondFactor, onCodesRenewed }: EnrolledSettingsProp
             </>
           )}
         </DialogButton>
-      </Row>
+      </ButtonRow>
     </>
   );
 }

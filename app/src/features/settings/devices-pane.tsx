@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useAllItems } from '@/api/queries';
 import { ActionButton } from '@/forms/action-button';
 import { formatLocalTimestamp } from '@/platform/locale';
-import { Row } from '@/ui/layout';
+import { ButtonRow } from '@/ui/button-row';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -55,7 +55,7 @@ function SessionSections({ sessions }: { sessions: Session[] }): ReactNode {
           <SessionRow key={session.id} session={session} />
         ))}
         {otherSessions.length > 1 && (
-          <Row>
+          <ButtonRow>
             <ActionButton
               variant="danger"
               label="Sign out all other devices"
@@ -64,7 +64,7 @@ function SessionSections({ sessions }: { sessions: Session[] }): ReactNode {
               confirmation={REVOKE_ALL_CONFIRMATION}
               successMessage="Other devices signed out."
             />
-          </Row>
+          </ButtonRow>
         )}
       </Section>
     </>

@@ -8,8 +8,9 @@ import { DownloadButton } from '@/forms/download-button';
 import { FieldFrame } from '@/forms/field';
 import { toFieldMessages } from '@/forms/field-messages';
 import { useToday } from '@/session/current-user';
+import { ButtonRow } from '@/ui/button-row';
 import { DateInput } from '@/ui/date-input';
-import { Column, Grid, Row } from '@/ui/layout';
+import { Column, Grid } from '@/ui/layout';
 import { OptionRow } from '@/ui/option';
 
 function listPresets(today: Day): (DayRange & { label: string })[] {
@@ -83,10 +84,10 @@ export function StatementPicker({ fundId }: { fundId: string }): ReactNode {
           onChange={(day) => setRange({ firstDay, lastDay: day })}
         />
       </Grid>
-      <Row wrap>
+      <ButtonRow>
         <DownloadButton variant="filled" label="PDF" endpoint={getStatementPdf} {...buttonProps} />
         <DownloadButton label="Spreadsheet (CSV)" endpoint={getStatementCsv} {...buttonProps} />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
 import { FundGate } from '@/features/funds/fund-gate';
 import { ActionButton } from '@/forms/action-button';
+import { ButtonRow } from '@/ui/button-row';
 import { DialogButton } from '@/ui/dialog-button';
-import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -36,7 +36,7 @@ function SuccessionPlan({ fund: { id, name } }: { fund: Fund }): ReactNode {
                 <Text tone="muted">You haven’t named a successor.</Text>
               )}
             </Section>
-            <Row wrap>
+            <ButtonRow>
               <DialogButton
                 variant="filled"
                 label={successor ? 'Change successor' : 'Name a successor'}
@@ -54,7 +54,7 @@ function SuccessionPlan({ fund: { id, name } }: { fund: Fund }): ReactNode {
                   successMessage="Successor removed."
                 />
               )}
-            </Row>
+            </ButtonRow>
           </>
         )}
       </QueryView>

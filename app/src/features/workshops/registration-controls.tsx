@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { ActionButton } from '@/forms/action-button';
 import { openLink } from '@/platform/open-link';
 import { Button } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
+import { ButtonRow } from '@/ui/button-row';
+import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import type { Confirmation } from '@/ui/use-confirmation';
@@ -23,7 +24,7 @@ export function RegistrationControls({ workshop }: { workshop: Workshop }): Reac
     return (
       <Column gap="md">
         {isFull && <Notice message="This workshop is full. A seat opens if someone cancels." />}
-        <Row>
+        <ButtonRow>
           <ActionButton
             variant="filled"
             label="Register"
@@ -31,14 +32,14 @@ export function RegistrationControls({ workshop }: { workshop: Workshop }): Reac
             endpoint={workshopEndpoints.createRegistration}
             input={{ id }}
           />
-        </Row>
+        </ButtonRow>
       </Column>
     );
   }
   return (
     <Column gap="md">
       <Notice tone="positive" message="You’re registered." />
-      <Row wrap align="flex-start">
+      <ButtonRow>
         <Button
           variant="filled"
           icon={Video}
@@ -52,7 +53,7 @@ export function RegistrationControls({ workshop }: { workshop: Workshop }): Reac
           confirmation={isFull ? LEAVE_FULL_WORKSHOP : undefined}
           successMessage="Registration cancelled."
         />
-      </Row>
+      </ButtonRow>
       <Text variant="small" tone="muted" selectable>
         {join_url}
       </Text>

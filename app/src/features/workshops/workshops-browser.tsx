@@ -1,24 +1,19 @@
 import { workshopEndpoints, type Workshop } from '@philanthropy/core/workshops/endpoints';
 import Presentation from 'lucide-react-native/icons/presentation';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useAllItems } from '@/api/queries';
 import { OccasionDetails } from '@/features/occasions/occasion-details';
 import { useDeviceTimeZone } from '@/platform/time-zone';
 import { EmptyState } from '@/ui/empty-state';
+import { ListHeading } from '@/ui/list-heading';
 import { ListRow } from '@/ui/list-row';
 import { ListScreen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { LIST_GUTTER, space } from '@/ui/theme';
 import { ListDetail, useSelection } from '@/views/list-detail';
 import { QueryView } from '@/views/query-view';
 import { describeWorkshopRow } from './describe-workshop-row';
 import { RegistrationControls } from './registration-controls';
 import { WorkshopPane } from './workshop-pane';
-
-const styles = StyleSheet.create({
-  seriesTitle: { paddingHorizontal: LIST_GUTTER, paddingTop: space.xl, paddingBottom: space.sm },
-});
 
 /** `workshops` is in time order, so the series that meets next comes first. */
 function SeriesList({ workshops }: { workshops: Workshop[] }): ReactNode {
@@ -36,9 +31,7 @@ function SeriesList({ workshops }: { workshops: Workshop[] }): ReactNode {
       )}
       {seriesNames.map((series) => (
         <View key={series} role="group" aria-label={series}>
-          <Text variant="eyebrow" tone="muted" headingLevel={2} style={styles.seriesTitle}>
-            {series}
-          </Text>
+          <ListHeading title={series} />
           {workshops
             .filter((workshop) => workshop.series === series)
             .map((workshop) => (

@@ -7,7 +7,7 @@ import type { Fund } from '@philanthropy/core/funds/schemas';
 import { useState, type ReactNode } from 'react';
 import { useApiList, useApiQuery } from '@/api/queries';
 import { useCanManageFund } from '@/features/funds/staff/use-can-manage-fund';
-import { useAmountFormatter } from '@/ui/amount';
+import { useAmountFormatter, useAmountMask } from '@/ui/amount';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
 import { Section } from '@/ui/section';
@@ -63,6 +63,7 @@ function ContributionDialog({
 
 export function ContributionsSection({ fund }: { fund: Fund }): ReactNode {
   const formatAmount = useAmountFormatter();
+  const maskAmounts = useAmountMask();
   const [openContribution, setOpenContribution] = useState<Contribution>();
   const contributions = useApiList(contributionEndpoints.listContributions, {
     fund_id: fund.id,
@@ -73,7 +74,7 @@ export function ContributionsSection({ fund }: { fund: Fund }): ReactNode {
       <InlineList
         list={contributions}
         describeRow={(contribution) => ({
-          ...describeContributionRow(contribution, formatAmount),
+          ...describeContributionRow(contribution, formatAmount, maskAmounts),
           onPress: () => setOpenContribution(contribution),
         })}
         emptyMessage="None yet."

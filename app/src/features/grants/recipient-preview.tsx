@@ -4,25 +4,21 @@ import {
   describeGrantToRecipient,
   type DisclosedTerms,
 } from '@philanthropy/core/grants/recognition';
-import { MAX_DEDICATION_LENGTH } from '@philanthropy/core/grants/schemas';
 import type { ReactNode } from 'react';
-import { RadioField } from '@/forms/choice-fields';
-import { TextField } from '@/forms/text-field';
 import { useFormValue, type ApiForm } from '@/forms/use-api-form';
 import { useAmountFormatter } from '@/ui/amount';
 import { Column, Panel } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { buildRecognitionOptions } from './recognition-options';
 import type { RecommendValues } from './use-recommend-form';
 
 const PREVIEW_TITLE = 'What the nonprofit will see';
 
-interface RecognitionFieldsProps {
+interface RecipientPreviewProps {
   form: ApiForm<RecommendValues>;
   fund: Fund;
 }
 
-function RecipientPreview({ form, fund }: RecognitionFieldsProps): ReactNode {
+export function RecipientPreview({ form, fund }: RecipientPreviewProps): ReactNode {
   const formatAmount = useAmountFormatter();
   const amount = useFormValue(form, 'amount_minor');
   const recognition = useFormValue(form, 'recognition') ?? fund.default_recognition;
@@ -49,27 +45,5 @@ function RecipientPreview({ form, fund }: RecognitionFieldsProps): ReactNode {
         </Column>
       ))}
     </Panel>
-  );
-}
-
-export function RecognitionFields({ form, fund }: RecognitionFieldsProps): ReactNode {
-  return (
-    <>
-      <RadioField
-        form={form}
-        name="recognition"
-        label="Recognition"
-        options={buildRecognitionOptions(fund)}
-      />
-      <TextField
-        isOptional
-        form={form}
-        name="dedication"
-        label="Dedication"
-        maxLength={MAX_DEDICATION_LENGTH}
-        hint="Such as “In memory of my first coach”. It’s shown even on an anonymous grant."
-      />
-      <RecipientPreview form={form} fund={fund} />
-    </>
   );
 }

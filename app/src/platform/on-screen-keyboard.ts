@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react';
+import { Keyboard, Platform } from 'react-native';
+
+// Android emits no event before the keyboard moves.
+const SHOW_EVENT = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+const HIDE_EVENT = Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide';
+
+/** Always false in a browser, which does not report its keyboard. */
+export function useIsKeyboardOpen(): boolean {
+  const [isOpen, setIsOpen] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener(SHOW_EVENT, () => setIsOpen(true)),
+      Keyboard.addListener(HIDE_EVENT, () => setIsOpen(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return isOpen;
+}
