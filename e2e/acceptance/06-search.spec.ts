@@ -18,3 +18,14 @@ test('filters combine, and clearing them restores the full list', async ({ app, 
   await member.pressButton('Clear filters');
   await expect(member.rows).toHaveCount(3);
 });
+
+test('a misspelt search offers its correction', async ({ app, openApp }) => {
+  await createNonprofit(app, { name: 'Accra Reads' });
+  await createNonprofit(app, { name: 'Harbour Foundation' });
+  const member = await openApp(await createMember(app), '/discover');
+
+  await member.page.getByRole('searchbox').fill('foundaton');
+  await member.pressButton('Did you mean “foundation”?');
+
+  await expect(member.rows).toHaveText([/Harbour Foundation/]);
+});

@@ -1,3 +1,6 @@
+CREATE EXTENSION IF NOT EXISTS btree_gin;
+CREATE EXTENSION IF NOT EXISTS fuzzystrmatch;
+
 CREATE TABLE causes (
   slug text PRIMARY KEY,
   label text NOT NULL
@@ -42,7 +45,20 @@ CREATE TABLE nonprofits (
   eligible_until date
 );
 CREATE INDEX nonprofits_name_order ON nonprofits (search_text, id);
-CREATE INDEX nonprofits_search ON nonprofits USING gin (search_text gin_trgm_ops);
+-- Members see only vetted nonprofits and the vetting queue only the others. Either can be rare.
+CREATE INDEX nonprofits_vetted_name_order ON nonprofits (search_text, id) WHERE vetted_on IS NOT NULL;
+CREATE INDEX nonprofits_unvetted_name_order ON nonprofits (search_text, id) WHERE vetted_on IS NULL;
+-- The first character is left out, because the name order finds the names that start with a term.
+CREATE INDEX nonprofits_search ON nonprofits
+  USING gin (substr(search_text, 2) gin_trgm_ops, causes, themes, country, region);
+
+-- The words in the names of vetted nonprofits, for spelling corrections.
+CREATE TABLE nonprofit_words (
+  word text COLLATE "C" PRIMARY KEY,
+  -- A lower bound, which every import brings up to date.
+  name_count integer NOT NULL
+);
+CREATE INDEX ON nonprofit_words USING gin (word gin_trgm_ops) WITH (fastupdate = off);
 
 CREATE TABLE favorites (
   user_id uuid NOT NULL REFERENCES users,

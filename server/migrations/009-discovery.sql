@@ -50,8 +50,6 @@ CREATE FUNCTION get_registration_key(search_text text) RETURNS text LANGUAGE sql
 CREATE INDEX nonprofits_name_key ON nonprofits (country, get_name_key(search_text));
 CREATE INDEX nonprofits_registration_key ON nonprofits (get_registration_key(search_text), country);
 
--- Mission matches walk the first index for a common cause, and use the second for a rare one.
+-- Mission matches walk this index for a common cause, and use nonprofits_search for a rare one.
 CREATE INDEX nonprofits_eligible_order ON nonprofits (eligible_until, id)
-  WHERE eligible_until IS NOT NULL;
-CREATE INDEX nonprofits_eligible_causes ON nonprofits USING gin (causes)
   WHERE eligible_until IS NOT NULL;

@@ -21,9 +21,10 @@ export const pageFields = {
 
 export const searchField = { q: schema.optional(schema.line({ max: 300, allowEmpty: true })) };
 
+export function createPageFields<Item>(item: schema.Schema<Item>) {
+  return { items: schema.array(item), next_cursor: schema.nullable(schema.string()) };
+}
+
 export function createPageSchema<Item>(item: schema.Schema<Item>): schema.Schema<Page<Item>> {
-  return schema.object({
-    items: schema.array(item),
-    next_cursor: schema.nullable(schema.string()),
-  });
+  return schema.object(createPageFields(item));
 }

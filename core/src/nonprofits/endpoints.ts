@@ -1,5 +1,5 @@
 import { defineEndpoint, emptySchema, idSchema } from '../api/endpoint';
-import { createPageSchema, pageFields, searchField } from '../api/page';
+import { createPageFields, pageFields, searchField } from '../api/page';
 import * as schema from '../api/schema';
 import { causeSlugSchema } from '../causes/endpoints';
 import {
@@ -25,7 +25,11 @@ export const nonprofitEndpoints = {
       vetted: schema.optional(schema.boolean()),
       ...pageFields,
     }),
-    output: createPageSchema(nonprofitSummarySchema),
+    output: schema.object({
+      ...createPageFields(nonprofitSummarySchema),
+      /** Where `q` has no match, a spelling of it that has one. */
+      corrected_q: schema.optional(schema.string()),
+    }),
   }),
   getNonprofit: defineEndpoint({
     method: 'GET',

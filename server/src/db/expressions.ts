@@ -9,9 +9,14 @@ export function sumAmounts(column: string): RawBuilder<Minor> {
   return sql<Minor>`coalesce(sum(${sql.ref(column)}), 0)::bigint`;
 }
 
-/** A LIKE pattern for normalized text that contains `term`. `%` and `_` in `term` are plain text. */
+/** Makes `%` and `_` in `text` plain characters of a LIKE pattern. */
+export function escapeLikePattern(text: string): string {
+  return text.replace(/[\\%_]/g, '\\$&');
+}
+
+/** A LIKE pattern for normalized text that contains `term`. */
 export function buildContainsPattern(term: string): string {
-  return `%${normalizeForSearch(term).replace(/[\\%_]/g, '\\$&')}%`;
+  return `%${escapeLikePattern(normalizeForSearch(term))}%`;
 }
 
 export function isInPeriod(dayColumn: string, period: Period): RawBuilder<boolean> {

@@ -18,6 +18,7 @@ import { useSearchTerm } from '@/views/use-search-term';
 import { DiscoverFilters, discoverFiltersAtom } from './discover-filters';
 import { describeNonprofitRow } from './labels';
 import { NonprofitDetail } from './nonprofit-detail';
+import { SpellingCorrection } from './spelling-correction';
 
 const SUGGESTION_PANE_ID = 'suggest';
 
@@ -73,6 +74,10 @@ export function DiscoverScreen(): ReactNode {
         message: 'Try a shorter name or fewer filters, or ask us to vet the one you have in mind.',
         children: (
           <>
+            <SpellingCorrection
+              input={input}
+              onAccept={(correction) => setFilters({ ...filters, searchText: correction })}
+            />
             <Button label="Clear filters" onPress={clearFilters} />
             {renderSuggestButton('Suggest a nonprofit')}
           </>

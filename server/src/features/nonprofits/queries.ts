@@ -10,8 +10,8 @@ export function isEligibleOn(day: Operand<Day>): RawBuilder<boolean> {
   return sql<boolean>`coalesce(nonprofits.eligible_until >= ${day}, false)`;
 }
 
-export function selectNonprofitSummaries(context: CallerContext) {
-  return context.db
+export function selectSummariesForUser(db: Database, userId: Operand<string>, today: Operand<Day>) {
+  return db
     .selectFrom('nonprofits')
     .select([
       'nonprofits.id',
@@ -24,11 +24,15 @@ export function selectNonprofitSummaries(context: CallerContext) {
       'vetted_on',
     ])
     .select([
-      isEligibleOn(getToday(context)).as('eligible'),
+      isEligibleOn(today).as('eligible'),
       sql<boolean>`EXISTS (
-        SELECT FROM favorites WHERE user_id = ${context.caller.id} AND nonprofit_id = nonprofits.id
+        SELECT FROM favorites WHERE user_id = ${userId} AND nonprofit_id = nonprofits.id
       )`.as('is_favorite'),
     ]);
+}
+
+export function selectNonprofitSummaries(context: CallerContext) {
+  return selectSummariesForUser(context.db, context.caller.id, getToday(context));
 }
 
 export function selectNonprofits(context: CallerContext) {

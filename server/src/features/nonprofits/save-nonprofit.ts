@@ -10,7 +10,7 @@ import type { CallerContext } from '../../services';
 import { requireKnownCauses } from '../causes/queries';
 import { recordVetting } from '../vetting/vet-nonprofits';
 import { buildSearchText } from './derived-columns';
-import { publishThemes } from './publish-themes';
+import { publishVocabulary } from './publish-vocabulary';
 import { getNonprofit } from './queries';
 import { canonicalizeRegion, getDefaultRegion } from './regions';
 
@@ -90,7 +90,7 @@ export async function updateNonprofit(
       .set(buildRow(merged))
       .where('id', '=', id)
       .execute();
-    await publishThemes(transaction, [id]);
+    await publishVocabulary(transaction, [id]);
     await recordActivity(transaction, context, {
       kind: 'nonprofit.updated',
       subjectId: id,

@@ -1,30 +1,69 @@
-import type { InputOf } from '@philanthropy/core/api/endpoint';
+import type { InputOf, OutputOf } from '@philanthropy/core/api/endpoint';
 import type { Page } from '@philanthropy/core/api/page';
+import type { Day } from '@philanthropy/core/calendar/day';
 import type { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
 import type { NonprofitSummary } from '@philanthropy/core/nonprofits/schemas';
+import { normalizeForSearch } from '@philanthropy/core/text/normalize-for-search';
 import { sql } from 'kysely';
-import { buildContainsPattern } from '../../db/expressions';
-import { fetchPage } from '../../db/fetch-page';
-import type { CallerContext } from '../../services';
+import { escapeLikePattern } from '../../db/expressions';
+import { preparePageQuery } from '../../db/fetch-page';
+import type { Placeholders } from '../../db/prepare-query';
+import { getToday, type CallerContext } from '../../services';
+import { correctSpelling } from './correct-spelling';
+import { selectSummariesForUser } from './queries';
 import { canonicalizeRegion } from './regions';
-import { selectNonprofitSummaries } from './queries';
+import { selectPageIds, type SearchCriteria } from './select-page-ids';
 
-export function searchNonprofits(
+type SearchEndpoint = typeof nonprofitEndpoints.searchNonprofits;
+
+// Such a term has a trigram only at the start of a word. Scripts without spaces are not restricted.
+const WORD_START_TERM = /^[a-z\d]{1,2}$/;
+
+const fetchSearchPage = preparePageQuery(
+  (
+    db,
+    { userId, today, ...criteria }: Placeholders<SearchCriteria & { userId: string; today: Day }>,
+    bounds,
+  ) =>
+    selectSummariesForUser(db, userId, today).where(
+      sql<boolean>`nonprofits.id = ANY(${selectPageIds(db, criteria, bounds)})`,
+    ),
+  { direction: 'asc', keys: { search_text: 'text', 'nonprofits.id': 'uuid' } },
+  { needsCustomPlan: true },
+);
+
+function buildPatterns(term: string): Pick<SearchCriteria, 'prefixPattern' | 'infixPattern'> {
+  if (!term) return {};
+  const prefixPattern = `${escapeLikePattern(term)}%`;
+  const infixPattern = WORD_START_TERM.test(term) ? `% ${prefixPattern}` : `%${prefixPattern}`;
+  return { prefixPattern, infixPattern };
+}
+
+function findMatches(
   context: CallerContext,
-  input: InputOf<typeof nonprofitEndpoints.searchNonprofits>,
+  { q = '', vetted, cause, theme, country, region, ...page }: InputOf<SearchEndpoint>,
 ): Promise<Page<NonprofitSummary>> {
-  let query = selectNonprofitSummaries(context);
+  const { db, caller } = context;
+  const criteria: SearchCriteria = {
+    ...buildPatterns(normalizeForSearch(q)),
+    isVetted: caller.role === 'member' ? true : vetted,
+    cause,
+    theme,
+    country,
+    region: region && canonicalizeRegion(region),
+  };
+  return fetchSearchPage(db, { ...criteria, userId: caller.id, today: getToday(context) }, page);
+}
 
-  const isVetted = context.caller.role === 'member' ? true : input.vetted;
-  if (isVetted !== undefined) query = query.where('vetted_on', isVetted ? 'is not' : 'is', null);
-  if (input.q) query = query.where('search_text', 'like', buildContainsPattern(input.q));
-  if (input.cause) query = query.where('causes', '@>', sql.val([input.cause]));
-  if (input.theme) query = query.where('themes', '@>', sql.val([input.theme]));
-  if (input.country) query = query.where('country', '=', input.country);
-  if (input.region) query = query.where('region', '=', canonicalizeRegion(input.region));
+export async function searchNonprofits(
+  context: CallerContext,
+  input: InputOf<SearchEndpoint>,
+): Promise<OutputOf<SearchEndpoint>> {
+  const page = await findMatches(context, input);
+  if (page.items.length > 0 || !input.q || input.cursor) return page;
 
-  return fetchPage(query, input, {
-    direction: 'asc',
-    keys: { search_text: 'text', 'nonprofits.id': 'uuid' },
-  });
+  const corrected_q = await correctSpelling(context.db, input.q);
+  if (!corrected_q) return page;
+  const correctedPage = await findMatches(context, { ...input, q: corrected_q, limit: 1 });
+  return correctedPage.items.length > 0 ? { ...page, corrected_q } : page;
 }

@@ -6,7 +6,7 @@ import { recordActivity } from '../../activity/record-activity';
 import type { Transaction } from '../../db/connect';
 import { getToday, type CallerContext } from '../../services';
 import { buildVettingColumns } from '../nonprofits/derived-columns';
-import { publishThemes } from '../nonprofits/publish-themes';
+import { publishVocabulary } from '../nonprofits/publish-vocabulary';
 import { getOrganisation } from '../organisation/queries';
 import { resolveSuggestions } from '../suggestions/resolve-suggestions';
 
@@ -47,7 +47,7 @@ export async function recordVetting(
     });
     await resolveSuggestions(transaction, context, { nonprofitId: id, eligible });
   }
-  await publishThemes(transaction, input.nonprofit_ids);
+  await publishVocabulary(transaction, input.nonprofit_ids);
 }
 
 export async function vetNonprofits(

@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { buildVettingColumns } from '../../nonprofits/derived-columns';
+import { publishVocabulary } from '../../nonprofits/publish-vocabulary';
 import { getOrganisation } from '../../organisation/queries';
 import type { ImportPlan, ImportRun } from '../importer';
 import { DEFAULT_CAUSE } from './match-nonprofits';
@@ -76,15 +77,6 @@ async function insertNonprofits({ transaction }: ImportRun, vetting: Vetting): P
   `.execute(transaction);
 }
 
-/** Adds the themes of the file's vetted nonprofits to the theme filter. */
-async function publishImportedThemes({ transaction }: ImportRun): Promise<void> {
-  await sql`
-    INSERT INTO themes
-    SELECT DISTINCT unnest(themes) FROM nonprofits WHERE vetted_on IS NOT NULL AND themes <> '{}' ORDER BY 1
-    ON CONFLICT DO NOTHING
-  `.execute(transaction);
-}
-
 export async function planNonprofitWrites(
   run: ImportRun,
   stagedCount: number,
@@ -133,7 +125,7 @@ export async function planNonprofitWrites(
         FROM import_updates JOIN import_rows staged USING (row_number) ${joinCurated}
         WHERE known.id = nonprofit_id
       `.execute(transaction);
-      await publishImportedThemes(run);
+      await publishVocabulary(transaction);
       if (created >= MIN_CREATED_COUNT_TO_ANALYZE)
         await sql`ANALYZE nonprofits`.execute(transaction);
       await resolveImportedSuggestions(run);
