@@ -37,10 +37,10 @@ CREATE TABLE grants (
   history_on date NOT NULL GENERATED ALWAYS AS (coalesce(paid_on, submitted_on)) STORED
 );
 CREATE INDEX grants_history ON grants (fund_id, history_on, sequence);
-CREATE INDEX grants_by_nonprofit ON grants (nonprofit_id, fund_id);
+CREATE INDEX grants_by_status ON grants (fund_id, status, history_on, sequence);
+CREATE INDEX grants_by_cause ON grants (fund_id, cause, history_on, sequence);
+CREATE INDEX grants_by_nonprofit ON grants (nonprofit_id, fund_id, history_on, sequence);
 CREATE INDEX grants_queue ON grants (status, sequence);
-CREATE INDEX grants_awaiting_owner ON grants (fund_id, history_on, sequence)
-  WHERE status = 'awaiting_owner';
 
 CREATE TRIGGER never_deleted BEFORE DELETE OR TRUNCATE ON grants
   FOR EACH STATEMENT EXECUTE FUNCTION reject_change();

@@ -59,6 +59,10 @@ CREATE TABLE payment_runs (
   number integer GENERATED ALWAYS AS IDENTITY UNIQUE,
   currency text NOT NULL,
   download_count integer NOT NULL DEFAULT 0,
+  -- Recomputed from the items by refreshRunTotals, so that the list of runs reads no grant.
+  held_count integer NOT NULL DEFAULT 0,
+  paid_count integer NOT NULL DEFAULT 0,
+  total_minor bigint NOT NULL DEFAULT 0,
   created_by uuid NOT NULL REFERENCES users,
   created_at timestamptz(3) NOT NULL
 );

@@ -57,7 +57,3 @@ CREATE TABLE fund_successors (
   wishes text NOT NULL,
   named_at timestamptz(3) NOT NULL
 );
-
--- For the overview of a person's funds, whose cost must not grow with their history.
-CREATE INDEX grants_undecided ON grants (fund_id, status)
-  WHERE status IN ('awaiting_owner', 'submitted');

@@ -1,12 +1,11 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import fastify, { type FastifyInstance } from 'fastify';
 import { features } from './features/features';
 import { buildOpenApiDocument } from './http/build-openapi-document';
 import { handleError } from './http/handle-error';
 import { createProxyTrust } from './http/proxy-trust';
 import { registerRoute } from './http/register-route';
-import { SECURITY_HEADERS } from './http/security-headers';
+import { addSecurityHeaders } from './http/security-headers';
 import { serveWebApp } from './http/serve-web-app';
 import { redactError } from './redact-error';
 import type { Services } from './services';
@@ -55,7 +54,7 @@ export async function buildServer(
   server.setErrorHandler(handleError);
   acceptEmptyJsonBody(server);
 
-  await server.register(helmet, SECURITY_HEADERS);
+  server.addHook('onRequest', addSecurityHeaders);
   await server.register(cors, {
     origin: [new URL(services.config.publicUrl).origin, ...extraOrigins],
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

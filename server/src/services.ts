@@ -1,5 +1,10 @@
 import type { FundRole, UserRole, UserStatus } from '@philanthropy/core/api/access';
-import { getDayInTimeZone, type Day, type Timestamp } from '@philanthropy/core/calendar/day';
+import {
+  getDayInTimeZone,
+  MINUTE_MS,
+  type Day,
+  type Timestamp,
+} from '@philanthropy/core/calendar/day';
 import type { FundStatus } from '@philanthropy/core/funds/schemas';
 import type { SecondFactorState } from '@philanthropy/core/second-factor/state';
 import type { Cipher } from './adapters/cipher';
@@ -63,6 +68,9 @@ export function getNow({ clock }: Pick<Services, 'clock'>, offsetMs = 0): Timest
   return new Date(clock.now().getTime() + offsetMs).toISOString();
 }
 
+// Formatting a day is slow, and in every time zone the day changes on a whole minute.
+let lastDay = { minute: NaN, timeZone: '', day: '' };
+
 export function getToday({
   clock,
   config,
@@ -70,7 +78,13 @@ export function getToday({
   clock: Clock;
   config: Pick<Config, 'timeZone'>;
 }): Day {
-  return getDayInTimeZone(clock.now(), config.timeZone);
+  const now = clock.now();
+  const minute = Math.floor(now.getTime() / MINUTE_MS);
+  const { timeZone } = config;
+  if (minute !== lastDay.minute || timeZone !== lastDay.timeZone) {
+    lastDay = { minute, timeZone, day: getDayInTimeZone(now, timeZone) };
+  }
+  return lastDay.day;
 }
 
 export function getSecondsUntil({ clock }: Pick<Services, 'clock'>, instant: Timestamp): number {

@@ -35,8 +35,8 @@ export function buildQueryOptions<Input, Output>(
   });
 }
 
-export function buildListOptions<Input extends PageInput, Output extends Page<unknown>>(
-  endpoint: Endpoint<Input, Output>,
+export function buildListOptions<Input extends PageInput, Item>(
+  endpoint: Endpoint<Input, Page<Item>>,
   input: NoInfer<Input>,
 ) {
   return infiniteQueryOptions({

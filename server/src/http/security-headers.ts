@@ -1,6 +1,8 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { onRequestHookHandler } from 'fastify';
+import helmet from 'helmet';
 
-export const SECURITY_HEADERS: FastifyHelmetOptions = {
+// Built once. Fastify's helmet plugin would parse these options again for every request.
+const setHeaders = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
@@ -21,4 +23,8 @@ export const SECURITY_HEADERS: FastifyHelmetOptions = {
       frameAncestors: ["'none'"],
     },
   },
+});
+
+export const addSecurityHeaders: onRequestHookHandler = (request, reply, done) => {
+  setHeaders(request.raw, reply.raw, () => done());
 };

@@ -75,7 +75,7 @@ export function DiscoverScreen(): ReactNode {
         children: (
           <>
             <SpellingCorrection
-              input={input}
+              list={nonprofits}
               onAccept={(correction) => setFilters({ ...filters, searchText: correction })}
             />
             <Button label="Clear filters" onPress={clearFilters} />

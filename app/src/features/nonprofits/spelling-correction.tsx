@@ -1,22 +1,22 @@
-import type { InputOf } from '@philanthropy/core/api/endpoint';
-import { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import type { OutputOf } from '@philanthropy/core/api/endpoint';
+import type { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
+import type { NonprofitSummary } from '@philanthropy/core/nonprofits/schemas';
+import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { buildListOptions } from '@/api/query-options';
+import type { ApiList } from '@/api/queries';
 import { Button } from '@/ui/button';
 
+type SearchPages = InfiniteData<OutputOf<typeof nonprofitEndpoints.searchNonprofits>>;
+
 interface SpellingCorrectionProps {
-  /** The input of the list on screen, whose response carries the correction. */
-  input: InputOf<typeof nonprofitEndpoints.searchNonprofits>;
+  /** An empty search result. Its first page carries the correction. */
+  list: ApiList<NonprofitSummary>;
   onAccept: (searchText: string) => void;
 }
 
-export function SpellingCorrection({ input, onAccept }: SpellingCorrectionProps): ReactNode {
-  const { data } = useInfiniteQuery({
-    ...buildListOptions(nonprofitEndpoints.searchNonprofits, input),
-    enabled: false,
-  });
-  const correction = data?.pages[0]?.corrected_q;
+export function SpellingCorrection({ list, onAccept }: SpellingCorrectionProps): ReactNode {
+  const correction = useQueryClient().getQueryData<SearchPages>(list.queryKey)?.pages[0]
+    ?.corrected_q;
   if (!correction) return null;
   return (
     <Button

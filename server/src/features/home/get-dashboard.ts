@@ -31,7 +31,6 @@ const readFigures = prepareQuery(
       .selectFrom('grants')
       .select(db.fn.countAll<number>().as('count'))
       .where('fund_id', '=', fundId)
-      // A reused plan can choose a partial index only for a literal.
       .where('grants.status', '=', sql.lit('awaiting_owner'));
     const outcomesQuery = selectReportedOutcomes(db, fundId).limit(sql.lit(FEED_LENGTH));
 

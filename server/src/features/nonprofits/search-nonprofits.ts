@@ -7,36 +7,42 @@ import { normalizeForSearch } from '@philanthropy/core/text/normalize-for-search
 import { sql } from 'kysely';
 import { escapeLikePattern } from '../../db/expressions';
 import { preparePageQuery } from '../../db/fetch-page';
-import type { Placeholders } from '../../db/prepare-query';
+import type { Placeholders, PrepareOptions } from '../../db/prepare-query';
 import { getToday, type CallerContext } from '../../services';
 import { correctSpelling } from './correct-spelling';
 import { selectSummariesForUser } from './queries';
 import { canonicalizeRegion } from './regions';
-import { selectPageIds, type SearchCriteria } from './select-page-ids';
+import { hasFilter, selectPageIds, type SearchCriteria } from './select-page-ids';
 
 type SearchEndpoint = typeof nonprofitEndpoints.searchNonprofits;
 
 // Such a term has a trigram only at the start of a word. Scripts without spaces are not restricted.
 const WORD_START_TERM = /^[a-z\d]{1,2}$/;
+const INDEXED_TEXT = /[\p{L}\d]{3}| [\p{L}\d]/u;
 
-const fetchSearchPage = preparePageQuery(
-  (
-    db,
-    { userId, today, ...criteria }: Placeholders<SearchCriteria & { userId: string; today: Day }>,
-    bounds,
-  ) =>
-    selectSummariesForUser(db, userId, today).where(
-      sql<boolean>`nonprofits.id = ANY(${selectPageIds(db, criteria, bounds)})`,
-    ),
-  { direction: 'asc', keys: { search_text: 'text', 'nonprofits.id': 'uuid' } },
-  { needsCustomPlan: true },
-);
+function prepareSearch(options?: PrepareOptions) {
+  return preparePageQuery(
+    (
+      db,
+      { userId, today, ...criteria }: Placeholders<SearchCriteria & { userId: string; today: Day }>,
+      bounds,
+    ) =>
+      selectSummariesForUser(db, userId, today).where(
+        sql<boolean>`nonprofits.id = ANY(${selectPageIds(db, criteria, bounds)})`,
+      ),
+    { direction: 'asc', keys: { search_text: 'text', 'nonprofits.id': 'uuid' } },
+    options,
+  );
+}
 
-function buildPatterns(term: string): Pick<SearchCriteria, 'prefixPattern' | 'infixPattern'> {
+const fetchUnfilteredPage = prepareSearch();
+// One country can hold nearly every nonprofit or none, and the planner's statistics say which.
+const fetchFilteredPage = prepareSearch({ needsCustomPlan: true });
+
+function buildTermCriteria(term: string): SearchCriteria {
   if (!term) return {};
-  const prefixPattern = `${escapeLikePattern(term)}%`;
-  const infixPattern = WORD_START_TERM.test(term) ? `% ${prefixPattern}` : `%${prefixPattern}`;
-  return { prefixPattern, infixPattern };
+  const infix = WORD_START_TERM.test(term) ? ` ${term}` : term;
+  return { term, pattern: `%${escapeLikePattern(infix)}%`, hasTrigram: INDEXED_TEXT.test(infix) };
 }
 
 function findMatches(
@@ -45,14 +51,15 @@ function findMatches(
 ): Promise<Page<NonprofitSummary>> {
   const { db, caller } = context;
   const criteria: SearchCriteria = {
-    ...buildPatterns(normalizeForSearch(q)),
+    ...buildTermCriteria(normalizeForSearch(q)),
     isVetted: caller.role === 'member' ? true : vetted,
     cause,
     theme,
     country,
     region: region && canonicalizeRegion(region),
   };
-  return fetchSearchPage(db, { ...criteria, userId: caller.id, today: getToday(context) }, page);
+  const fetchMatches = hasFilter(criteria) ? fetchFilteredPage : fetchUnfilteredPage;
+  return fetchMatches(db, { ...criteria, userId: caller.id, today: getToday(context) }, page);
 }
 
 export async function searchNonprofits(

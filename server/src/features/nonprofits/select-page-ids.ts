@@ -5,9 +5,11 @@ import type { Placeholders } from '../../db/prepare-query';
 
 export type SearchCriteria = {
   isVetted?: boolean;
-  /** The LIKE patterns for the term at the start of a name, and for the term further on. */
-  prefixPattern?: string;
-  infixPattern?: string;
+  /** Normalized. A name matches if it starts with `term`, or is LIKE `pattern`. */
+  term?: string;
+  pattern?: string;
+  /** For a pattern without a trigram, the trigram index is slower than reading the table. */
+  hasTrigram?: boolean;
   cause?: string;
   theme?: string;
   country?: string;
@@ -16,10 +18,20 @@ export type SearchCriteria = {
 
 /** Beyond this many rows, a walk costs more than sorting the matches that would fill its page. */
 const WALK_LENGTH = sql<number>`(
-  SELECT sqrt(1000 * greatest(reltuples, 1000))::integer
+  SELECT sqrt(500 * greatest(reltuples, 2000))::integer
   FROM pg_class WHERE oid = 'nonprofits'::regclass
 )`;
-const WALK_TO_SAMPLE_RATIO = sql.lit(17);
+const WALK_TO_SAMPLE_RATIO = sql.lit(25);
+const LAST_CHARACTER = sql`chr(1114111)`;
+
+export function hasFilter({
+  cause,
+  theme,
+  country,
+  region,
+}: SearchCriteria | Placeholders<SearchCriteria>): boolean {
+  return [cause, theme, country, region].some(Boolean);
+}
 
 function buildFilterCondition({ cause, theme, country, region }: Placeholders<SearchCriteria>) {
   const conditions = [
@@ -40,25 +52,35 @@ function buildFilterCondition({ cause, theme, country, region }: Placeholders<Se
 export function selectPageIds(
   db: Database,
   criteria: Placeholders<SearchCriteria>,
-  { isAfterCursor, rowLimit }: PageBounds,
+  bounds: PageBounds,
 ): Expression<string[]> {
-  const { isVetted, prefixPattern, infixPattern } = criteria;
-  let visibleRows = db.selectFrom('nonprofits').selectAll().where(isAfterCursor);
+  const { isVetted, hasTrigram } = criteria;
+  // As subqueries, these values cannot affect the plan, so PostgreSQL keeps one plan for all terms.
+  const term = sql`(SELECT ${criteria.term}::text)`;
+  const pattern = sql`(SELECT ${criteria.pattern}::text)`;
+  const rowLimit = sql`(SELECT ${bounds.rowLimit}::bigint)`;
+
+  let visibleRows = db.selectFrom('nonprofits').selectAll().where(bounds.isAfterCursor);
   if (isVetted !== undefined) {
     visibleRows = visibleRows.where('vetted_on', isVetted ? 'is not' : 'is', null);
   }
   const passesFilters = buildFilterCondition(criteria);
-  const hasTerm = prefixPattern
-    ? sql`(search_text LIKE ${infixPattern} OR search_text LIKE ${prefixPattern})`
+  const startsWithTerm = sql<boolean>`search_text BETWEEN ${term} AND ${term} || ${LAST_CHARACTER}`;
+  const hasTerm = criteria.term
+    ? sql`(search_text LIKE ${pattern} OR search_text ^@ ${term})`
     : sql`true`;
 
   const selectFirstIds = (source: Expression<unknown>) =>
     sql`(SELECT id FROM ${source} ORDER BY search_text, id LIMIT ${rowLimit})`;
+  if (!criteria.term && !hasFilter(criteria)) {
+    return sql`ARRAY${selectFirstIds(sql`${visibleRows} visible`)}`;
+  }
+
   const walkRows = (rowCount: Expression<number>) =>
     sql`${visibleRows.orderBy('search_text').orderBy('id').limit(rowCount)} walked
       WHERE ${passesFilters} AND ${hasTerm}`;
 
-  const minSampleMatches = sql`${rowLimit}::bigint / ${WALK_TO_SAMPLE_RATIO}`;
+  const minSampleMatches = sql`${rowLimit} / ${WALK_TO_SAMPLE_RATIO}`;
   const isCommon = sql`(
     SELECT count(*) = ${minSampleMatches} FROM (
       SELECT FROM ${walkRows(sql`${WALK_LENGTH} / ${WALK_TO_SAMPLE_RATIO}`)} LIMIT ${minSampleMatches}
@@ -72,15 +94,13 @@ export function selectPageIds(
 
   // OFFSET 0 keeps the planner from walking the name order for a condition.
   const filteredRows = visibleRows.where(passesFilters);
-  const matchSets =
-    prefixPattern && infixPattern
-      ? [
-          filteredRows.where('search_text', 'like', prefixPattern),
-          filteredRows
-            .where(sql<string>`substr(search_text, 2)`, 'like', infixPattern)
-            .offset(sql.lit(0)),
-        ]
-      : [filteredRows.offset(sql.lit(0))];
+  const searchedText = hasTrigram ? sql`substr(search_text, 2)` : sql`search_text`;
+  const matchSets = criteria.term
+    ? [
+        filteredRows.where(startsWithTerm),
+        filteredRows.where(sql<boolean>`${searchedText} LIKE ${pattern}`).offset(sql.lit(0)),
+      ]
+    : [filteredRows.offset(sql.lit(0))];
   const sortedIds = matchSets.map((matches) => selectFirstIds(sql`${matches} matches`));
 
   return sql`coalesce(${walkedIds}, ARRAY(${sql.join(sortedIds, sql` UNION ALL `)}))`;

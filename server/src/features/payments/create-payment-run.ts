@@ -13,7 +13,7 @@ import { createOnce } from '../../db/create-once';
 import { getNow, getToday, type CallerContext } from '../../services';
 import { lockFundsOfGrants } from './lock-payments';
 import { checkPayment, selectPaymentFacts } from './payment-facts';
-import { getPaymentRun } from './run-queries';
+import { getPaymentRun, refreshRunTotals } from './run-queries';
 
 function requireOneCurrency(grants: readonly { currency: string }[]): string {
   const [currency, otherCurrency] = new Set(grants.map((grant) => grant.currency));
@@ -51,6 +51,7 @@ export async function createPaymentRun(
       .insertInto('payment_run_items')
       .values(grant_ids.map((grant_id) => ({ run_id, grant_id })))
       .execute();
+    await refreshRunTotals(transaction, run_id);
     for (const { id, fund_id, amount_minor } of grants) {
       await recordActivity(transaction, context, {
         kind: 'grant.held_for_payment',

@@ -2,31 +2,33 @@ import type { InputOf } from '@philanthropy/core/api/endpoint';
 import type { Page } from '@philanthropy/core/api/page';
 import { createNotFoundError } from '@philanthropy/core/api/refusal';
 import type { Day } from '@philanthropy/core/calendar/day';
-import type { Minor } from '@philanthropy/core/money/minor';
 import type { paymentEndpoints } from '@philanthropy/core/payments/endpoints';
 import type { PaymentRun, PaymentRunDetail } from '@philanthropy/core/payments/schemas';
 import { sql } from 'kysely';
-import type { Database } from '../../db/connect';
+import type { Database, Transaction } from '../../db/connect';
+import { sumAmounts } from '../../db/expressions';
 import { fetchPage } from '../../db/fetch-page';
 import { getToday, type CallerContext, type Services } from '../../services';
 import { selectUserName } from '../members/queries';
 import { addBlocker, selectPaymentFacts } from './payment-facts';
 
-const RUN_TOTALS = sql<{ held_count: number; paid_count: number; total_minor: Minor }>`(
-  SELECT
-    count(*) FILTER (WHERE items.status = 'held') AS held_count,
-    count(*) FILTER (WHERE items.status = 'paid') AS paid_count,
-    coalesce(sum(grants.amount_minor), 0)::bigint AS total_minor
-  FROM payment_run_items items JOIN grants ON grants.id = items.grant_id
-  WHERE items.run_id = payment_runs.id AND items.status <> 'released'
-)`;
+/** Call it after every change to the items of `runId`, while holding the run's lock. */
+export async function refreshRunTotals(transaction: Transaction, runId: string): Promise<void> {
+  await sql`
+    UPDATE payment_runs SET (held_count, paid_count, total_minor) = (
+      SELECT count(*) FILTER (WHERE items.status = 'held'),
+        count(*) FILTER (WHERE items.status = 'paid'), ${sumAmounts('grants.amount_minor')}
+      FROM payment_run_items items JOIN grants ON grants.id = items.grant_id
+      WHERE items.run_id = payment_runs.id AND items.status <> 'released'
+    )
+    WHERE id = ${runId}
+  `.execute(transaction);
+}
 
 function selectRuns(db: Database) {
   return db
     .selectFrom('payment_runs')
-
-    .crossJoinLateral(RUN_TOTALS.as('totals'))
-    .selectAll(['payment_runs', 'totals'])
+    .selectAll('payment_runs')
     .select(selectUserName('payment_runs.created_by').$notNull().as('creator_name'));
 }
 

@@ -8,10 +8,11 @@ import type { Transaction } from '../../db/connect';
 import { getFundRole, getToday, type CallerContext } from '../../services';
 import { transitionGrant } from '../grants/transition-grant';
 import { lockFundsOfGrants, lockHeldItems } from './lock-payments';
-import { getPaymentRun } from './run-queries';
+import { getPaymentRun, refreshRunTotals } from './run-queries';
 
 async function endHolds(
   transaction: Transaction,
+  runId: string,
   grantIds: string[],
   result: { status: 'paid' } | { status: 'released'; release_reason: string },
 ): Promise<void> {
@@ -21,6 +22,7 @@ async function endHolds(
     .where('grant_id', 'in', grantIds)
     .where('status', '=', 'held')
     .execute();
+  await refreshRunTotals(transaction, runId);
 }
 
 export async function payRunGrants(
@@ -38,7 +40,7 @@ export async function payRunGrants(
     for (const grantId of grantIds) {
       await transitionGrant(transaction, context, { grantId, transition: 'pay', paidOn, runId });
     }
-    await endHolds(transaction, grantIds, { status: 'paid' });
+    await endHolds(transaction, runId, grantIds, { status: 'paid' });
   });
   return getPaymentRun(context, input);
 }
@@ -61,7 +63,7 @@ export async function releaseRunGrants(
       });
     }
     const grantIds = items.map((item) => item.id);
-    await endHolds(transaction, grantIds, { status: 'released', release_reason: reason });
+    await endHolds(transaction, input.id, grantIds, { status: 'released', release_reason: reason });
   });
   return getPaymentRun(context, input);
 }

@@ -1,0 +1,61 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { prepareQuery } from '../../src/db/prepare-query';
+import { authenticateToken } from '../../src/http/authenticate';
+import { createMember } from '../support/account-factories';
+import { setUpTestApp } from '../support/set-up-test-app';
+
+const app = await setUpTestApp();
+
+const findCauses = prepareQuery((db, { slug, label }) => {
+  let query = db.selectFrom('causes').select('slug');
+  if (slug) query = query.where('slug', '=', slug);
+  if (label) query = query.where('label', '=', label);
+  return query;
+});
+
+test('each run of a prepared query gets its own values', async () => {
+  await findCauses(app.db, { slug: 'arts' });
+
+  expect(await findCauses(app.db, { slug: 'sport' })).toEqual([{ slug: 'sport' }]);
+});
+
+test('another set of values builds another statement', async () => {
+  await findCauses(app.db, { slug: 'arts', label: undefined });
+
+  expect(await findCauses(app.db, { slug: undefined, label: 'Health' })).toEqual([
+    { slug: 'health' },
+  ]);
+});
+
+test('requests that share a session query each get their own user', async () => {
+  const accounts = [await createMember(app), app.staff, await createMember(app), app.staff];
+
+  const callers = await Promise.all(accounts.map(({ token }) => authenticateToken(app, token)));
+
+  expect(callers.map((caller) => caller.email)).toEqual(accounts.map((account) => account.email));
+});
+
+test('a revoked session is refused beside a valid one', async () => {
+  const member = await createMember(app);
+  await app.db.deleteFrom('sessions').where('user_id', '=', member.id).execute();
+
+  const results = await Promise.allSettled(
+    [member, app.staff].map(({ token }) => authenticateToken(app, token)),
+  );
+
+  expect(results.map((result) => result.status)).toEqual(['rejected', 'fulfilled']);
+});
+
+test.each([
+  ['UTC', '2024-03-01T09:30:00.000Z'],
+  ['UTC', '2024-03-01T09:30:00.250Z'],
+  ['Asia/Kolkata', '2024-03-01T21:30:00.007Z'],
+])('a database in %s returns %s unchanged', async (timeZone, timestamp) => {
+  const { rows } = await app.db.transaction().execute(async (transaction) => {
+    await sql`SELECT set_config('TimeZone', ${timeZone}, true)`.execute(transaction);
+    return sql`SELECT ${timestamp}::timestamptz AS timestamp`.execute(transaction);
+  });
+
+  expect(rows).toEqual([{ timestamp }]);
+});
