@@ -3,14 +3,15 @@ import { sql } from 'kysely';
 import type { Database } from '../db/connect';
 
 interface TotalDifference {
-  fund_id: string;
+  subject: string;
   figure: string;
   records_total: Minor;
   stored_total: Minor;
 }
 
 const PAID_GRANT_ENTRIES = sql`
-  SELECT source, fund_id, format('%s in %s Q%s for %s', measure, year, quarter, cause) AS figure, value
+  SELECT source, 'Fund ' || fund_id AS subject,
+    format('%s in %s Q%s for %s', measure, year, quarter, cause) AS figure, value
   FROM (
     SELECT 'stored' AS source, fund_id, year, quarter, cause, total_minor, grant_count
     FROM paid_grant_totals
@@ -23,7 +24,8 @@ const PAID_GRANT_ENTRIES = sql`
 `;
 
 const COLLECTIVE_ENTRIES = sql`
-  SELECT source, fund_id, 'amount paid through pool or campaign ' || collective_id, paid_minor
+  SELECT source, 'Fund ' || fund_id,
+    'amount paid through pool or campaign ' || collective_id, paid_minor
   FROM (
     SELECT 'stored' AS source, fund_id, collective_id, paid_minor FROM collective_totals
     UNION ALL
@@ -34,21 +36,38 @@ const COLLECTIVE_ENTRIES = sql`
   WHERE collective_id IS NOT NULL
 `;
 
-/** Compares the running totals behind Home, pools and campaigns with the grants and returns. */
+const PAYMENT_RUN_ENTRIES = sql`
+  SELECT source, 'Payment run ' || id, figure, value
+  FROM (
+    SELECT 'stored' AS source, id, held_count, paid_count, total_minor FROM payment_runs
+    UNION ALL
+    SELECT 'records', run_id, count(*) FILTER (WHERE items.status = 'held'),
+      count(*) FILTER (WHERE items.status = 'paid'), sum(amount_minor)
+    FROM payment_run_items items JOIN grants ON grants.id = grant_id
+    WHERE items.status <> 'released' GROUP BY run_id
+  ) totals,
+  LATERAL (
+    VALUES ('grants held', held_count), ('grants paid', paid_count), ('amount', total_minor)
+  ) AS entry (figure, value)
+`;
+
+/** Compares the running totals of Home, pools, campaigns and payment runs with their records. */
 export async function findTotalDifferences(db: Database): Promise<string[]> {
   const { rows } = await sql<TotalDifference>`
     SELECT * FROM (
-      SELECT fund_id, figure,
+      SELECT subject, figure,
         coalesce(sum(value) FILTER (WHERE source = 'records'), 0)::bigint AS records_total,
         coalesce(sum(value) FILTER (WHERE source = 'stored'), 0)::bigint AS stored_total
-      FROM (${PAID_GRANT_ENTRIES} UNION ALL ${COLLECTIVE_ENTRIES}) entries
-      GROUP BY fund_id, figure
+      FROM (
+        ${PAID_GRANT_ENTRIES} UNION ALL ${COLLECTIVE_ENTRIES} UNION ALL ${PAYMENT_RUN_ENTRIES}
+      ) entries
+      GROUP BY subject, figure
     ) compared
     WHERE records_total <> stored_total
-    ORDER BY fund_id, figure
+    ORDER BY subject, figure
   `.execute(db);
   return rows.map(
-    ({ fund_id, figure, records_total, stored_total }) =>
-      `Fund ${fund_id}, ${figure}: records ${records_total}, running total ${stored_total}`,
+    ({ subject, figure, records_total, stored_total }) =>
+      `${subject}, ${figure}: records ${records_total}, running total ${stored_total}`,
   );
 }
