@@ -74,7 +74,6 @@ test('a member recommends a grant by keyboard alone', async ({ app, openApp }) =
 });
 
 test('axe finds no violation on any member screen', async ({ app, openApp }) => {
-  test.slow();
   const member = await openApp(await signInToDemo(app, 'owner@example.com'));
   const paths = listRoutePaths('/').filter((path) => !PATHS_THAT_NEED_A_RECORD.includes(path));
 

@@ -15,6 +15,6 @@ test('a star survives a restart, and unstarring removes the favorite', async ({ 
   await expect(member.getHeading('Favorites')).toBeVisible();
   await expect(member.rows).toContainText([name]);
 
-  await member.pressButton(`Remove ${name} from favorites`);
+  await member.rows.getByRole('button', { name: `Remove ${name} from favorites` }).click();
   await expect(member.getText('No favorites yet')).toBeVisible();
 });

@@ -29,17 +29,22 @@ async function navigateInPage({ page }: AppPage, path: string) {
 }
 
 async function waitUntilLoaded({ page }: AppPage) {
-  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
   await expect(page.getByRole('heading', { level: 1 }).first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 }
 
 /** One line for each element that fails an axe rule on the current screen. */
 export async function findViolations({ page }: AppPage): Promise<string[]> {
+  // Parsing axe again for every screen would take far longer than running it.
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  const axeSource = isAxeLoaded ? '/* already loaded */' : undefined;
   // Legacy mode skips a second page that axe needs only for cross-origin frames.
-  const { violations } = await new AxeBuilder({ page })
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
+    .options({ resultTypes: ['violations'], preload: false, selectors: false })
     .analyze();
   const { pathname } = new URL(page.url());
   return violations.flatMap(({ id, nodes }) =>
@@ -50,6 +55,7 @@ export async function findViolations({ page }: AppPage): Promise<string[]> {
 /** Runs axe on each of `paths`. Where a path selects no record, its list's first row is opened. */
 export async function findViolationsOnRoutes(user: AppPage, paths: string[]): Promise<string[]> {
   const violations = [];
+  await waitUntilLoaded(user);
   for (const path of paths) {
     await navigateInPage(user, path);
     await waitUntilLoaded(user);

@@ -5,6 +5,7 @@ type ElementProps = ComponentProps<'div'>;
 
 const CHOICE_ROLES: readonly Role[] = ['checkbox', 'radio', 'tab'];
 const CHOICE_GROUP_SELECTOR = '[role=group], [role=radiogroup], [role=tablist]';
+const CURRENT_ITEM_SELECTOR = '[aria-current=true], [aria-current=page]';
 const INDEX_OFFSETS_BY_KEY: Record<string, number> = {
   ArrowDown: 1,
   ArrowRight: 1,
@@ -54,6 +55,20 @@ export function useFocusRegion(contentKey: string | undefined): ElementProps {
     if (!hasNewContent) return;
     openerRef.current = document.activeElement;
     regionRef.current?.focus({ preventScroll: true });
+  }, [contentKey]);
+
+  // Pressing the row or link that is already current changes no key, but must lead here too.
+  useEffect(() => {
+    const region = regionRef.current;
+    const parent = region?.parentElement;
+    function focusFromCurrentItem({ target }: Event): void {
+      const item = (target as Element).closest(CURRENT_ITEM_SELECTOR);
+      if (!item || region?.contains(item)) return;
+      openerRef.current = item;
+      region?.focus({ preventScroll: true });
+    }
+    parent?.addEventListener('click', focusFromCurrentItem);
+    return () => parent?.removeEventListener('click', focusFromCurrentItem);
   }, [contentKey]);
 
   function restoreFocusOnEscape(event: KeyboardEvent): void {

@@ -55,6 +55,7 @@ async function addOutcome(demo: Demo, grant: Grant): Promise<void> {
 
 export function seedOutcomes(demo: Demo): void {
   const handledGrantIds = new Set<string>();
+  const lastPurposeByFundId = new Map<string, string>();
   const listUnhandledGrants = (): Grant[] =>
     demo.paidGrants.filter((grant) => !handledGrantIds.has(grant.id));
 
@@ -68,7 +69,10 @@ export function seedOutcomes(demo: Demo): void {
         ({ submitted_on }) => submitted_on <= cutoffDay,
       )) {
         handledGrantIds.add(grant.id);
-        if (!isLeftOverdue) await addOutcome(demo, grant);
+        // One purpose has one text, which would appear twice in a row in the fund's feed.
+        if (isLeftOverdue || lastPurposeByFundId.get(grant.fund_id) === grant.purpose) continue;
+        lastPurposeByFundId.set(grant.fund_id, grant.purpose);
+        await addOutcome(demo, grant);
       }
     });
   }

@@ -18,7 +18,6 @@ export function IntroductionBrowser(header: HeaderProps & { toolbar: ReactNode }
         status: getIntroductionStatus(introduction),
       })}
       renderDetail={(id) => <IntroductionDetail id={id} />}
-      placeholder="Choose an introduction"
       empty={{
         title: 'No introductions yet',
         message:

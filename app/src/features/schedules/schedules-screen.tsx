@@ -34,7 +34,6 @@ function ScheduleBrowser({ fundId }: { fundId: string }): ReactNode {
       list={schedules}
       describeRow={(schedule) => describeScheduleRow(schedule, formatAmount)}
       renderDetail={(id, item) => <ScheduleDetail id={id} listedSchedule={item} />}
-      placeholder="Choose a scheduled grant"
       empty={{
         title: 'No schedules here',
         message:

@@ -9,6 +9,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { ListHeading } from '@/ui/list-heading';
 import { ListRow } from '@/ui/list-row';
 import { ListScreen } from '@/ui/screen';
+import { useLayout } from '@/ui/use-layout';
 import { ListDetail, useSelection } from '@/views/list-detail';
 import { QueryView } from '@/views/query-view';
 import { describeWorkshopRow } from './describe-workshop-row';
@@ -16,8 +17,14 @@ import { RegistrationControls } from './registration-controls';
 import { WorkshopPane } from './workshop-pane';
 
 /** `workshops` is in time order, so the series that meets next comes first. */
-function SeriesList({ workshops }: { workshops: Workshop[] }): ReactNode {
-  const { selectedId, selectRecord } = useSelection();
+function SeriesList({
+  workshops,
+  defaultId,
+}: {
+  workshops: Workshop[];
+  defaultId?: string;
+}): ReactNode {
+  const { selectedId = defaultId, selectRecord } = useSelection();
   const timeZone = useDeviceTimeZone();
   const seriesNames = [...new Set(workshops.map((workshop) => workshop.series))];
   return (
@@ -50,6 +57,7 @@ function SeriesList({ workshops }: { workshops: Workshop[] }): ReactNode {
 
 export function WorkshopsBrowser({ tabs }: { tabs: ReactNode }): ReactNode {
   const workshopsQuery = useAllItems(workshopEndpoints.listWorkshops, {});
+  const defaultId = useLayout() === 'phone' ? undefined : workshopsQuery.data?.[0]?.id;
 
   function renderDetail(id: string): ReactNode {
     return (
@@ -64,10 +72,13 @@ export function WorkshopsBrowser({ tabs }: { tabs: ReactNode }): ReactNode {
   }
 
   return (
-    <ListDetail renderDetail={renderDetail} placeholder={<EmptyState title="Choose a workshop" />}>
+    <ListDetail
+      renderDetail={renderDetail}
+      placeholder={defaultId ? renderDetail(defaultId) : null}
+    >
       <ListScreen title="Learn" toolbar={tabs}>
         <QueryView query={workshopsQuery}>
-          {(workshops) => <SeriesList workshops={workshops} />}
+          {(workshops) => <SeriesList workshops={workshops} defaultId={defaultId} />}
         </QueryView>
       </ListScreen>
     </ListDetail>
