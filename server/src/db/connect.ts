@@ -15,17 +15,10 @@ export interface Connection {
 const { builtins } = pg.types;
 const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
 
-/** In UTC, `2024-03-01 09:30:00.25+00` only needs respelling, which is faster than parsing. */
-function toIsoTimestamp(text: string): string {
-  if (!text.endsWith('+00')) return parseTimestamp(text).toISOString();
-  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
-  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
-}
-
 // Rows arrive in the types of the API. The default Date for a `date` would shift it by a day.
 const types = new pg.TypeOverrides();
 types.setTypeParser(builtins.DATE, (text) => text);
-types.setTypeParser(builtins.TIMESTAMPTZ, toIsoTimestamp);
+types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 types.setTypeParser(builtins.INT8, (text) => toMinor(Number(text)));
 
 function ignoreError(): void {}

@@ -1,3 +1,4 @@
+import type { Timestamp } from '@philanthropy/core/calendar/day';
 import { getPeriodRange, type Period } from '@philanthropy/core/calendar/period';
 import type { Minor } from '@philanthropy/core/money/minor';
 import { normalizeForSearch } from '@philanthropy/core/text/normalize-for-search';
@@ -26,4 +27,9 @@ export function isInPeriod(dayColumn: string, period: Period): RawBuilder<boolea
 
 export function isInYear(dayColumn: string, year: Operand<number>): RawBuilder<boolean> {
   return sql<boolean>`${sql.ref(dayColumn)} BETWEEN make_date(${year}, 1, 1) AND make_date(${year}, 12, 31)`;
+}
+
+/** A timestamp in the API's form, for a row that PostgreSQL turns into JSON. */
+export function formatTimestamp(column: string): RawBuilder<Timestamp> {
+  return sql<Timestamp>`to_char(${sql.ref(column)} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }

@@ -3,13 +3,7 @@ import { DEFAULT_PAGE_SIZE, type Page, type PageInput } from '@philanthropy/core
 import { createFieldRefusal, RefusalError } from '@philanthropy/core/api/refusal';
 import * as schema from '@philanthropy/core/api/schema';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
-import type { Database } from './connect';
-import {
-  prepareQuery,
-  type Operand,
-  type Placeholders,
-  type PrepareOptions,
-} from './prepare-query';
+import type { Operand } from './prepare-query';
 
 const KEY_SCHEMAS = {
   integer: schema.integer(),
@@ -34,7 +28,7 @@ function parseCursor(cursor: string): unknown {
   }
 }
 
-function decodeCursor(cursor: string, order: PageOrder): unknown[] {
+export function decodeCursor(cursor: string, order: PageOrder): unknown[] {
   const values = parseCursor(cursor);
   return Object.values(order.keys).map((keyType, index): unknown => {
     const result = compileSchema(KEY_SCHEMAS[keyType]).validate(
@@ -61,13 +55,13 @@ function joinKeyColumns(order: PageOrder): Expression<unknown> {
   return sql.join(Object.keys(order.keys).map((column) => sql.ref(column)));
 }
 
-function buildCursorCondition(order: PageOrder, cursorKeys: unknown[]): Expression<boolean> {
+export function buildCursorCondition(order: PageOrder, cursorKeys: unknown[]): Expression<boolean> {
   if (cursorKeys.length === 0) return sql.lit(true);
   const operator = sql.raw(order.direction === 'asc' ? '>' : '<');
   return sql`(${joinKeyColumns(order)}) ${operator} (${sql.join(cursorKeys)})`;
 }
 
-function limitToPage<Tables, TableName extends keyof Tables, Row>(
+export function limitToPage<Tables, TableName extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, TableName, Row>,
   order: PageOrder,
   { isAfterCursor, rowLimit }: PageBounds,
@@ -81,7 +75,7 @@ function limitToPage<Tables, TableName extends keyof Tables, Row>(
   return pageQuery.where(isAfterCursor).limit(rowLimit).$castTo();
 }
 
-function buildPage<Row>(rows: KeyedRow<Row>[], limit: number): Page<Row> {
+export function buildPage<Row>(rows: KeyedRow<Row>[], limit: number): Page<Row> {
   const lastKey = rows.length > limit ? rows[limit - 1]?.page_key : undefined;
   return {
     items: rows.slice(0, limit),
@@ -98,44 +92,4 @@ export async function fetchPage<Tables, TableName extends keyof Tables, Row>(
   const isAfterCursor = buildCursorCondition(order, cursor ? decodeCursor(cursor, order) : []);
   const pageQuery = limitToPage(query, order, { isAfterCursor, rowLimit: limit + 1 });
   return buildPage((await pageQuery.execute()) as KeyedRow<Row>[], limit);
-}
-
-/** `fetchPage` for a query that is built once, as in `prepareQuery`. */
-export function preparePageQuery<
-  Values extends Record<string, unknown>,
-  Tables,
-  TableName extends keyof Tables,
-  Row,
->(
-  buildQuery: (
-    db: Database,
-    values: Placeholders<Values>,
-    bounds: PageBounds,
-  ) => SelectQueryBuilder<Tables, TableName, Row>,
-  order: PageOrder,
-  options?: PrepareOptions,
-): (db: Database, values: Values, page: PageInput) => Promise<Page<Row>> {
-  // Each key of the cursor travels as a value with the name of its column.
-  const columns = Object.keys(order.keys);
-  const fetchRows = prepareQuery((db, values: Placeholders<Record<string, unknown>>) => {
-    const bounds = {
-      isAfterCursor: buildCursorCondition(
-        order,
-        columns.flatMap((column) => values[column] ?? []),
-      ),
-      rowLimit: sql<number>`${values.rowLimit}`,
-    };
-    return limitToPage(buildQuery(db, values as Placeholders<Values>, bounds), order, bounds);
-  }, options);
-
-  return async (db, values, { cursor, limit = DEFAULT_PAGE_SIZE }) => {
-    const cursorKeys = cursor ? decodeCursor(cursor, order) : [];
-    const cursorValues = Object.fromEntries(
-      columns.map((column, index) => [column, cursorKeys[index]]),
-    );
-    return buildPage(
-      await fetchRows(db, { ...values, ...cursorValues, rowLimit: limit + 1 }),
-      limit,
-    );
-  };
 }

@@ -11,9 +11,9 @@ export type Placeholders<Values> = {
     : Expression<Exclude<Values[Name], undefined>> | Extract<Values[Name], undefined>;
 };
 
-export interface PrepareOptions {
-  /** Makes PostgreSQL plan every run anew, for a query whose best plan depends on its values. */
-  needsCustomPlan?: boolean;
+export interface PrepareOptions<Values> {
+  /** Values that can match nearly every row or none. With one of them, every run is planned anew. */
+  skewedValueNames?: readonly (keyof Values & string)[];
 }
 
 class Placeholder {
@@ -54,13 +54,14 @@ function buildPlaceholders<Values extends object>(values: Values): Placeholders<
  */
 export function prepareQuery<Values extends Record<string, unknown>, Row>(
   buildQuery: (db: Kysely<DB>, values: Placeholders<Values>) => Compilable<Row>,
-  { needsCustomPlan }: PrepareOptions = {},
+  { skewedValueNames = [] }: PrepareOptions<NoInfer<Values>> = {},
 ): (db: Kysely<DB>, values: Values) => Promise<Row[]> {
   const variants = new Map<string, CompiledQuery<Row>>();
 
   function compileVariant(db: Kysely<DB>, values: Values, variantKey: string): CompiledQuery<Row> {
     const query = buildQuery(db, buildPlaceholders(values)).compile();
     variants.set(variantKey, query);
+    const needsCustomPlan = skewedValueNames.some((name) => values[name] !== undefined);
     if (!needsCustomPlan && !statementNames.has(query.sql)) {
       statementNames.set(query.sql, `statement_${statementNames.size}`);
     }

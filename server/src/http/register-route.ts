@@ -5,6 +5,7 @@ import { isSecondFactorPending } from '@philanthropy/core/second-factor/state';
 import compileSerializer, { type Schema as SerializerSchema } from 'fast-json-stringify';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { readFlags } from '../db/read-flags';
+import { RenderedJson } from '../db/rendered-json';
 import { retryOnDeadlock } from '../db/retry-on-deadlock';
 import type { Caller, Services } from '../services';
 import { authenticateCaller } from './authenticate';
@@ -81,8 +82,10 @@ function addRoute(server: FastifyInstance, services: Services, route: Route): vo
         );
         return reply.type(endpoint.output.contentType).send(body);
       }
+      reply.type('application/json; charset=utf-8');
+      if (output instanceof RenderedJson) return reply.send(output.text);
       serialize ??= compileSerializer(toJsonSchema(endpoint.output) as SerializerSchema);
-      return reply.type('application/json; charset=utf-8').send(serialize(output ?? {}));
+      return reply.send(serialize(output ?? {}));
     },
   });
 }

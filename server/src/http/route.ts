@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
 import type { Access, FundAccess } from '@philanthropy/core/api/access';
 import type { Endpoint, FileOutput } from '@philanthropy/core/api/endpoint';
+import type { RenderedJson } from '../db/rendered-json';
 import type { CallerContext, FundContext, PublicContext } from '../services';
 
 export interface FileResponse {
@@ -19,7 +20,7 @@ type Result<Output> = Output extends FileOutput
   ? FileResponse
   : keyof Output extends never
     ? void
-    : Output;
+    : Output | RenderedJson<Output>;
 
 export interface Route {
   endpoint: Endpoint;

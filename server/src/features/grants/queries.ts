@@ -2,10 +2,11 @@ import type { InputOf } from '@philanthropy/core/api/endpoint';
 import type { Page } from '@philanthropy/core/api/page';
 import { createNotFoundError } from '@philanthropy/core/api/refusal';
 import type { grantEndpoints } from '@philanthropy/core/grants/endpoints';
-import type { Grant, QueuedGrant } from '@philanthropy/core/grants/schemas';
+import { grantFields, type Grant, type QueuedGrant } from '@philanthropy/core/grants/schemas';
 import type { Database } from '../../db/connect';
-import { isInYear } from '../../db/expressions';
-import { fetchPage, preparePageQuery } from '../../db/fetch-page';
+import { formatTimestamp, isInYear } from '../../db/expressions';
+import { fetchPage } from '../../db/fetch-page';
+import { preparePageQuery, type RenderedPage } from '../../db/prepare-page-query';
 import { prepareQuery, type Placeholders } from '../../db/prepare-query';
 import { getFundRole, type FundContext, type Services } from '../../services';
 
@@ -31,7 +32,7 @@ export function selectGrants(db: Database) {
       'grants.is_hidden_from_staff',
       'grants.status',
       'grants.decline_reason',
-      'grants.submitted_at',
+      formatTimestamp('grants.submitted_at').as('submitted_at'),
       'grants.submitted_on',
       'grants.paid_on',
       'nonprofits.name as nonprofit_name',
@@ -65,13 +66,20 @@ const fetchHistoryPage = preparePageQuery(
     if (filter.nonprofit_id) query = query.where('grants.nonprofit_id', '=', filter.nonprofit_id);
     return query;
   },
-  { direction: 'desc', keys: { 'grants.history_on': 'day', 'grants.sequence': 'integer' } },
+  {
+    order: {
+      direction: 'desc',
+      keys: { 'grants.history_on': 'day', 'grants.sequence': 'integer' },
+    },
+    itemFields: grantFields,
+    skewedValueNames: ['year', 'status', 'cause', 'nonprofit_id'],
+  },
 );
 
 export function listGrants(
   { db, caller, fundId }: FundContext,
   { year, status, cause, nonprofit_id, ...page }: HistoryInput,
-): Promise<Page<Grant>> {
+): Promise<RenderedPage<Grant>> {
   const isStaffView = !getFundRole(caller, fundId);
   return fetchHistoryPage(db, { fundId, isStaffView, year, status, cause, nonprofit_id }, page);
 }

@@ -13,11 +13,17 @@ export function isEligibleOn(day: Operand<Day>): RawBuilder<boolean> {
 export function selectSummariesForUser(db: Database, userId: Operand<string>, today: Operand<Day>) {
   return db
     .selectFrom('nonprofits')
-    .select(['nonprofits.id', 'name', 'registration_id', 'country', 'region', 'vetted_on'])
     .select([
-      // pg parses JSON several times faster than arrays.
-      sql<string[]>`to_json(causes)`.as('causes'),
-      sql<string[]>`to_json(themes)`.as('themes'),
+      'nonprofits.id',
+      'name',
+      'registration_id',
+      'country',
+      'region',
+      'causes',
+      'themes',
+      'vetted_on',
+    ])
+    .select([
       isEligibleOn(today).as('eligible'),
       sql<boolean>`EXISTS (
         SELECT FROM favorites WHERE user_id = ${userId} AND nonprofit_id = nonprofits.id

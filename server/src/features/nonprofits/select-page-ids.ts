@@ -16,6 +16,8 @@ export type SearchCriteria = {
   region?: string;
 };
 
+export const FILTER_NAMES = ['cause', 'theme', 'country', 'region'] as const;
+
 /** Beyond this many rows, a walk costs more than sorting the matches that would fill its page. */
 const WALK_LENGTH = sql<number>`(
   SELECT sqrt(500 * greatest(reltuples, 2000))::integer
@@ -23,15 +25,6 @@ const WALK_LENGTH = sql<number>`(
 )`;
 const WALK_TO_SAMPLE_RATIO = sql.lit(25);
 const LAST_CHARACTER = sql`chr(1114111)`;
-
-export function hasFilter({
-  cause,
-  theme,
-  country,
-  region,
-}: SearchCriteria | Placeholders<SearchCriteria>): boolean {
-  return [cause, theme, country, region].some(Boolean);
-}
 
 function buildFilterCondition({ cause, theme, country, region }: Placeholders<SearchCriteria>) {
   const conditions = [
@@ -72,7 +65,7 @@ export function selectPageIds(
 
   const selectFirstIds = (source: Expression<unknown>) =>
     sql`(SELECT id FROM ${source} ORDER BY search_text, id LIMIT ${rowLimit})`;
-  if (!criteria.term && !hasFilter(criteria)) {
+  if (!criteria.term && !FILTER_NAMES.some((name) => criteria[name])) {
     return sql`ARRAY${selectFirstIds(sql`${visibleRows} visible`)}`;
   }
 
