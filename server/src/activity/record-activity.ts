@@ -21,8 +21,10 @@ export interface NewActivity {
 /** Without a `caller`, the actor is the operator or a background job. */
 export type ActorContext = Pick<Services, 'clock'> & { caller?: { id: string } };
 
-const insertActivity = prepareQuery((db, row: Placeholders<Insertable<DB['activity']>>) =>
-  db.insertInto('activity').values(row).returning('id as activity_id'),
+const insertActivity = prepareQuery(
+  (db, row: Placeholders<Insertable<DB['activity']>>) =>
+    db.insertInto('activity').values(row).returning('id as activity_id'),
+  { isCombinable: true },
 );
 
 export async function recordActivity(

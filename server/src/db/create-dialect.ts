@@ -1,6 +1,6 @@
 import { PostgresDialect, type PostgresPoolClient } from 'kysely';
 import type { Pool } from 'pg';
-import { getStatementName } from './prepare-query';
+import { getStatementName } from './statement-names';
 
 /** Kysely's PostgreSQL dialect, except that it sends prepared queries under their names. */
 export function createDialect(pool: Pool): PostgresDialect {

@@ -1,4 +1,6 @@
 import { sql, type Compilable, type CompiledQuery, type Expression, type Kysely } from 'kysely';
+import { executeCombined } from './combine-queries';
+import { nameStatement } from './statement-names';
 import type { DB } from './tables';
 
 /** A value, or the placeholder that stands for it in a prepared query. */
@@ -14,17 +16,15 @@ export type Placeholders<Values> = {
 export interface PrepareOptions<Values> {
   /** Values that can match nearly every row or none. With one of them, every run is planned anew. */
   skewedValueNames?: readonly (keyof Values & string)[];
+  /**
+   * Lets the query share a statement with others under `awaitTogether`. It then sees none of their
+   * writes, and its rows travel as JSON, so a timestamp needs `formatTimestamp`.
+   */
+  isCombinable?: boolean;
 }
 
 class Placeholder {
   constructor(readonly valueName: string) {}
-}
-
-const statementNames = new Map<string, string>();
-
-/** PostgreSQL parses a named statement once a connection, and reuses its plan. */
-export function getStatementName(statementText: string): string | undefined {
-  return statementNames.get(statementText);
 }
 
 function isBranchValue(value: unknown): value is boolean | undefined {
@@ -54,7 +54,7 @@ function buildPlaceholders<Values extends object>(values: Values): Placeholders<
  */
 export function prepareQuery<Values extends Record<string, unknown>, Row>(
   buildQuery: (db: Kysely<DB>, values: Placeholders<Values>) => Compilable<Row>,
-  { skewedValueNames = [] }: PrepareOptions<NoInfer<Values>> = {},
+  { skewedValueNames = [], isCombinable }: PrepareOptions<NoInfer<Values>> = {},
 ): (db: Kysely<DB>, values: Values) => Promise<Row[]> {
   const variants = new Map<string, CompiledQuery<Row>>();
 
@@ -62,9 +62,7 @@ export function prepareQuery<Values extends Record<string, unknown>, Row>(
     const query = buildQuery(db, buildPlaceholders(values)).compile();
     variants.set(variantKey, query);
     const needsCustomPlan = skewedValueNames.some((name) => values[name] !== undefined);
-    if (!needsCustomPlan && !statementNames.has(query.sql)) {
-      statementNames.set(query.sql, `statement_${statementNames.size}`);
-    }
+    if (!needsCustomPlan) nameStatement(query.sql);
     return query;
   }
 
@@ -74,6 +72,8 @@ export function prepareQuery<Values extends Record<string, unknown>, Row>(
     const parameters = query.parameters.map((parameter) =>
       parameter instanceof Placeholder ? values[parameter.valueName] : parameter,
     );
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    const boundQuery = { ...query, parameters };
+    if (isCombinable && db.isTransaction) return executeCombined(db, boundQuery);
+    return (await db.executeQuery<Row>(boundQuery)).rows;
   };
 }

@@ -44,13 +44,28 @@ export interface LockedFund extends Position {
   moveMoney(kind: MovementKind, records: readonly MoneyRecord[]): Promise<void>;
 }
 
-const lockFundRow = prepareQuery((db, { fundId }: Placeholders<{ fundId: string }>) =>
-  db
-    .selectFrom('funds')
-    .select(['id', 'owner_id', 'currency', 'status', 'default_recognition', 'sign_off_above_minor'])
-    .select(['available_minor', 'pledged_minor', 'reserved_minor', 'approved_minor', 'paid_minor'])
-    .where('id', '=', fundId)
-    .forNoKeyUpdate(),
+const lockFundRow = prepareQuery(
+  (db, { fundId }: Placeholders<{ fundId: string }>) =>
+    db
+      .selectFrom('funds')
+      .select([
+        'id',
+        'owner_id',
+        'currency',
+        'status',
+        'default_recognition',
+        'sign_off_above_minor',
+      ])
+      .select([
+        'available_minor',
+        'pledged_minor',
+        'reserved_minor',
+        'approved_minor',
+        'paid_minor',
+      ])
+      .where('id', '=', fundId)
+      .forNoKeyUpdate(),
+  { isCombinable: true },
 );
 
 type Movements = {
@@ -69,6 +84,7 @@ const insertMovements = prepareQuery(
       .expression(
         sql`SELECT ${fundId}, ${fromAccount}, ${toAccount}, * FROM unnest(${recordIds}::uuid[], ${amounts}::bigint[])`,
       ),
+  { isCombinable: true },
 );
 
 /**

@@ -1,5 +1,6 @@
 import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
 import { expect, test } from 'vitest';
+import { awaitTogether } from '../../src/db/combine-queries';
 import { prepareQuery } from '../../src/db/prepare-query';
 import { authenticateToken } from '../../src/http/authenticate';
 import { createMember } from '../support/account-factories';
@@ -8,11 +9,17 @@ import { setUpTestApp } from '../support/set-up-test-app';
 
 const app = await setUpTestApp();
 
-const findCauses = prepareQuery((db, { slug, label }) => {
-  let query = db.selectFrom('causes').select('slug');
-  if (slug) query = query.where('slug', '=', slug);
-  if (label) query = query.where('label', '=', label);
-  return query;
+const findCauses = prepareQuery(
+  (db, { slug, label }) => {
+    let query = db.selectFrom('causes').select('slug');
+    if (slug) query = query.where('slug', '=', slug);
+    if (label) query = query.where('label', '=', label);
+    return query;
+  },
+  { isCombinable: true },
+);
+const insertCause = prepareQuery((db, row) => db.insertInto('causes').values(row), {
+  isCombinable: true,
 });
 
 test('each run of a prepared query gets its own values', async () => {
@@ -27,6 +34,38 @@ test('another set of values builds another statement', async () => {
   expect(await findCauses(app.db, { slug: undefined, label: 'Health' })).toEqual([
     { slug: 'health' },
   ]);
+});
+
+test('each of several combined queries gets its own rows', async () => {
+  const results = await app.db
+    .transaction()
+    .execute((transaction) =>
+      awaitTogether([
+        findCauses(transaction, { slug: 'arts', label: 'Arts' }),
+        insertCause(transaction, { slug: 'oceans', label: 'Oceans' }),
+        findCauses(transaction, { slug: 'unknown' }),
+        findCauses(transaction, { label: 'Sport' }),
+      ]),
+    );
+
+  expect(results).toEqual([[{ slug: 'arts' }], [], [], [{ slug: 'sport' }]]);
+});
+
+test('a step that continues after another has failed is rolled back too', async () => {
+  async function insertTwoCauses(transaction) {
+    await insertCause(transaction, { slug: 'first', label: 'Rolled back' });
+    await insertCause(transaction, { slug: 'second', label: 'Rolled back' });
+  }
+
+  let insertion;
+  const result = app.db.transaction().execute((transaction) => {
+    insertion = insertTwoCauses(transaction);
+    return awaitTogether([Promise.reject(new Error('Refused')), insertion]);
+  });
+
+  await expect(result).rejects.toThrow('Refused');
+  await insertion;
+  expect(await findCauses(app.db, { label: 'Rolled back' })).toEqual([]);
 });
 
 test('requests that share a session query each get their own user', async () => {

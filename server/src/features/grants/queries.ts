@@ -10,34 +10,35 @@ import { preparePageQuery, type RenderedPage } from '../../db/prepare-page-query
 import { prepareQuery, type Placeholders } from '../../db/prepare-query';
 import { getFundRole, type FundContext, type Services } from '../../services';
 
+export const GRANT_COLUMNS = [
+  'grants.id',
+  'grants.fund_id',
+  'grants.nonprofit_id',
+  'grants.amount_minor',
+  'grants.purpose',
+  'grants.restriction',
+  'grants.cause',
+  'grants.recognition',
+  'grants.dedication',
+  'grants.recommended_by',
+  'grants.credited_as',
+  'grants.campaign_id',
+  'grants.pool_id',
+  'grants.is_hidden_from_staff',
+  'grants.status',
+  'grants.decline_reason',
+  formatTimestamp('grants.submitted_at').as('submitted_at'),
+  'grants.submitted_on',
+  'grants.paid_on',
+] as const;
+
 export function selectGrants(db: Database) {
   return db
     .selectFrom('grants')
     .innerJoin('nonprofits', 'nonprofits.id', 'grants.nonprofit_id')
     .innerJoin('funds', 'funds.id', 'grants.fund_id')
-    .select([
-      'grants.id',
-      'grants.fund_id',
-      'grants.nonprofit_id',
-      'grants.amount_minor',
-      'grants.purpose',
-      'grants.restriction',
-      'grants.cause',
-      'grants.recognition',
-      'grants.dedication',
-      'grants.recommended_by',
-      'grants.credited_as',
-      'grants.campaign_id',
-      'grants.pool_id',
-      'grants.is_hidden_from_staff',
-      'grants.status',
-      'grants.decline_reason',
-      formatTimestamp('grants.submitted_at').as('submitted_at'),
-      'grants.submitted_on',
-      'grants.paid_on',
-      'nonprofits.name as nonprofit_name',
-      'funds.currency',
-    ]);
+    .select(GRANT_COLUMNS)
+    .select(['nonprofits.name as nonprofit_name', 'funds.currency']);
 }
 
 const findGrant = prepareQuery((db, { grantId }: Placeholders<{ grantId: string }>) =>

@@ -12,9 +12,10 @@ export async function recommendGrant(
   context: FundContext,
   input: InputOf<typeof grantEndpoints.recommendGrant>,
 ): Promise<Grant> {
+  let newGrant: Grant | undefined;
   const grantId = await createOnce(context, async (transaction, id) => {
     if (input.pool_id || input.campaign_id) await enforcePoolsFlag(transaction);
-    await submitGrant(transaction, context, {
+    newGrant = await submitGrant(transaction, context, {
       ...input,
       id,
       fund_id: context.fundId,
@@ -22,5 +23,5 @@ export async function recommendGrant(
       affirmation: AFFIRMATION,
     });
   });
-  return getGrant(context.db, grantId);
+  return newGrant ?? getGrant(context.db, grantId);
 }

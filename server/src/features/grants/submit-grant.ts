@@ -9,11 +9,12 @@ import {
   checkGrantParties,
   needsOwnerSignOff,
 } from '@philanthropy/core/grants/rules';
-import type { Recognition } from '@philanthropy/core/grants/schemas';
+import type { Grant, Recognition } from '@philanthropy/core/grants/schemas';
 import { toMinor } from '@philanthropy/core/money/minor';
 import { checkPoolAcceptsFund } from '@philanthropy/core/pools/rules';
 import type { Insertable } from 'kysely';
 import { recordActivity } from '../../activity/record-activity';
+import { awaitTogether } from '../../db/combine-queries';
 import type { Transaction } from '../../db/connect';
 import { prepareQuery, type Placeholders } from '../../db/prepare-query';
 import type { DB } from '../../db/tables';
@@ -24,6 +25,7 @@ import { lockPool } from '../pools/lock-pool';
 import { findOpenPledge } from '../pools/pledge-queries';
 import { reserveGrantMoney } from './move-grant-money';
 import { pickCause } from './pick-cause';
+import { GRANT_COLUMNS } from './queries';
 
 export interface NewGrant extends InputOf<typeof grantEndpoints.recommendGrant> {
   id: string;
@@ -32,8 +34,10 @@ export interface NewGrant extends InputOf<typeof grantEndpoints.recommendGrant> 
   affirmation: string;
 }
 
-const insertGrant = prepareQuery((db, row: Placeholders<Insertable<DB['grants']>>) =>
-  db.insertInto('grants').values(row),
+const insertGrant = prepareQuery(
+  (db, row: Placeholders<Insertable<DB['grants']>>) =>
+    db.insertInto('grants').values(row).returning(GRANT_COLUMNS),
+  { isCombinable: true },
 );
 
 async function enforceCampaignAcceptsGrants(
@@ -74,17 +78,19 @@ export async function submitGrant(
   services: Services,
   grant: NewGrant,
   { isScheduled = false } = {},
-): Promise<void> {
+): Promise<Grant> {
   const { amount_minor, recommended_by } = grant;
   const today = getToday(services);
-  const nonprofit = await getRecipientFacts(transaction, grant.nonprofit_id, today);
-  const cause = pickCause(nonprofit.causes, grant.cause);
   if (grant.campaign_id && !grant.pool_id) {
     await enforceCampaignAcceptsGrants(transaction, grant.campaign_id, today);
   }
 
   const pool = grant.pool_id ? await lockPool(transaction, grant.pool_id, 'shared') : undefined;
-  const fund = await lockFund(transaction, grant.fund_id);
+  const [nonprofit, fund] = await awaitTogether([
+    getRecipientFacts(transaction, grant.nonprofit_id, today),
+    lockFund(transaction, grant.fund_id),
+  ]);
+  const cause = pickCause(nonprofit.causes, grant.cause);
   if (pool) enforceRule(checkPoolAcceptsFund(pool, fund));
   const pledge = pool && (await findOpenPledge(transaction, pool.id, fund.id));
   enforceRule(checkGrantParties(fund, nonprofit));
@@ -93,7 +99,7 @@ export async function submitGrant(
   const drawn_minor = toMinor(Math.min(amount_minor, pledge?.unfulfilled_minor ?? 0));
   const recognition = grant.recognition ?? fund.default_recognition;
   const needsSignOff = needsOwnerSignOff(fund, recommended_by, amount_minor);
-  await insertGrant(transaction, {
+  const row: Insertable<DB['grants']> = {
     ...grant,
     cause,
     recognition,
@@ -105,16 +111,22 @@ export async function submitGrant(
     is_hidden_from_staff: needsSignOff,
     submitted_at: getNow(services),
     submitted_on: today,
-  });
-  await reserveGrantMoney(fund, grant, drawn_minor);
+  };
 
   const recommenderContext = { clock: services.clock, caller: { id: recommended_by } };
-  await recordActivity(transaction, recommenderContext, {
-    kind: needsSignOff ? 'grant.sign_off_requested' : 'grant.submitted',
-    subjectId: grant.id,
-    fundId: fund.id,
-    details: { amount_minor },
-    // A schedule announces its own grants.
-    shouldAnnounce: needsSignOff || (!isScheduled && recommended_by !== fund.owner_id),
-  });
+  const [insertedRows] = await awaitTogether([
+    insertGrant(transaction, row),
+    reserveGrantMoney(fund, grant, drawn_minor),
+    recordActivity(transaction, recommenderContext, {
+      kind: needsSignOff ? 'grant.sign_off_requested' : 'grant.submitted',
+      subjectId: grant.id,
+      fundId: fund.id,
+      details: { amount_minor },
+      // A schedule announces its own grants.
+      shouldAnnounce: needsSignOff || (!isScheduled && recommended_by !== fund.owner_id),
+    }),
+  ]);
+  const [inserted] = insertedRows;
+  if (!inserted) throw new Error(`Inserting grant ${grant.id} returned no row`);
+  return { ...inserted, nonprofit_name: nonprofit.name, currency: fund.currency };
 }

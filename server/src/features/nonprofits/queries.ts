@@ -56,8 +56,9 @@ const findRecipient = prepareQuery(
   (db, { nonprofitId, today }: Placeholders<{ nonprofitId: string; today: Day }>) =>
     db
       .selectFrom('nonprofits')
-      .select(['causes', isEligibleOn(today).as('eligible')])
+      .select(['name', 'causes', isEligibleOn(today).as('eligible')])
       .where('id', '=', nonprofitId),
+  { isCombinable: true },
 );
 
 /** What the grant rules need to know about a recipient on `today`. */
@@ -65,7 +66,7 @@ export async function getRecipientFacts(
   db: Database,
   nonprofitId: string,
   today: Day,
-): Promise<{ eligible: boolean; causes: string[] }> {
+): Promise<{ name: string; eligible: boolean; causes: string[] }> {
   const [recipient] = await findRecipient(db, { nonprofitId, today });
   if (!recipient) throw createNotFoundError();
   return recipient;
