@@ -39,6 +39,7 @@ export const delegateEndpoints = {
     summary: 'Invite an address to a fund. The answer is the same for every address',
     access: { fundRole: 'owner', fundOf: 'fund' },
     status: 201,
+    isIdempotent: true,
     input: schema.object({ id: schema.uuid(), email: schema.email(), role: delegateRoleSchema }),
     output: delegateSchema,
   }),

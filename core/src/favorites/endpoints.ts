@@ -21,7 +21,7 @@ export const favoriteEndpoints = {
     summary: 'Save a nonprofit as a favorite',
     access: 'member',
     input: favoriteInput,
-    output: emptySchema,
+    output: nonprofitSchema,
   }),
   removeFavorite: defineEndpoint({
     method: 'DELETE',

@@ -13,6 +13,7 @@ export const fundEndpoints = {
     summary: 'Set up a fund, which waits for activation',
     access: 'member',
     status: 201,
+    isIdempotent: true,
     input: schema.object({ ...editableFundFields, currency: schema.oneOf(CURRENCY_CODES) }),
     output: fundSchema,
   }),

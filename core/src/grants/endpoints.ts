@@ -45,7 +45,7 @@ export const grantEndpoints = {
     path: '/grants/{id}',
     summary: 'Read a grant with its timeline',
     access: { fundRole: 'view', fundOf: 'grant', allowsStaff: true },
-    input: idSchema,
+    input: schema.object({ id: schema.uuid(), ...fundIdField }),
     output: grantDetailSchema,
     isStoredOffline: true,
   }),

@@ -53,6 +53,7 @@ export const nonprofitEndpoints = {
     summary: 'Add a nonprofit',
     access: 'staff',
     status: 201,
+    isIdempotent: true,
     input: schema.object(nonprofitInputFields),
     output: nonprofitSchema,
   }),

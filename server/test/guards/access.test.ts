@@ -33,6 +33,20 @@ test('every route is listed in a call table under fixture/', async () => {
   expect((await listRegisteredRoutes()).sort()).toEqual(expected.sort());
 });
 
+test('only five calls outside /public/ need no token', () => {
+  const openCalls = calls.filter(
+    ({ key, audience }) => audience.noToken === 'ok' && !key.includes(' /public/'),
+  );
+
+  expect(openCalls.map(({ key }) => key)).toEqual([
+    'GET /health',
+    'GET /openapi.json',
+    'GET /flags',
+    'POST /auth/code',
+    'POST /auth/verify',
+  ]);
+});
+
 for (const { key, audience, buildRequest } of calls) {
   test(`${key} admits its audience, and changes nothing for other callers`, async () => {
     const { responses, changedTables } = await sendRequests(

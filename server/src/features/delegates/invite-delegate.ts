@@ -3,6 +3,7 @@ import { createFieldRefusal, enforceRule, RefusalError } from '@philanthropy/cor
 import { DAY_MS } from '@philanthropy/core/calendar/day';
 import type { Delegate, delegateEndpoints } from '@philanthropy/core/delegates/endpoints';
 import { checkFundAdmitsPeople } from '@philanthropy/core/delegates/rules';
+import { createOnce } from '../../db/create-once';
 import { enforceRateLimit } from '../../db/enforce-rate-limit';
 import { getNow, type FundContext } from '../../services';
 import { lockOwnedFund } from '../funds/lock-owned-fund';
@@ -20,7 +21,7 @@ export async function inviteDelegate(
   if (email === caller.email)
     throw new RefusalError(createFieldRefusal('email', 'That’s your own address.'));
 
-  return context.db.transaction().execute(async (transaction) => {
+  const delegateId = await createOnce(context, async (transaction, id) => {
     enforceRule(checkFundAdmitsPeople(await lockOwnedFund(transaction, context)));
     await enforceRateLimit(transaction, context, {
       key: `invitations:${fundId}`,
@@ -28,15 +29,15 @@ export async function inviteDelegate(
       windowMs: DAY_MS,
     });
 
-    const { id } = await transaction
+    await transaction
       .insertInto('fund_access')
-      .values({ fund_id: fundId, invited_email: email, role, created_at: getNow(context) })
+      .values({ id, fund_id: fundId, invited_email: email, role, created_at: getNow(context) })
       .onConflict((conflict) => conflict.columns(['fund_id', 'invited_email']).doNothing())
       .returning('id')
       .executeTakeFirstOrThrow(() => new RefusalError({ error: 'already_invited' }));
 
     const delegate = await getDelegate(transaction, id);
     await recordDelegateActivity(transaction, context, 'delegate.invited', delegate);
-    return delegate;
   });
+  return getDelegate(context.db, delegateId);
 }

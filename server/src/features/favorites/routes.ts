@@ -19,13 +19,17 @@ function listFavorites(context: CallerContext, input: PageInput): Promise<Page<N
   return fetchPage(query, input, { direction: 'desc', keys: { 'saved.sequence': 'integer' } });
 }
 
-async function addFavorite(context: CallerContext, { nonprofit_id }: FavoriteInput): Promise<void> {
+async function addFavorite(
+  context: CallerContext,
+  { nonprofit_id }: FavoriteInput,
+): Promise<Nonprofit> {
   const nonprofit = await getNonprofit(context, { id: nonprofit_id });
   await context.db
     .insertInto('favorites')
     .values({ user_id: context.caller.id, nonprofit_id: nonprofit.id, created_at: getNow(context) })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  return { ...nonprofit, is_favorite: true };
 }
 
 async function removeFavorite(

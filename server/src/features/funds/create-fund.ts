@@ -6,6 +6,7 @@ import type { Fund } from '@philanthropy/core/funds/schemas';
 import { normalizeForSearch } from '@philanthropy/core/text/normalize-for-search';
 import { recordActivity } from '../../activity/record-activity';
 import type { Transaction } from '../../db/connect';
+import { createOnce } from '../../db/create-once';
 import { getNow, type CallerContext } from '../../services';
 import { requireKnownCauses } from '../causes/queries';
 import { lockUser } from '../members/queries';
@@ -31,19 +32,17 @@ export async function createFund(
   const created_at = getNow(context);
   await requireKnownCauses(context.db, 'focus_causes', input.focus_causes);
 
-  const fundId = await context.db.transaction().execute(async (transaction) => {
+  const fundId = await createOnce(context, async (transaction, id) => {
     await requireNoOpenFund(transaction, owner_id);
-    const { id } = await transaction
+    await transaction
       .insertInto('funds')
-      .values({ ...input, search_name: normalizeForSearch(input.name), owner_id, created_at })
-      .returning('id')
-      .executeTakeFirstOrThrow();
+      .values({ ...input, id, search_name: normalizeForSearch(input.name), owner_id, created_at })
+      .execute();
     await transaction
       .insertInto('fund_access')
       .values({ fund_id: id, user_id: owner_id, role: 'owner', created_at })
       .execute();
     await recordActivity(transaction, context, { kind: 'fund.created', subjectId: id, fundId: id });
-    return id;
   });
   return getFund(context, fundId);
 }

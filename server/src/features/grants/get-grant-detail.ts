@@ -1,4 +1,5 @@
 import type { ActivityKind } from '@philanthropy/core/activity/activity-kinds';
+import { createNotFoundError } from '@philanthropy/core/api/refusal';
 import type { GrantDetail, GrantOrigin, TimelineEntry } from '@philanthropy/core/grants/schemas';
 import type { Database } from '../../db/connect';
 import type { CallerContext } from '../../services';
@@ -70,12 +71,13 @@ function getGrantOrigin(db: Database, grantId: string): Promise<GrantOrigin> {
 
 export async function getGrantDetail(
   context: CallerContext,
-  { id }: { id: string },
+  { id, fund_id }: { id: string; fund_id?: string },
 ): Promise<GrantDetail> {
   const [grant, origin, timeline] = await Promise.all([
     getGrant(context.db, id),
     getGrantOrigin(context.db, id),
     getTimeline(context, id),
   ]);
+  if (fund_id && fund_id !== grant.fund_id) throw createNotFoundError();
   return { ...grant, origin, timeline };
 }

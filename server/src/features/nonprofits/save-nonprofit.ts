@@ -5,6 +5,7 @@ import type { Nonprofit } from '@philanthropy/core/nonprofits/schemas';
 import type { Insertable } from 'kysely';
 import { recordActivity } from '../../activity/record-activity';
 import type { Transaction } from '../../db/connect';
+import { createOnce } from '../../db/create-once';
 import type { DB } from '../../db/tables';
 import type { CallerContext } from '../../services';
 import { requireKnownCauses } from '../causes/queries';
@@ -48,20 +49,18 @@ export async function createNonprofit(
 ): Promise<Nonprofit> {
   await requireKnownCauses(context.db, 'causes', input.causes);
 
-  const nonprofit = await context.db.transaction().execute(async (transaction) => {
-    const { id } = await transaction
+  const nonprofitId = await createOnce(context, async (transaction, id) => {
+    await transaction
       .insertInto('nonprofits')
-      .values(buildRow(input))
-      .returning('id')
-      .executeTakeFirstOrThrow();
+      .values({ ...buildRow(input), id })
+      .execute();
     await recordActivity(transaction, context, {
       kind: 'nonprofit.created',
       subjectId: id,
     });
     await applyEligibility(transaction, context, id, eligible);
-    return { id };
   });
-  return getNonprofit(context, nonprofit);
+  return getNonprofit(context, { id: nonprofitId });
 }
 
 export async function updateNonprofit(
