@@ -1,6 +1,6 @@
 import { organisationEndpoints } from '@philanthropy/core/organisation/endpoints';
 import { createRandom } from '../../dev/demo/random';
-import { createMember, createStaff } from '../support/account-factories';
+import { createMember, createStaff, type Account } from '../support/account-factories';
 import { createNonprofit } from '../support/giving-factories';
 import { createCampaign } from '../support/pool-factories';
 import type { TestApp } from '../support/start-test-app';
@@ -28,6 +28,10 @@ export function setClockDay(app: TestApp, dayIndex: number): string {
   return day;
 }
 
+export function createOwners(app: TestApp): Promise<Account[]> {
+  return Promise.all(Array.from({ length: OWNER_COUNT }, () => createMember(app)));
+}
+
 /** Creates the people, nonprofits and campaigns. Operations create everything else. */
 export async function createModel(app: TestApp, seed: number): Promise<Model> {
   const model: Model = {
@@ -36,7 +40,7 @@ export async function createModel(app: TestApp, seed: number): Promise<Model> {
     today: setClockDay(app, 0),
     staff: [app.staff, await createStaff(app)],
     delegate: await createMember(app),
-    owners: await Promise.all(Array.from({ length: OWNER_COUNT }, () => createMember(app))),
+    owners: await createOwners(app),
     nonprofits: [],
     campaigns: [],
     funds: [],

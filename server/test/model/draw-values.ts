@@ -26,7 +26,11 @@ export function pickRecord<Item>(
 }
 
 export function pickFund(model: Model): Fund | undefined {
-  return pickRecord(model, model.funds, ({ status }) => status === 'active');
+  return pickRecord(
+    model,
+    model.funds,
+    ({ status, owner }) => status === 'active' && model.owners.includes(owner),
+  );
 }
 
 export function pickGrant(model: Model, ...statuses: GrantStatus[]): Grant | undefined {

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { setUpTestApp } from '../support/set-up-test-app';
 import { compareBankTotals, compareCampaign, compareFund, comparePool } from './compare-figures';
 import { compareDashboard, compareReport, compareStatement } from './compare-reports';
-import { createModel, DAY_COUNT, setClockDay, TIME_ZONE } from './create-model';
+import { createModel, createOwners, DAY_COUNT, setClockDay, TIME_ZONE } from './create-model';
 import { drawBankDay, shiftDay } from './draw-values';
 import type { DrawOperation, Model, Operation } from './model';
 import * as contributions from './operations/contribution-operations';
@@ -16,6 +16,8 @@ import type { Fund } from './records';
 const OPERATION_COUNT = Number(process.env.MODEL_OPERATIONS ?? 3000);
 const SEED = Number(process.env.MODEL_SEED ?? 1);
 const OPERATIONS_PER_FULL_COMPARISON = 30;
+// An old fund always has something open, so a long run needs new ones to exercise closing.
+const OPERATIONS_PER_OWNER_GROUP = 3000;
 const TIMEOUT_MS = 60_000 + OPERATION_COUNT * 100;
 
 const OPERATION_WEIGHTS: Record<string, [DrawOperation, number]> = {
@@ -113,6 +115,7 @@ test(
         throw new Error(`Mismatch at operation ${index}, ${kind} ${input}`, { cause: error });
       }
       (operation.isAllowed ? acceptedKinds : refusedKinds).add(kind);
+      if (index % OPERATIONS_PER_OWNER_GROUP === 0) model.owners = await createOwners(app);
     }
     for (const fund of model.funds) await compareAllFigures(model, fund);
 

@@ -11,6 +11,7 @@ export interface Model {
   random: Random;
   today: string;
   staff: Account[];
+  /** Most operations go to their funds. */
   owners: Account[];
   /** May recommend in every fund. */
   delegate: Account;
