@@ -16,7 +16,7 @@ test('staff add a nonprofit and vet it together with another, and members then f
   await staff.chooseOption('Causes', ['Education']);
   await staff.pressButton('Add nonprofit');
   await staff.page.getByRole('checkbox', { name: 'Select Lima Scholars' }).click();
-  await staff.pressButton('All shown');
+  await staff.pressButton('Select all');
   await staff.pressButton('Vet 2 selected');
   await staff.fillField('Basis', 'Register entries and accounts.');
   await staff.dialog.getByRole('checkbox').click();

@@ -45,7 +45,7 @@ test('a delegate’s large grant reaches staff only after the owner signs it off
   await submitRecommendation(delegate, nonprofit.name, '500');
   await expect(delegate.getHeading('Sent for sign-off')).toBeVisible();
   const staff = await openApp(app.staff, '/staff/grants');
-  await expect(staff.getText('Nothing here')).toBeVisible();
+  await expect(staff.getText('Nothing to review')).toBeVisible();
 
   await owner.page.goto('/');
   await owner.getGroup('Waiting for your sign-off').getByRole('button').click();

@@ -12,17 +12,19 @@ test('staff open a pool, a member pledges and grants through it, and staff close
   const nonprofit = await createNonprofit(app);
 
   const staff = await openApp(app.staff, '/staff/pools');
-  await staff.pressButton('New campaign');
+  await staff.pressButton('New campaign or pool');
   await staff.fillField('Title', 'Level Ground');
   await staff.fillField('Theme', 'Women’s sport');
-  await staff.dialog.getByLabel('Last day').fill('2099-12-31');
+  await staff.page.getByLabel('Last day').fill('2099-12-31');
   await staff.fillField('Goal', '50000');
-  await staff.pressDialogButton('Create campaign');
-  await staff.pressButton('New pool');
+  await staff.pressButton('Create campaign');
+  await expect(staff.getHeading('Level Ground')).toBeVisible();
+  await staff.pressButton('New campaign or pool');
+  await staff.openTab('Pool');
   await staff.fillField('Name', 'Coaches for Girls');
   await staff.chooseOption('Campaign', 'Level Ground');
   await staff.fillField('Goal', '20000');
-  await staff.pressDialogButton('Open pool');
+  await staff.pressButton('Open pool');
   await expect(staff.getGroup('Campaign')).toContainText('Level Ground');
 
   const member = await openApp(fund.owner, '/pools');

@@ -18,6 +18,7 @@ test('an owner names a successor, and staff hand the fund over to them', async (
   await expect(owner.getGroup('Successor')).toContainText('Nia Heir');
 
   const staff = await openApp(app.staff, `/staff/funds?id=${fund.id}`);
+  await staff.openTab('People & mission');
   await staff.pressButton('Hand over fund');
   await expect(staff.getButton('New owner: Nia Heir')).toBeVisible();
   await staff.dialog.getByRole('radio', { name: 'View only' }).click();

@@ -3,6 +3,7 @@ import { Column } from '@/ui/layout';
 import { OptionRow, type Option } from '@/ui/option';
 import { OptionDialog, SelectButton } from '@/ui/select';
 import { SwitchRow } from '@/ui/switch-row';
+import { toggleItem } from '@/ui/toggle-item';
 import { FieldError, FieldFrame, useField, type FieldProps } from './field';
 
 interface ChoiceFieldProps<Values, Value> extends FieldProps<Values> {
@@ -74,12 +75,6 @@ export function MultiSelectField<Values>({
     (value) => options.find((option) => option.value === value)?.label ?? value,
   );
 
-  function toggleValue(value: string): void {
-    setValue(
-      values.includes(value) ? values.filter((other) => other !== value) : [...values, value],
-    );
-  }
-
   return (
     <FieldFrame {...props} error={error}>
       <SelectButton
@@ -94,7 +89,7 @@ export function MultiSelectField<Values>({
           title={props.label}
           options={options}
           selectedValues={values}
-          onSelect={toggleValue}
+          onSelect={(value) => setValue(toggleItem(values, value))}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -5,12 +5,14 @@ import { EmptyState } from '@/ui/empty-state';
 import { ListRow, type ListRowProps } from '@/ui/list-row';
 import { ListScreen, type HeaderProps } from '@/ui/screen';
 import { useLayout } from '@/ui/use-layout';
+import { BlankPane } from './blank-pane';
 import { ListDetail, useSelection } from './list-detail';
 import { PagedList, type PagedListProps } from './paged-list';
 
 const NEW_RECORD_ID = 'new';
 
-interface RecordBrowserProps<Item> extends HeaderProps, Omit<PagedListProps<Item>, 'renderItem'> {
+export interface RecordBrowserProps<Item>
+  extends HeaderProps, Omit<PagedListProps<Item>, 'renderItem'> {
   /** Search, tabs and filters. */
   toolbar?: ReactNode;
   describeRow: (item: Item) => ListRowProps;
@@ -51,6 +53,7 @@ export function RecordBrowser<Item extends { id: string }>(
 
   function renderPlaceholder(): ReactNode {
     if (defaultId) return <Fragment key={defaultId}>{renderSelection(defaultId)}</Fragment>;
+    if (!placeholder) return <BlankPane />;
     return typeof placeholder === 'string' ? <EmptyState title={placeholder} /> : placeholder;
   }
 

@@ -1,5 +1,5 @@
 import { defineEndpoint, fundIdField, idSchema } from '../api/endpoint';
-import { createPageSchema, pageFields } from '../api/page';
+import { createPageSchema, pageFields, searchField } from '../api/page';
 import * as schema from '../api/schema';
 import { reasonSchema } from '../api/transition';
 import { causeSlugSchema } from '../causes/endpoints';
@@ -68,9 +68,13 @@ export const grantEndpoints = {
   listGrantQueue: defineEndpoint({
     method: 'GET',
     path: '/queues/grants',
-    summary: 'List the grants of all funds in one status. Open ones come oldest first',
+    summary: 'List or search the grants of all funds. An open status lists the oldest first',
     access: 'staff_read',
     input: schema.object({
+      /** A grant's reference, or part of its nonprofit's name. */
+      ...searchField,
+      nonprofit_id: schema.optional(schema.uuid()),
+      /** Defaults to every status with `q` or `nonprofit_id`, and otherwise to `submitted`. */
       status: schema.optional(schema.oneOf(GRANT_STATUSES)),
       currency: schema.optional(schema.oneOf(CURRENCY_CODES)),
       ...pageFields,

@@ -75,6 +75,8 @@ const timelineEntrySchema = schema.object({
 export type TimelineEntry = schema.Infer<typeof timelineEntrySchema>;
 
 const grantOriginSchema = schema.object({
+  /** As on statements and bank transfers. */
+  reference: schema.string(),
   recommender_name: schema.nullable(schema.string()),
   /** The wording that the recommender affirmed. Null unless a member recommended the grant. */
   affirmation: schema.nullable(schema.string()),

@@ -21,6 +21,7 @@ export type Suggestion = schema.Infer<typeof suggestionSchema>;
 
 export const staffSuggestionSchema = schema.object({
   ...suggestionFields,
+  user_id: schema.uuid(),
   member_name: schema.string(),
   website: schema.nullable(schema.string()),
   note: schema.string(),

@@ -140,6 +140,15 @@ describe.each(['awaiting_owner', 'cancelled'])(
       expect((await app.staff.call(grantEndpoints.listGrantQueue, { status })).items).toEqual([]);
     });
 
+    test('is not found by a staff search for its reference', async () => {
+      const { origin } = await fund.owner.call(grantEndpoints.getGrant, { id });
+      const { items } = await app.staff.call(grantEndpoints.listGrantQueue, {
+        q: origin?.reference,
+      });
+
+      expect(items).toEqual([]);
+    });
+
     test('is not in the audit log', async () => {
       const { items } = await app.staff.call(auditEndpoints.listAuditEntries, { fund_id: fund.id });
 

@@ -1,5 +1,4 @@
 import { ACTIVITY_LABELS } from '@philanthropy/core/activity/activity-kinds';
-import type { AuditFilter } from '@philanthropy/core/audit/endpoints';
 import { ACTIVITY_HIDDEN_FROM_STAFF } from '@philanthropy/core/grants/lifecycle';
 import { staffAccountEndpoints } from '@philanthropy/core/staff-accounts/endpoints';
 import { useAtom } from 'jotai';
@@ -8,18 +7,13 @@ import { useAllItems } from '@/api/queries';
 import { getUserName } from '@/features/members/labels';
 import { FieldFrame } from '@/forms/field';
 import { formatLocalDay } from '@/platform/locale';
-import { createStoredAtom } from '@/platform/stored-atoms';
 import { Button } from '@/ui/button';
 import { DateInput } from '@/ui/date-input';
 import { DialogButton } from '@/ui/dialog-button';
 import { FilterBar, FilterSelect } from '@/ui/filter-select';
 import { joinDetails } from '@/ui/list-row';
-import { buildOptions, type Option } from '@/ui/option';
-
-/** A member or a fund is chosen from an entry, so the filter keeps its name with its ID. */
-export const auditFiltersAtom = createStoredAtom<
-  Pick<AuditFilter, 'kind' | 'from' | 'to'> & { actor?: Option; fund?: Option }
->('audit-filters', {});
+import { buildOptions } from '@/ui/option';
+import { auditFiltersAtom } from './audit-filters-atom';
 
 const KIND_OPTIONS = buildOptions(ACTIVITY_LABELS).filter(
   ({ value }) => !ACTIVITY_HIDDEN_FROM_STAFF.includes(value),

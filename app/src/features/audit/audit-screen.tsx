@@ -6,13 +6,12 @@ import { useApiList } from '@/api/queries';
 import { DownloadButton } from '@/forms/download-button';
 import { formatLocalTimestamp } from '@/platform/locale';
 import { useAmountFormatter } from '@/ui/amount';
-import { EmptyState } from '@/ui/empty-state';
 import { joinDetails } from '@/ui/list-row';
+import { BlankPane } from '@/views/blank-pane';
 import { RecordBrowser } from '@/views/record-browser';
 import { AuditEntryDetail, formatEntryAmount } from './audit-entry-detail';
-import { AuditFilters, auditFiltersAtom } from './audit-filters';
-
-const PLACEHOLDER = 'Choose an entry';
+import { AuditFilters } from './audit-filters';
+import { auditFiltersAtom } from './audit-filters-atom';
 
 export function AuditScreen(): ReactNode {
   const formatAmount = useAmountFormatter();
@@ -43,10 +42,8 @@ export function AuditScreen(): ReactNode {
         ),
         value: formatEntryAmount(entry, formatAmount),
       })}
-      renderDetail={(_id, entry) =>
-        entry ? <AuditEntryDetail entry={entry} /> : <EmptyState title={PLACEHOLDER} />
-      }
-      placeholder={PLACEHOLDER}
+      renderDetail={(_id, entry) => (entry ? <AuditEntryDetail entry={entry} /> : <BlankPane />)}
+
       empty={{ title: 'No entries match', message: 'Try other dates or fewer filters.' }}
     />
   );

@@ -2,9 +2,9 @@ import { bookEndpoints, DORMANT_AFTER_MONTHS } from '@philanthropy/core/books/en
 import { DAY_MS, type Day } from '@philanthropy/core/calendar/day';
 import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
 import { formatCount } from '@philanthropy/core/text/format-count';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
+import { openRecord } from '@/features/queues/record-links';
 import { formatLocalDay } from '@/platform/locale';
 import { useToday } from '@/session/current-user';
 import { useAmountFormatter } from '@/ui/amount';
@@ -36,7 +36,7 @@ export function WaitingGrants({
           title: grant.nonprofit_name,
           subtitle: joinDetails(describeAge(grant.submitted_on, today), grant.fund_name),
           value: formatAmount(grant.amount_minor, currency),
-          onPress: () => router.push(`/staff/grants?id=${grant.id}`),
+          onPress: () => openRecord('grant', grant.id),
         })}
       />
     </Section>
@@ -68,7 +68,7 @@ export function FlaggedFunds({
             ? `Last grant on ${formatLocalDay(last_grant_on)}`
             : 'No grants yet',
           value: formatAmount(isDormant ? balance_minor : available_minor, currency),
-          onPress: () => router.push(`/staff/funds?id=${id}`),
+          onPress: () => openRecord('fund', id),
         })}
       />
     </Section>

@@ -4,10 +4,13 @@ import { hasReceiptDetails } from '@philanthropy/core/organisation/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
+import { ButtonRow } from '@/ui/button-row';
 import { DialogButton } from '@/ui/dialog-button';
 import { Grid } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
 import { QueryView } from '@/views/query-view';
 import { FlaggedFunds, WaitingGrants } from './attention-sections';
 import { BankPosition } from './bank-position';
@@ -18,14 +21,9 @@ export function BooksScreen(): ReactNode {
   const overviewQuery = useApiQuery(bookEndpoints.getOverview, {});
   const organisation = useApiQuery(organisationEndpoints.getOrganisation, {}).data;
   const paidYears = overviewQuery.data?.paid_years;
-  const exportButton = organisation && paidYears && (
-    <DialogButton label="360Giving export">
-      {() => <OpenDataExport organisation={organisation} years={paidYears} />}
-    </DialogButton>
-  );
 
   return (
-    <Screen isWide title="The books" backHref="/staff" actions={exportButton}>
+    <Screen isWide title="The books" backHref="/staff">
       {organisation && !hasReceiptDetails(organisation) && (
         <Notice
           tone="caution"
@@ -55,6 +53,18 @@ export function BooksScreen(): ReactNode {
           </CurrencyTabs>
         )}
       </QueryView>
+      {organisation && paidYears && paidYears.length > 0 && (
+        <Section title="Open data">
+          <Text tone="muted">
+            Publish each year’s paid grants, without naming a member or a fund.
+          </Text>
+          <ButtonRow>
+            <DialogButton label="360Giving export">
+              {() => <OpenDataExport organisation={organisation} years={paidYears} />}
+            </DialogButton>
+          </ButtonRow>
+        </Section>
+      )}
     </Screen>
   );
 }

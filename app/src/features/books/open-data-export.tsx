@@ -25,7 +25,7 @@ export function OpenDataExport({
           message="Before you publish, add the legal name and the 360Giving prefix under Organisation."
         />
       )}
-      {years.length === 0 && <Text>No grant has been paid yet.</Text>}
+
       {years.map((year) => (
         <ListRow
           key={year}

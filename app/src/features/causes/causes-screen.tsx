@@ -1,15 +1,18 @@
 import { causeEndpoints } from '@philanthropy/core/causes/endpoints';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useApiQuery } from '@/api/queries';
 import { Form } from '@/forms/form';
 import { TextField } from '@/forms/text-field';
 import { useApiForm } from '@/forms/use-api-form';
 import { useCanManage } from '@/session/current-user';
-import { joinDetails } from '@/ui/list-row';
+import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { QueryView } from '@/views/query-view';
+
+const styles = StyleSheet.create({ cause: { minWidth: 160 } });
 
 export function CausesScreen(): ReactNode {
   const canManage = useCanManage();
@@ -32,7 +35,15 @@ export function CausesScreen(): ReactNode {
       backHref="/staff"
     >
       <QueryView query={causesQuery}>
-        {({ causes }) => <Text>{joinDetails(...causes.map((cause) => cause.label))}</Text>}
+        {({ causes }) => (
+          <Row wrap role="list">
+            {causes.map(({ slug, label }) => (
+              <Text key={slug} role="listitem" style={styles.cause}>
+                {label}
+              </Text>
+            ))}
+          </Row>
+        )}
       </QueryView>
       {canManage && (
         <Section title="New cause">

@@ -5,8 +5,8 @@ import type { Fund } from '@philanthropy/core/funds/schemas';
 import type { ReactNode } from 'react';
 import { useCanManageFund } from '@/features/funds/staff/use-can-manage-fund';
 import { ReasonButton } from '@/forms/reason-button';
+import { ButtonRow } from '@/ui/button-row';
 import { DialogButton } from '@/ui/dialog-button';
-import { Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { ClosingGrantForm } from './closing-grant-form';
@@ -27,7 +27,7 @@ export function ClosingSection({ fund }: { fund: Fund }): ReactNode {
   return (
     <Section title="Closing the fund">
       <Text tone="muted">{describeNextStep(fund)}</Text>
-      <Row wrap>
+      <ButtonRow>
         {!checkClosingGrant(fund) && (
           <DialogButton label="Enter closing grant">
             {(close) => <ClosingGrantForm fund={fund} onSuccess={close} />}
@@ -45,7 +45,7 @@ export function ClosingSection({ fund }: { fund: Fund }): ReactNode {
             successMessage="Fund closed."
           />
         )}
-      </Row>
+      </ButtonRow>
     </Section>
   );
 }

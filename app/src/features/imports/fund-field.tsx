@@ -21,7 +21,7 @@ export function FundField<Values>(props: FieldProps<Values>): ReactNode {
   });
   return (
     <Column>
-      <SearchInput label="Search by fund or owner" value={searchText} onChange={setSearchText} />
+      <SearchInput label="Search fund or owner" value={searchText} onChange={setSearchText} />
       <QueryView query={funds}>
         {(items) => (
           <RadioField

@@ -5,7 +5,7 @@ import { formatCount } from '@philanthropy/core/text/format-count';
 import type { ReactNode } from 'react';
 import { ActionButton } from '@/forms/action-button';
 import { useAmountFormatter } from '@/ui/amount';
-import { Row } from '@/ui/layout';
+import { ButtonRow } from '@/ui/button-row';
 import { useSelection } from '@/views/list-detail';
 import { KIND_TEXTS } from './labels';
 import { useCanEditImport } from './use-can-edit-import';
@@ -43,7 +43,7 @@ export function ImportActions({ upload }: { upload: Import }): ReactNode {
   const { id, report, revision, options } = upload;
   const canCommit = !checkImportCommittable(upload, revision);
   return (
-    <Row wrap>
+    <ButtonRow>
       {report && canCommit && <CommitButton upload={upload} report={report} />}
       {!canCommit && !isImportRunning(upload) && (
         <ActionButton
@@ -64,6 +64,6 @@ export function ImportActions({ upload }: { upload: Import }): ReactNode {
         }}
         onSuccess={clearSelection}
       />
-    </Row>
+    </ButtonRow>
   );
 }

@@ -37,6 +37,7 @@ function ImportPane({ upload }: { upload: Import }): ReactNode {
   const { kind, status, report } = upload;
   return (
     <Screen
+      eyebrow="Import"
       title={KIND_TEXTS[kind].label}
       subtitle={formatLocalTimestamp(upload.created_at)}
       actions={<StatusChip {...IMPORT_STATUS_CHIPS[status]} />}

@@ -29,7 +29,7 @@ export function ImportsScreen(): ReactNode {
       describeRow={describeImportRow}
       renderDetail={(id) => <ImportDetail id={id} />}
       create={canManage && { label: 'New import', render: () => <NewImport /> }}
-      placeholder={canManage ? <NewImport /> : 'Choose an import'}
+      placeholder={canManage && <NewImport />}
       empty={{
         icon: FileUp,
         title: 'No imports yet',

@@ -10,6 +10,12 @@ export const MEMBER_TYPE_LABELS: Record<MemberType, string> = {
   advisor: 'Advisor',
 };
 
+export const USER_ROLE_LABELS: Record<User['role'], string> = {
+  member: 'Member',
+  staff: 'Staff',
+  auditor: 'Auditor',
+};
+
 export const USER_STATUS_CHIPS: Record<UserStatus, Status> = {
   new: { label: 'Not applied', tone: 'muted' },
   pending: { label: 'Pending', tone: 'caution' },

@@ -12,6 +12,7 @@ import { NumberField } from '@/forms/parsed-field';
 import { TextField } from '@/forms/text-field';
 import { useApiForm } from '@/forms/use-api-form';
 import { useCanManage } from '@/session/current-user';
+import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { QueryView } from '@/views/query-view';
@@ -23,6 +24,14 @@ const PAY_IN_CONFIRMATION = {
   confirmLabel: 'Save',
 };
 
+function FieldSection({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <Section title={title}>
+      <Column gap="xl">{children}</Column>
+    </Section>
+  );
+}
+
 function OrganisationForm({ organisation }: { organisation: Organisation }): ReactNode {
   const form = useApiForm({
     endpoint: organisationEndpoints.updateOrganisation,
@@ -33,7 +42,7 @@ function OrganisationForm({ organisation }: { organisation: Organisation }): Rea
   });
   return (
     <Form form={form} submitLabel="Save settings">
-      <Section title="On receipts and statements">
+      <FieldSection title="On receipts and statements">
         <TextField form={form} name="legal_name" label="Legal name" kind="name" />
         <SelectField form={form} name="country" label="Country" options={COUNTRY_OPTIONS} />
         <TextField
@@ -43,8 +52,8 @@ function OrganisationForm({ organisation }: { organisation: Organisation }): Rea
           hint="The EIN or charity number."
         />
         <TextField form={form} name="address" label="Address" kind="paragraph" />
-      </Section>
-      <Section title="Adding money">
+      </FieldSection>
+      <FieldSection title="Adding money">
         <TextField
           form={form}
           name="pay_in_instructions"
@@ -53,8 +62,8 @@ function OrganisationForm({ organisation }: { organisation: Organisation }): Rea
           maxLength={MAX_PAY_IN_INSTRUCTIONS_LENGTH}
           hint="Members see this with their fund’s reference. Give an account for each currency."
         />
-      </Section>
-      <Section title="Controls">
+      </FieldSection>
+      <FieldSection title="Controls">
         <NumberField
           form={form}
           name="two_person_threshold_major"
@@ -66,8 +75,8 @@ function OrganisationForm({ organisation }: { organisation: Organisation }): Rea
           name="vetting_validity_months"
           label="Months that a vetting lasts"
         />
-      </Section>
-      <Section title="Open data">
+      </FieldSection>
+      <FieldSection title="Open data">
         <TextField
           form={form}
           name="giving_prefix"
@@ -75,7 +84,7 @@ function OrganisationForm({ organisation }: { organisation: Organisation }): Rea
           isOptional
           hint="360Giving gives each publisher one, such as 360G-example."
         />
-      </Section>
+      </FieldSection>
     </Form>
   );
 }

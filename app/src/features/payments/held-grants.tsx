@@ -1,17 +1,17 @@
 import { paymentEndpoints } from '@philanthropy/core/payments/endpoints';
 import type { Payment, PaymentRunDetail } from '@philanthropy/core/payments/schemas';
 import { useState, type ReactNode } from 'react';
+import { SelectAllButton } from '@/features/queues/select-all-button';
 import { BankDayField } from '@/forms/bank-day-field';
 import { Form } from '@/forms/form';
 import { ReasonButton } from '@/forms/reason-button';
 import { useApiForm } from '@/forms/use-api-form';
 import { useToday } from '@/session/current-user';
 import { formatVisibleAmount, useAmountFormatter } from '@/ui/amount';
+import { ButtonRow } from '@/ui/button-row';
 import { DialogButton } from '@/ui/dialog-button';
 import { Fact } from '@/ui/fact';
-import { Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
-import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { describePayments } from './describe-payments';
 import { PaymentChecklist } from './payment-checklist';
@@ -48,17 +48,14 @@ export function HeldGrants({ run }: { run: PaymentRunDetail }): ReactNode {
   const heldIds = heldItems.map((item) => item.id);
   const [selectedIds, setSelectedIds] = useState(heldIds);
   const selectedItems = heldItems.filter((item) => selectedIds.includes(item.id));
-  const isAllSelected = selectedIds.length === heldIds.length;
-  const selectionButton = (
-    <Button
-      variant="plain"
-      label={isAllSelected ? 'Select none' : 'Select all'}
-      onPress={() => setSelectedIds(isAllSelected ? [] : heldIds)}
-    />
-  );
 
   return (
-    <Section title="Held grants" action={selectionButton}>
+    <Section
+      title="Held grants"
+      action={
+        <SelectAllButton allIds={heldIds} selectedIds={selectedIds} onChange={setSelectedIds} />
+      }
+    >
       <PaymentChecklist
         canSelectBlocked
         payments={heldItems}
@@ -69,7 +66,7 @@ export function HeldGrants({ run }: { run: PaymentRunDetail }): ReactNode {
         {describePayments(selectedItems, run.currency, formatAmount)}
       </Fact>
       {selectedItems.length > 0 && (
-        <Row wrap>
+        <ButtonRow>
           <DialogButton variant={run.download_count > 0 ? 'filled' : 'outlined'} label="Mark paid">
             {(close) => <RunPaymentForm run={run} payments={selectedItems} onSuccess={close} />}
           </DialogButton>
@@ -82,7 +79,7 @@ export function HeldGrants({ run }: { run: PaymentRunDetail }): ReactNode {
             reasonField="reason"
             successMessage="Released from the run."
           />
-        </Row>
+        </ButtonRow>
       )}
     </Section>
   );

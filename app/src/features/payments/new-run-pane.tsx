@@ -4,6 +4,7 @@ import { MAX_GRANTS_PER_RUN } from '@philanthropy/core/payments/schemas';
 import { useState, type ReactNode } from 'react';
 import { useApiList, useApiQuery } from '@/api/queries';
 import { CurrencyTabs } from '@/features/books/currency-tabs';
+import { SelectAllButton } from '@/features/queues/select-all-button';
 import { ActionButton } from '@/forms/action-button';
 import { useAmountFormatter } from '@/ui/amount';
 import { Button } from '@/ui/button';
@@ -24,13 +25,18 @@ function GrantSelection({ currency }: { currency: string }): ReactNode {
   const payablePayments = (duePayments.data ?? []).filter((payment) => payment.blocker === null);
   const selectedPayments = payablePayments.filter((payment) => checkedIds.includes(payment.id));
   const selectedIds = selectedPayments.map((payment) => payment.id);
-  const selectAll = (): void =>
-    setCheckedIds(payablePayments.slice(0, MAX_GRANTS_PER_RUN).map((payment) => payment.id));
+  const selectableIds = payablePayments.slice(0, MAX_GRANTS_PER_RUN).map((payment) => payment.id);
 
   return (
     <Section
       title="Approved grants"
-      action={<Button variant="plain" label="Select all" onPress={selectAll} />}
+      action={
+        <SelectAllButton
+          allIds={selectableIds}
+          selectedIds={selectedIds}
+          onChange={setCheckedIds}
+        />
+      }
     >
       <QueryView query={duePayments}>
         {(payments) => (
@@ -68,7 +74,7 @@ export function NewRunPane(): ReactNode {
   const overviewQuery = useApiQuery(bookEndpoints.getOverview, {});
   return (
     <Screen
-      title="New run"
+      title="New payment run"
       subtitle="A run checks each grant, then holds it until you mark it paid or release it."
     >
       <QueryView query={overviewQuery}>

@@ -4,6 +4,7 @@ import { Amount } from '@/ui/amount';
 import { Column, Row } from '@/ui/layout';
 import { joinDetails } from '@/ui/list-row';
 import { OptionRow } from '@/ui/option';
+import { toggleItem } from '@/ui/toggle-item';
 import { describeBlocker } from './labels';
 
 interface PaymentChecklistProps {
@@ -19,29 +20,22 @@ export function PaymentChecklist({
   onChange,
   canSelectBlocked,
 }: PaymentChecklistProps): ReactNode {
-  return payments.map(({ id, blocker, ...payment }) => {
-    const isChecked = selectedIds.includes(id);
-    return (
-      <Row key={id}>
-        <Column fill>
-          <OptionRow
-            role="checkbox"
-            label={payment.nonprofit_name}
-            description={joinDetails(
-              payment.reference,
-              blocker ? describeBlocker(blocker) : payment.fund_name,
-            )}
-            isChecked={isChecked}
-            isDisabled={blocker !== null && !canSelectBlocked}
-            onPress={() =>
-              onChange(
-                isChecked ? selectedIds.filter((otherId) => otherId !== id) : [...selectedIds, id],
-              )
-            }
-          />
-        </Column>
-        <Amount variant="strong" minor={payment.amount_minor} currency={payment.currency} />
-      </Row>
-    );
-  });
+  return payments.map(({ id, blocker, ...payment }) => (
+    <Row key={id}>
+      <Column fill>
+        <OptionRow
+          role="checkbox"
+          label={payment.nonprofit_name}
+          description={joinDetails(
+            payment.reference,
+            blocker ? describeBlocker(blocker) : payment.fund_name,
+          )}
+          isChecked={selectedIds.includes(id)}
+          isDisabled={blocker !== null && !canSelectBlocked}
+          onPress={() => onChange(toggleItem(selectedIds, id))}
+        />
+      </Column>
+      <Amount variant="strong" minor={payment.amount_minor} currency={payment.currency} />
+    </Row>
+  ));
 }

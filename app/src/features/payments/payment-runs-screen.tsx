@@ -40,10 +40,10 @@ export function PaymentRunsScreen(): ReactNode {
       })}
       renderDetail={(id) => <RunDetail id={id} />}
       create={canManage && { label: 'New payment run', render: () => <NewRunPane /> }}
-      placeholder={canManage ? <NewRunPane /> : 'Choose a payment run'}
+      placeholder={canManage && <NewRunPane />}
       empty={{
         title: `No ${tab} runs`,
-        message: 'A run sends approved grants to the bank together.',
+        message: 'A new run gathers approved grants into one file for the bank.',
       }}
     />
   );

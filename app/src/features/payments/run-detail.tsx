@@ -1,16 +1,17 @@
 import { paymentEndpoints } from '@philanthropy/core/payments/endpoints';
 import type { PaymentRunDetail } from '@philanthropy/core/payments/schemas';
 import { formatCount } from '@philanthropy/core/text/format-count';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
 import { GRANT_STATUS_CHIPS } from '@/features/grants/labels';
+import { openRecord } from '@/features/queues/record-links';
 import { DownloadButton } from '@/forms/download-button';
 import { formatLocalTimestamp } from '@/platform/locale';
 import { useCanManage } from '@/session/current-user';
 import { useAmountFormatter } from '@/ui/amount';
+import { ButtonRow } from '@/ui/button-row';
 import { Figure } from '@/ui/figure';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { joinDetails, ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -47,7 +48,7 @@ function PaymentFile({ run, onDownload }: RunPaneProps): ReactNode {
           message="You can’t download the file, for the reason beside a grant below."
         />
       ) : (
-        <Row>
+        <ButtonRow>
           <DownloadButton
             variant={isDownloaded ? 'outlined' : 'filled'}
             label={isDownloaded ? 'Download again' : 'Download payment file'}
@@ -55,7 +56,7 @@ function PaymentFile({ run, onDownload }: RunPaneProps): ReactNode {
             input={{ id: run.id }}
             onSettled={onDownload}
           />
-        </Row>
+        </ButtonRow>
       )}
     </Column>
   );
@@ -67,6 +68,7 @@ function RunPane({ run, onDownload }: RunPaneProps): ReactNode {
   const listedItems = run.items.filter((item) => !canSettle || item.status !== 'held');
   return (
     <Screen
+      eyebrow="Payment run"
       title={`Run ${run.number}`}
       subtitle={joinDetails(formatLocalTimestamp(run.created_at), run.creator_name)}
       actions={<StatusChip {...getRunStatus(run)} />}
@@ -84,7 +86,7 @@ function RunPane({ run, onDownload }: RunPaneProps): ReactNode {
               subtitle={joinDetails(item.reference, item.release_reason ?? item.fund_name)}
               value={formatAmount(item.amount_minor, run.currency)}
               status={ITEM_STATUS_CHIPS[item.status]}
-              onPress={() => router.push(`/staff/grants?id=${item.id}`)}
+              onPress={() => openRecord('grant', item.id)}
             />
           ))}
         </Section>

@@ -13,11 +13,10 @@ import { useToday } from '@/session/current-user';
 import { Column } from '@/ui/layout';
 import { ListHeading } from '@/ui/list-heading';
 import { ListRow } from '@/ui/list-row';
-import type { HeaderProps } from '@/ui/screen';
 import { Tabs } from '@/ui/tabs';
 import { useSelection } from '@/views/list-detail';
 import { QueryView } from '@/views/query-view';
-import { RecordBrowser } from '@/views/record-browser';
+import { RecordBrowser, type RecordBrowserProps } from '@/views/record-browser';
 import { describePoolRow } from './describe-pool-row';
 import { PoolDetail } from './pool-detail';
 
@@ -60,10 +59,13 @@ function CampaignRows({ campaigns }: { campaigns: Campaign[] }): ReactNode {
   );
 }
 
-interface PoolsBrowserProps extends Pick<HeaderProps, 'backHref' | 'actions'> {
+interface PoolsBrowserProps extends Pick<
+  RecordBrowserProps<Pool>,
+  'backHref' | 'create' | 'placeholder'
+> {
   /** The fund whose own figures the pools show. */
   fundId?: string;
-  placeholder: ReactNode;
+  emptyMessage?: string;
   renderCampaignActions: (campaign: Campaign) => ReactNode;
   renderPoolSections: (pool: Pool) => ReactNode;
 }
@@ -71,6 +73,7 @@ interface PoolsBrowserProps extends Pick<HeaderProps, 'backHref' | 'actions'> {
 /** Campaigns above pools in one list, for members and for staff. */
 export function PoolsBrowser({
   fundId,
+  emptyMessage = 'The advisory team opens pools around shared causes. They appear here.',
   renderCampaignActions,
   renderPoolSections,
   ...props
@@ -110,7 +113,7 @@ export function PoolsBrowser({
       renderDetail={renderDetail}
       empty={{
         title: `No ${status} pools`,
-        message: 'The advisory team opens pools around shared causes. They appear here.',
+        message: emptyMessage,
       }}
     />
   );

@@ -1,16 +1,23 @@
 import type { ReactNode } from 'react';
+import { useCanManage } from '@/session/current-user';
 import { LinkDirectory } from '@/ui/link-directory';
 import { Screen } from '@/ui/screen';
+import { GettingStarted } from './getting-started';
 import { STAFF_TOOLS } from './staff-tools';
-import { useQueueCounts } from './use-queue-counts';
+import { WaitingWork } from './waiting-work';
 
 export function ConsoleScreen(): ReactNode {
-  const counts = useQueueCounts();
+  const canManage = useCanManage();
   return (
-    <Screen isWide eyebrow="Staff" title="Console">
-      <LinkDirectory
-        links={STAFF_TOOLS.map((tool) => ({ ...tool, count: tool.queue && counts?.[tool.queue] }))}
-      />
+    <Screen
+      isWide
+      eyebrow={canManage ? 'Staff' : 'Auditor'}
+      title="Console"
+      subtitle={canManage ? undefined : 'You can read and export the records, and change nothing.'}
+    >
+      <GettingStarted />
+      <WaitingWork />
+      <LinkDirectory links={STAFF_TOOLS} />
     </Screen>
   );
 }

@@ -1,11 +1,10 @@
-import type { QueueCounts } from '@philanthropy/core/queues/endpoints';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Blend from 'lucide-react-native/icons/blend';
 import Building from 'lucide-react-native/icons/building';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Flag from 'lucide-react-native/icons/flag';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Flag from 'lucide-react-native/icons/flag';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -13,9 +12,9 @@ import Library from 'lucide-react-native/icons/library';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Presentation from 'lucide-react-native/icons/presentation';
-import Sprout from 'lucide-react-native/icons/sprout';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldUser from 'lucide-react-native/icons/shield-user';
+import Sprout from 'lucide-react-native/icons/sprout';
 import Tags from 'lucide-react-native/icons/tags';
 import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -23,83 +22,91 @@ import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { DirectoryLink } from '@/ui/link-directory';
 
-interface StaffTool extends DirectoryLink {
-  group: 'Queues' | 'Books' | 'Programme' | 'Administration';
-  queue?: keyof QueueCounts;
-}
-
 /** Everything that the console links to, in order. */
-export const STAFF_TOOLS: readonly StaffTool[] = [
+export const STAFF_TOOLS: readonly DirectoryLink[] = [
   {
-    group: 'Queues',
-    href: '/staff/applications',
-    label: 'Applications',
-    description: 'Approve new members',
-    icon: UserCheck,
-    queue: 'applications',
-  },
-  {
-    group: 'Queues',
+    group: 'Giving',
     href: '/staff/funds',
     label: 'Funds',
     description: 'Activate funds and record contributions',
     icon: Wallet,
-    queue: 'funds',
   },
   {
-    group: 'Queues',
+    group: 'Giving',
     href: '/staff/grants',
     label: 'Grants',
-    description: 'Review recommendations',
+    description: 'Review, pay and find grants',
     icon: HandCoins,
-    queue: 'grants',
   },
   {
-    group: 'Queues',
+    group: 'Giving',
     href: '/staff/nonprofits',
-    label: 'Vetting',
-    description: 'Vet, add and edit nonprofits',
+    label: 'Nonprofits',
+    description: 'Add, edit and vet nonprofits',
     icon: BadgeCheck,
-    queue: 'vetting',
   },
   {
-    group: 'Queues',
+    group: 'Giving',
     href: '/staff/suggestions',
     label: 'Suggestions',
     description: 'Vet the nonprofits that members ask for',
     icon: Lightbulb,
-    queue: 'suggestions',
   },
   {
-    group: 'Queues',
+    group: 'Giving',
     href: '/staff/outcomes',
     label: 'Outcomes',
-    description: 'Publish nonprofits’ reports, and ask for late ones',
+    description: 'Publish reports and ask for late ones',
     icon: Sprout,
-    queue: 'outcome_reports',
   },
   {
-    group: 'Queues',
+    group: 'People',
+    href: '/staff/applications',
+    label: 'Applications',
+    description: 'Approve new members',
+    icon: UserCheck,
+  },
+  {
+    group: 'People',
+    href: '/staff/members',
+    label: 'Members',
+    description: 'Find, suspend and reinstate members',
+    icon: Users,
+  },
+  {
+    group: 'People',
+    href: '/staff/groups',
+    label: 'Groups',
+    description: 'Make groups and choose their members',
+    icon: MessagesSquare,
+  },
+  {
+    group: 'People',
+    href: '/staff/introductions',
+    label: 'Introductions',
+    description: 'Propose that two members meet',
+    icon: Handshake,
+  },
+  {
+    group: 'People',
     href: '/staff/moderation',
     label: 'Moderation',
     description: 'Review reported posts',
     icon: Flag,
-    queue: 'moderation',
   },
   {
     group: 'Books',
     href: '/staff/books',
     label: 'The books',
-    description: 'Bank totals, dormant funds and open data',
+    description: 'See what the bank should hold',
     icon: Landmark,
   },
   {
     group: 'Books',
     href: '/staff/payments',
     label: 'Payment runs',
-    description: 'Export approved grants and mark them paid',
+    description: 'Pay approved grants together',
     icon: Banknote,
-    queue: 'payments',
   },
   {
     group: 'Books',
@@ -109,10 +116,17 @@ export const STAFF_TOOLS: readonly StaffTool[] = [
     icon: FileUp,
   },
   {
+    group: 'Books',
+    href: '/staff/audit',
+    label: 'Audit log',
+    description: 'See who did what, and when',
+    icon: ScrollText,
+  },
+  {
     group: 'Programme',
     href: '/staff/library',
     label: 'Library',
-    description: 'Write and publish guides, case studies and videos',
+    description: 'Publish guides, case studies and videos',
     icon: Library,
   },
   {
@@ -133,36 +147,22 @@ export const STAFF_TOOLS: readonly StaffTool[] = [
     group: 'Programme',
     href: '/staff/pools',
     label: 'Campaigns & pools',
-    description: 'Edit them, see pledges and close a pool',
+    description: 'Set shared goals and see the pledges',
     icon: Blend,
-  },
-  {
-    group: 'Programme',
-    href: '/staff/groups',
-    label: 'Groups',
-    description: 'Make groups and choose their members',
-    icon: MessagesSquare,
-  },
-  {
-    group: 'Programme',
-    href: '/staff/introductions',
-    label: 'Introductions',
-    description: 'Propose that two members meet',
-    icon: Handshake,
-  },
-  {
-    group: 'Administration',
-    href: '/staff/members',
-    label: 'Members',
-    description: 'Find, suspend and reinstate',
-    icon: Users,
   },
   {
     group: 'Administration',
     href: '/staff/organisation',
     label: 'Organisation',
-    description: 'Legal details, pay-in instructions and controls',
+    description: 'Set legal details and pay-in instructions',
     icon: Building,
+  },
+  {
+    group: 'Administration',
+    href: '/staff/team',
+    label: 'Team',
+    description: 'Add staff and auditors',
+    icon: ShieldUser,
   },
   {
     group: 'Administration',
@@ -170,20 +170,6 @@ export const STAFF_TOOLS: readonly StaffTool[] = [
     label: 'Causes',
     description: 'Extend the list of causes',
     icon: Tags,
-  },
-  {
-    group: 'Administration',
-    href: '/staff/team',
-    label: 'Team',
-    description: 'Staff and auditors',
-    icon: ShieldUser,
-  },
-  {
-    group: 'Administration',
-    href: '/staff/audit',
-    label: 'Audit log',
-    description: 'Who did what, and when',
-    icon: ScrollText,
   },
   {
     group: 'Administration',

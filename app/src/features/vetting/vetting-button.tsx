@@ -76,8 +76,7 @@ export function VettingButton({
     <DialogButton
       variant="filled"
       label={label}
-      title={`Vet ${formatCount(nonprofitIds.length, 'nonprofit')}`}
-      isDisabled={nonprofitIds.length === 0}
+      title={nonprofitIds.length === 1 ? 'Vet nonprofit' : `Vet ${nonprofitIds.length} nonprofits`}
     >
       {(close) => (
         <VettingForm

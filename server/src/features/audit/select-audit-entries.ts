@@ -15,7 +15,10 @@ const SUBJECT_NAME = sql<string | null>`coalesce(
   (SELECT title FROM campaigns WHERE id = activity.subject_id),
   (SELECT title FROM resources WHERE id = activity.subject_id),
   (SELECT title FROM occasions WHERE id = activity.subject_id),
-  (SELECT name FROM groups WHERE id = activity.subject_id)
+  (SELECT title FROM occasions WHERE id = activity.subject_id),
+  (SELECT name FROM groups WHERE id = activity.subject_id),
+  (SELECT ${selectUserName('from_id')} || ' and ' || ${selectUserName('to_id')}
+    FROM introductions WHERE id = activity.subject_id)
 )`;
 
 /** The remaining details as text. A user's ID becomes their name, and other IDs are left out. */

@@ -2,6 +2,7 @@ import type { ActivityKind } from '@philanthropy/core/activity/activity-kinds';
 import { createNotFoundError } from '@philanthropy/core/api/refusal';
 import type { GrantDetail, GrantOrigin, TimelineEntry } from '@philanthropy/core/grants/schemas';
 import type { Database } from '../../db/connect';
+import { GRANT_REFERENCE } from '../../db/references';
 import type { CallerContext } from '../../services';
 import { selectUserName } from '../members/queries';
 import { getGrant } from './queries';
@@ -59,6 +60,7 @@ function getGrantOrigin(db: Database, grantId: string): Promise<GrantOrigin> {
     .leftJoin('pools', 'pools.id', 'grants.pool_id')
     .leftJoin('schedule_occurrences', 'schedule_occurrences.grant_id', 'grants.id')
     .select([
+      GRANT_REFERENCE.as('reference'),
       'users.display_name as recommender_name',
       'grants.affirmation',
       'campaigns.title as campaign_title',

@@ -1,14 +1,12 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
-import type { Page } from '@philanthropy/core/api/page';
 import { createNotFoundError } from '@philanthropy/core/api/refusal';
 import type { grantEndpoints } from '@philanthropy/core/grants/endpoints';
-import { grantFields, type Grant, type QueuedGrant } from '@philanthropy/core/grants/schemas';
+import { grantFields, type Grant } from '@philanthropy/core/grants/schemas';
 import type { Database } from '../../db/connect';
 import { formatTimestamp, isInYear } from '../../db/expressions';
-import { fetchPage } from '../../db/fetch-page';
 import { preparePageQuery, type RenderedPage } from '../../db/prepare-page-query';
 import { prepareQuery, type Placeholders } from '../../db/prepare-query';
-import { getFundRole, type FundContext, type Services } from '../../services';
+import { getFundRole, type FundContext } from '../../services';
 
 export const GRANT_COLUMNS = [
   'grants.id',
@@ -83,20 +81,4 @@ export function listGrants(
 ): Promise<RenderedPage<Grant>> {
   const isStaffView = !getFundRole(caller, fundId);
   return fetchHistoryPage(db, { fundId, isStaffView, year, status, cause, nonprofit_id }, page);
-}
-
-export function listGrantQueue(
-  { db }: Services,
-  { status = 'submitted', currency, ...page }: InputOf<typeof grantEndpoints.listGrantQueue>,
-): Promise<Page<QueuedGrant>> {
-  let query = selectGrants(db)
-    .select('funds.name as fund_name')
-    .where('grants.status', '=', status)
-    .where('is_hidden_from_staff', '=', false);
-  if (currency) query = query.where('funds.currency', '=', currency);
-  const isOpen = status === 'submitted' || status === 'approved';
-  return fetchPage(query, page, {
-    direction: isOpen ? 'asc' : 'desc',
-    keys: { 'grants.sequence': 'integer' },
-  });
 }

@@ -6,7 +6,8 @@ import {
   type NonprofitSummary,
 } from '@philanthropy/core/nonprofits/schemas';
 import { normalizeForSearch } from '@philanthropy/core/text/normalize-for-search';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
+import type { Database } from '../../db/connect';
 import { escapeLikePattern } from '../../db/expressions';
 import { preparePageQuery, type RenderedPage } from '../../db/prepare-page-query';
 import type { Placeholders } from '../../db/prepare-query';
@@ -42,6 +43,17 @@ function buildTermCriteria(term: string): SearchCriteria {
   if (!term) return {};
   const infix = WORD_START_TERM.test(term) ? ` ${term}` : term;
   return { term, pattern: `%${escapeLikePattern(infix)}%`, hasTrigram: INDEXED_TEXT.test(infix) };
+}
+
+/** An array that includes the IDs of the first `rowLimit` nonprofits that match `q`. */
+export function selectMatchingIds(db: Database, q: string, rowLimit: number): Expression<string[]> {
+  const { term, pattern, hasTrigram } = buildTermCriteria(normalizeForSearch(q));
+  if (!term || !pattern) return sql`ARRAY[]::uuid[]`;
+  return selectPageIds(
+    db,
+    { term: sql.val(term), pattern: sql.val(pattern), hasTrigram },
+    { isAfterCursor: sql.lit(true), rowLimit },
+  );
 }
 
 function findMatches(

@@ -2,18 +2,14 @@ import {
   communityStaffEndpoints,
   type ModerationFilter,
 } from '@philanthropy/core/community/staff-endpoints';
-import { useAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
+import { QueueBrowser } from '@/features/queues/queue-browser';
 import { useQueueCounts } from '@/features/queues/use-queue-counts';
-import { createStoredAtom } from '@/platform/stored-atoms';
+import { useQueueFilter } from '@/features/queues/use-queue-filter';
 import type { EmptyStateProps } from '@/ui/empty-state';
-import { Tabs } from '@/ui/tabs';
-import { RecordBrowser } from '@/views/record-browser';
 import { describePostRow } from './describe-post';
 import { PostReview } from './post-review';
-
-const filterAtom = createStoredAtom<ModerationFilter>('moderation-filter', 'reported');
 
 const EMPTY_STATES: Record<ModerationFilter, EmptyStateProps> = {
   reported: { title: 'Nothing to review', message: 'Posts that members report appear here.' },
@@ -22,23 +18,23 @@ const EMPTY_STATES: Record<ModerationFilter, EmptyStateProps> = {
 };
 
 export function ModerationScreen(): ReactNode {
-  const [filter, setFilter] = useAtom(filterAtom);
-  const posts = useApiList(communityStaffEndpoints.listModeratedPosts, { filter });
   const tabs = [
     { value: 'reported', label: 'Reported', count: useQueueCounts()?.moderation },
     { value: 'hidden', label: 'Hidden' },
     { value: 'all', label: 'All posts' },
   ] as const;
+  const { tab: filter, toolbar } = useQueueFilter(tabs);
+  const posts = useApiList(communityStaffEndpoints.listModeratedPosts, { filter });
 
   return (
-    <RecordBrowser
+    <QueueBrowser
       title="Moderation"
       backHref="/staff"
-      toolbar={<Tabs options={tabs} value={filter} onChange={setFilter} />}
+      toolbar={toolbar}
       list={posts}
+      listKey={filter}
       describeRow={describePostRow}
       renderDetail={(id) => <PostReview id={id} />}
-      placeholder="Choose a post"
       empty={EMPTY_STATES[filter]}
     />
   );

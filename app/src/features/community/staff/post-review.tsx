@@ -1,13 +1,13 @@
 import type { ModeratedPost } from '@philanthropy/core/community/schemas';
 import { communityStaffEndpoints } from '@philanthropy/core/community/staff-endpoints';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
+import { OpenRecordButton } from '@/features/queues/record-links';
 import { ActionButton } from '@/forms/action-button';
 import { formatLocalTimestamp } from '@/platform/locale';
 import { useCanManage } from '@/session/current-user';
-import { Button } from '@/ui/button';
-import { Column, Panel, Row } from '@/ui/layout';
+import { ButtonRow } from '@/ui/button-row';
+import { Column, Panel } from '@/ui/layout';
 import { joinDetails } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -42,10 +42,10 @@ function QuotedPost({ post }: { post: ModeratedPost }): ReactNode {
 }
 
 function PostDecisions({ post }: { post: ModeratedPost }): ReactNode {
-  const { id, hidden, author_id } = post;
-  if (!useCanManage() || author_id === null) return null;
+  const { id, hidden } = post;
+  if (!useCanManage()) return null;
   return (
-    <Row wrap>
+    <>
       <ActionButton
         variant="filled"
         label={hidden ? 'Restore post' : 'Hide post'}
@@ -61,12 +61,7 @@ function PostDecisions({ post }: { post: ModeratedPost }): ReactNode {
           successMessage="Report closed. The post stays."
         />
       )}
-      <Button
-        variant="plain"
-        label="View author"
-        onPress={() => router.push(`/staff/members?id=${author_id}`)}
-      />
-    </Row>
+    </>
   );
 }
 
@@ -100,7 +95,17 @@ export function PostReview({ id }: { id: string }): ReactNode {
               ))}
             </Section>
           )}
-          <PostDecisions post={post} />
+          {post.author_id !== null && (
+            <ButtonRow>
+              <PostDecisions post={post} />
+              <OpenRecordButton
+                variant="outlined"
+                label="Open author"
+                kind="member"
+                id={post.author_id}
+              />
+            </ButtonRow>
+          )}
         </Screen>
       )}
     </QueryView>

@@ -1,20 +1,20 @@
 import type { Group } from '@philanthropy/core/community/schemas';
 import { communityStaffEndpoints } from '@philanthropy/core/community/staff-endpoints';
 import type { User } from '@philanthropy/core/members/schemas';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApiList, useApiQuery } from '@/api/queries';
 import { getUserName } from '@/features/members/labels';
+import { openRecord } from '@/features/queues/record-links';
 import { ActionButton } from '@/forms/action-button';
 import { formatLocalTimestamp } from '@/platform/locale';
 import { useCanManage } from '@/session/current-user';
+import { ButtonRow } from '@/ui/button-row';
 import { DialogButton } from '@/ui/dialog-button';
-import { Row } from '@/ui/layout';
 import { joinDetails } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { useSelection } from '@/views/list-detail';
 import { InlineList } from '@/views/inline-list';
+import { useSelection } from '@/views/list-detail';
 import { QueryView } from '@/views/query-view';
 import { describePostRow } from './describe-post';
 import { AddMembersForm, EditGroupForm } from './group-forms';
@@ -58,6 +58,7 @@ function MembersSection({ group }: { group: Group }): ReactNode {
             user.sector,
             user.region,
           ),
+          onPress: () => openRecord('member', user.id),
           accessory: canManage && <RemoveMemberButton group={group} user={user} />,
         })}
       />
@@ -79,7 +80,7 @@ function PostsSection({ group }: { group: Group }): ReactNode {
         describeRow={(post) => ({
           ...describePostRow(post),
           subtitle: joinDetails(post.author_name, formatLocalTimestamp(post.created_at)),
-          onPress: () => router.push(`/staff/moderation?id=${post.id}`),
+          onPress: () => openRecord('post', post.id),
         })}
       />
     </Section>
@@ -89,21 +90,19 @@ function PostsSection({ group }: { group: Group }): ReactNode {
 function DeleteGroupButton({ group }: { group: Group }): ReactNode {
   const { clearSelection } = useSelection();
   return (
-    <Row>
-      <ActionButton
-        variant="danger"
-        label="Delete group"
-        endpoint={communityStaffEndpoints.deleteGroup}
-        input={{ id: group.id }}
-        confirmation={{
-          title: 'Delete this group?',
-          message: `Every post in ${group.name} is erased for good.`,
-          confirmLabel: 'Delete',
-        }}
-        successMessage="Group deleted."
-        onSuccess={clearSelection}
-      />
-    </Row>
+    <ActionButton
+      variant="danger"
+      label="Delete group"
+      endpoint={communityStaffEndpoints.deleteGroup}
+      input={{ id: group.id }}
+      confirmation={{
+        title: 'Delete this group?',
+        message: `Every post in ${group.name} is erased for good.`,
+        confirmLabel: 'Delete',
+      }}
+      successMessage="Group deleted."
+      onSuccess={clearSelection}
+    />
   );
 }
 
@@ -113,21 +112,17 @@ export function StaffGroupDetail({ id }: { id: string }): ReactNode {
   return (
     <QueryView query={groupQuery}>
       {(group) => (
-        <Screen
-          isName
-          title={group.name}
-          subtitle={group.topic}
-          actions={
-            canManage && (
+        <Screen isName eyebrow="Group" title={group.name} subtitle={group.topic}>
+          {canManage && (
+            <ButtonRow>
               <DialogButton label="Edit" title="Edit group">
                 {(close) => <EditGroupForm group={group} onSuccess={close} />}
               </DialogButton>
-            )
-          }
-        >
+              <DeleteGroupButton group={group} />
+            </ButtonRow>
+          )}
           <MembersSection group={group} />
           <PostsSection group={group} />
-          {canManage && <DeleteGroupButton group={group} />}
         </Screen>
       )}
     </QueryView>

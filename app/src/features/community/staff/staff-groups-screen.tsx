@@ -22,7 +22,6 @@ export function StaffGroupsScreen(): ReactNode {
       })}
       renderDetail={(id) => <StaffGroupDetail id={id} />}
       create={canManage && { label: 'New group', render: () => <NewGroupPane /> }}
-      placeholder="Choose a group"
       empty={{
         title: 'No groups yet',
         message: 'Make one for members who share a cause or a question.',

@@ -1,7 +1,7 @@
 import { delegateEndpoints } from '@philanthropy/core/delegates/endpoints';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
+import { openRecord } from '@/features/queues/record-links';
 import { joinDetails } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { InlineList } from '@/views/inline-list';
@@ -21,7 +21,7 @@ export function InvitedBySection({ userId }: { userId: string }): ReactNode {
           status: accepted
             ? { label: 'Accepted', tone: 'positive' }
             : { label: 'Invited', tone: 'caution' },
-          onPress: () => router.push(`/staff/funds?id=${fund_id}`),
+          onPress: () => openRecord('fund', fund_id),
         })}
       />
     </Section>

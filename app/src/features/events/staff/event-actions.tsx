@@ -7,8 +7,8 @@ import { CancelOccasionButton } from '@/features/occasions/staff/cancel-occasion
 import { Form } from '@/forms/form';
 import { useApiForm } from '@/forms/use-api-form';
 import { useCanManage } from '@/session/current-user';
+import { ButtonRow } from '@/ui/button-row';
 import { DialogButton } from '@/ui/dialog-button';
-import { Row } from '@/ui/layout';
 import { EditEventForm } from './event-editor';
 
 function InviteForm({ eventId, onSuccess }: { eventId: string; onSuccess: () => void }): ReactNode {
@@ -34,7 +34,7 @@ function InviteForm({ eventId, onSuccess }: { eventId: string; onSuccess: () => 
 export function EventActions({ event }: { event: MemberEvent }): ReactNode {
   if (!useCanManage() || event.is_cancelled) return null;
   return (
-    <Row wrap>
+    <ButtonRow>
       {isOccasionOpen(event) && (
         <DialogButton variant="filled" label="Invite" title="Invite members">
           {(close) => <InviteForm eventId={event.id} onSuccess={close} />}
@@ -44,6 +44,6 @@ export function EventActions({ event }: { event: MemberEvent }): ReactNode {
         {(close) => <EditEventForm event={event} onSuccess={close} />}
       </DialogButton>
       <CancelOccasionButton occasion={event} label="Cancel event" />
-    </Row>
+    </ButtonRow>
   );
 }

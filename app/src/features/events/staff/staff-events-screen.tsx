@@ -40,7 +40,6 @@ export function StaffEventsScreen(): ReactNode {
       describeRow={(event) => ({ ...describeEventRow(event), status: getStaffChip(event) })}
       renderDetail={(id) => <StaffEventDetail id={id} />}
       create={canManage && { label: 'New event', render: () => <NewEventPane /> }}
-      placeholder="Choose an event"
       empty={{ title: `No ${timeframe} events`, message: 'Add an event, then invite its guests.' }}
     />
   );

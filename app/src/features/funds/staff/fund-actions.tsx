@@ -3,48 +3,55 @@ import { checkConflictOfInterest } from '@philanthropy/core/funds/rules';
 import type { Fund } from '@philanthropy/core/funds/schemas';
 import type { ReactNode } from 'react';
 import { describeRefusal } from '@/api/describe-error';
+import { AuditLogButton } from '@/features/audit/audit-log-button';
 import { ContributionForm } from '@/features/contributions/staff/contribution-form';
 import { ActionButton } from '@/forms/action-button';
 import { ReasonButton } from '@/forms/reason-button';
 import { useCanManage } from '@/session/current-user';
+import { ButtonRow } from '@/ui/button-row';
 import { DialogButton } from '@/ui/dialog-button';
-import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 
-export function FundActions({ fund }: { fund: Fund }): ReactNode {
-  if (!useCanManage()) return null;
-  const conflict = checkConflictOfInterest(fund.my_role);
-  if (conflict) return <Notice message={describeRefusal(conflict)} />;
-
-  const { id } = fund;
-  if (fund.status === 'pending') {
-    return (
-      <Row wrap>
-        <ActionButton
-          variant="filled"
-          label="Activate"
-          endpoint={fundEndpoints.setFundStatus}
-          input={{ id, status: 'active' }}
-          successMessage="Fund activated."
-        />
-        <ReasonButton
-          label="Decline"
-          title="Decline fund"
-          message="The member will read your reason, and can set up another fund."
-          endpoint={fundEndpoints.setFundStatus}
-          input={{ id, status: 'declined' }}
-          reasonField="reason"
-          successMessage="Fund declined."
-        />
-      </Row>
-    );
-  }
-  if (fund.status !== 'active') return null;
+function ActivationButtons({ id }: { id: string }): ReactNode {
   return (
-    <Row wrap>
-      <DialogButton variant="filled" label="Record contribution">
-        {(close) => <ContributionForm fund={fund} onSuccess={close} />}
-      </DialogButton>
-    </Row>
+    <>
+      <ActionButton
+        variant="filled"
+        label="Activate"
+        endpoint={fundEndpoints.setFundStatus}
+        input={{ id, status: 'active' }}
+        successMessage="Fund activated."
+      />
+      <ReasonButton
+        label="Decline"
+        title="Decline fund"
+        message="The member will read your reason, and can set up another fund."
+        endpoint={fundEndpoints.setFundStatus}
+        input={{ id, status: 'declined' }}
+        reasonField="reason"
+        successMessage="Fund declined."
+      />
+    </>
+  );
+}
+
+export function FundActions({ fund }: { fund: Fund }): ReactNode {
+  const canManage = useCanManage();
+  const conflict = checkConflictOfInterest(fund.my_role);
+  const canDecide = canManage && !conflict;
+
+  return (
+    <>
+      {canManage && conflict && <Notice message={describeRefusal(conflict)} />}
+      <ButtonRow>
+        {canDecide && fund.status === 'pending' && <ActivationButtons id={fund.id} />}
+        {canDecide && fund.status === 'active' && (
+          <DialogButton variant="filled" label="Record contribution">
+            {(close) => <ContributionForm fund={fund} onSuccess={close} />}
+          </DialogButton>
+        )}
+        <AuditLogButton filters={{ fund: { value: fund.id, label: fund.name } }} />
+      </ButtonRow>
+    </>
   );
 }

@@ -1,50 +1,43 @@
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
-import { useAtom } from 'jotai';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
+import { QueueBrowser } from '@/features/queues/queue-browser';
 import { useQueueCounts } from '@/features/queues/use-queue-counts';
-import { createStoredAtom } from '@/platform/stored-atoms';
+import { useQueueFilter } from '@/features/queues/use-queue-filter';
 import { useAmountFormatter } from '@/ui/amount';
-import { Tabs } from '@/ui/tabs';
-import { SearchInput } from '@/ui/text-input';
-import { RecordBrowser } from '@/views/record-browser';
-import { useSearchTerm } from '@/views/use-search-term';
 import { describeFundRow } from '../labels';
 import { StaffFundDetail } from './staff-fund-detail';
 
-const tabAtom = createStoredAtom<'all' | 'pending'>('staff-funds-tab', 'all');
+const EMPTY_STATES = {
+  all: {
+    title: 'No funds yet',
+    message: 'A fund appears once a member sets it up, or it is imported.',
+  },
+  pending: { title: 'Nothing to activate', message: 'New funds wait here for a decision.' },
+  search: {
+    title: 'No funds match',
+    message: 'Search for a fund’s name, its owner or its reference.',
+  },
+};
 
 export function StaffFundsScreen(): ReactNode {
-  const [tab, setTab] = useAtom(tabAtom);
-  const [searchText, setSearchText] = useState('');
   const formatAmount = useAmountFormatter();
-  const funds = useApiList(fundEndpoints.searchFunds, {
-    q: useSearchTerm(searchText),
-    status: tab === 'all' ? undefined : tab,
-  });
   const tabs = [
     { value: 'all', label: 'All funds' },
     { value: 'pending', label: 'To activate', count: useQueueCounts()?.funds },
   ] as const;
+  const { tab, q, toolbar } = useQueueFilter(tabs, 'Search name or reference');
+  const funds = useApiList(fundEndpoints.searchFunds, q || tab === 'all' ? { q } : { status: tab });
 
   return (
-    <RecordBrowser
+    <QueueBrowser
       title="Funds"
-      toolbar={
-        <>
-          <SearchInput
-            label="Search name or reference"
-            value={searchText}
-            onChange={setSearchText}
-          />
-          <Tabs options={tabs} value={tab} onChange={setTab} />
-        </>
-      }
+      toolbar={toolbar}
       list={funds}
+      listKey={q ?? tab}
       describeRow={(fund) => describeFundRow(fund, formatAmount)}
       renderDetail={(id) => <StaffFundDetail id={id} />}
-      placeholder="Choose a fund"
-      empty={{ title: 'No funds here', message: 'A fund appears as soon as a member sets it up.' }}
+      empty={EMPTY_STATES[q ? 'search' : tab]}
     />
   );
 }

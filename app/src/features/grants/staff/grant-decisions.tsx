@@ -7,10 +7,12 @@ import type { Grant } from '@philanthropy/core/grants/schemas';
 import type { Nonprofit } from '@philanthropy/core/nonprofits/schemas';
 import type { ReactNode } from 'react';
 import { describeRefusal } from '@/api/describe-error';
+import { GrantLetterButton } from '@/features/grant-letters/grant-letter-button';
 import { RecordReturnButton } from '@/features/returns/staff/record-return-button';
 import { ActionButton } from '@/forms/action-button';
 import { ReasonButton } from '@/forms/reason-button';
-import { Column, Row } from '@/ui/layout';
+import { ButtonRow } from '@/ui/button-row';
+import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { useGrantActor } from '../use-grant-actor';
 import { PaymentDecisions } from './payment-decisions';
@@ -24,7 +26,14 @@ interface GrantDecisionsProps {
 export function GrantDecisions({ grant, fund, nonprofit }: GrantDecisionsProps): ReactNode {
   const actor = useGrantActor(fund.id);
   const { id, status } = grant;
-  if (status === 'paid') return <RecordReturnButton grant={grant} fund={fund} />;
+  if (status === 'paid') {
+    return (
+      <ButtonRow>
+        <GrantLetterButton grantId={id} />
+        <RecordReturnButton grant={grant} fund={fund} />
+      </ButtonRow>
+    );
+  }
   if (status !== 'submitted' && status !== 'approved') return null;
 
   const isAllowed = (name: keyof typeof GRANT_TRANSITIONS): boolean =>
@@ -36,7 +45,7 @@ export function GrantDecisions({ grant, fund, nonprofit }: GrantDecisionsProps):
     <Column>
       {refusal && <Notice tone="caution" message={describeRefusal(refusal)} />}
       {isAllowed('approve') && (
-        <Row wrap>
+        <ButtonRow>
           <ActionButton
             variant="filled"
             label="Approve"
@@ -54,7 +63,7 @@ export function GrantDecisions({ grant, fund, nonprofit }: GrantDecisionsProps):
             reasonField="decline_reason"
             successMessage="Grant declined."
           />
-        </Row>
+        </ButtonRow>
       )}
       {isAllowed('pay') && <PaymentDecisions grantId={id} isBlocked={isBlocked} />}
     </Column>

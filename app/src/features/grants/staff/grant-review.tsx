@@ -7,13 +7,16 @@ import { useApiQuery } from '@/api/queries';
 import { NonprofitFacts } from '@/features/nonprofits/nonprofit-facts';
 import { OutcomeRequestSection } from '@/features/outcome-requests/staff/outcome-request-section';
 import { StaffGrantOutcomes } from '@/features/outcomes/staff/staff-grant-outcomes';
+import { OpenRecordButton } from '@/features/queues/record-links';
 import { ReviewFlags } from '@/features/review-flags/review-flags';
 import { useAmountFormatter } from '@/ui/amount';
 import { Fact } from '@/ui/fact';
+import { joinDetails } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { StatusChip } from '@/ui/status-chip';
 import { Text } from '@/ui/text';
+import { useSelection } from '@/views/list-detail';
 import { QueryView } from '@/views/query-view';
 import { GrantTerms } from '../grant-terms';
 import { GrantTimeline } from '../grant-timeline';
@@ -23,13 +26,15 @@ import { GrantDecisions } from './grant-decisions';
 
 function ReviewPane({ grant }: { grant: GrantDetail }): ReactNode {
   const formatAmount = useAmountFormatter();
+  const { replaceSelection } = useSelection();
   const fundQuery = useApiQuery(fundEndpoints.getFund, { fund_id: grant.fund_id });
   const nonprofitQuery = useApiQuery(nonprofitEndpoints.getNonprofit, { id: grant.nonprofit_id });
   return (
     <Screen
       isName
-      eyebrow="Grant to"
+      eyebrow={joinDetails('Grant', grant.origin?.reference)}
       title={grant.nonprofit_name}
+      subtitle={fundQuery.data && `From ${fundQuery.data.name}`}
       actions={<StatusChip {...GRANT_STATUS_CHIPS[grant.status]} />}
     >
       <GrantTerms grant={grant} />
@@ -41,23 +46,27 @@ function ReviewPane({ grant }: { grant: GrantDetail }): ReactNode {
       )}
       {grant.status === 'paid' && <StaffGrantOutcomes grant={grant} />}
       {grant.status === 'paid' && <OutcomeRequestSection grantId={grant.id} />}
-      <Section title="Fund">
+      <Section title="Fund" action={<OpenRecordButton kind="fund" id={grant.fund_id} />}>
         <QueryView query={fundQuery}>
           {(fund) => (
             <>
-              <Fact label="Name">{fund.name}</Fact>
               <Fact label="Owner">{fund.owner_name}</Fact>
               <Fact isNumeric label="Balance">
                 {formatAmount(fund.balance_minor, fund.currency)}
               </Fact>
-              <Text variant="small" tone="muted">
-                {fund.mission}
-              </Text>
+              {fund.mission !== '' && (
+                <Text variant="small" tone="muted">
+                  {fund.mission}
+                </Text>
+              )}
             </>
           )}
         </QueryView>
       </Section>
-      <Section title="Nonprofit">
+      <Section
+        title="Nonprofit"
+        action={<OpenRecordButton kind="nonprofit" id={grant.nonprofit_id} />}
+      >
         <QueryView query={nonprofitQuery}>
           {(nonprofit) => <NonprofitFacts nonprofit={nonprofit} />}
         </QueryView>
@@ -66,6 +75,7 @@ function ReviewPane({ grant }: { grant: GrantDetail }): ReactNode {
         title="This fund’s grants to them"
         fundId={grant.fund_id}
         nonprofitId={grant.nonprofit_id}
+        onOpen={({ id }) => replaceSelection(id)}
       />
       <GrantTimeline grant={grant} />
     </Screen>

@@ -1,13 +1,13 @@
 import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
 import { paymentEndpoints } from '@philanthropy/core/payments/endpoints';
 import type { Payment } from '@philanthropy/core/payments/schemas';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { describeRefusal } from '@/api/describe-error';
 import { useApiQuery } from '@/api/queries';
+import { openRecord } from '@/features/queues/record-links';
 import { ReasonButton } from '@/forms/reason-button';
+import { ButtonRow } from '@/ui/button-row';
 import { DialogButton } from '@/ui/dialog-button';
-import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { QueryView } from '@/views/query-view';
 import { PaymentForm } from './payment-form';
@@ -26,7 +26,7 @@ function PaymentButtons({
         message={describeRefusal({ error: 'held_by_payment_run' })}
         action={{
           label: 'Open run',
-          onPress: () => router.push(`/staff/payments?id=${holding_run_id}`),
+          onPress: () => openRecord('run', holding_run_id),
         }}
       />
     );
@@ -35,7 +35,7 @@ function PaymentButtons({
   return (
     <>
       {needsSecondPerson && <Notice message={describeRefusal({ error: blocker })} />}
-      <Row wrap>
+      <ButtonRow>
         <DialogButton
           variant="filled"
           label="Mark paid"
@@ -52,7 +52,7 @@ function PaymentButtons({
           reasonField="reason"
           successMessage="Approval withdrawn."
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

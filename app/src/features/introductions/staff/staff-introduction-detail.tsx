@@ -4,10 +4,11 @@ import {
 } from '@philanthropy/core/introductions/endpoints';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
+import { openRecord } from '@/features/queues/record-links';
 import { ActionButton } from '@/forms/action-button';
 import { useCanManage } from '@/session/current-user';
-import { Fact } from '@/ui/fact';
-import { Row } from '@/ui/layout';
+import { ButtonRow } from '@/ui/button-row';
+import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { StatusChip, type Status } from '@/ui/status-chip';
@@ -25,6 +26,26 @@ function describeAnswer({ consenting_ids, status }: Introduction, userId: string
   return status === 'proposed' ? 'No answer yet' : 'Didn’t accept';
 }
 
+function AnswersSection({ introduction }: { introduction: Introduction }): ReactNode {
+  const members = [
+    { id: introduction.from_id, name: introduction.from_name },
+    { id: introduction.to_id, name: introduction.to_name },
+  ];
+  return (
+    <Section title="Answers">
+      {members.map(({ id, name }) => (
+        <ListRow
+          key={id}
+          isInline
+          title={name}
+          subtitle={describeAnswer(introduction, id)}
+          onPress={() => openRecord('member', id)}
+        />
+      ))}
+    </Section>
+  );
+}
+
 export function StaffIntroductionDetail({ id }: { id: string }): ReactNode {
   const canManage = useCanManage();
   const introductionQuery = useApiQuery(introductionEndpoints.getIntroduction, { id });
@@ -35,19 +56,12 @@ export function StaffIntroductionDetail({ id }: { id: string }): ReactNode {
           title="Introduction"
           actions={<StatusChip {...INTRODUCTION_STATUS_CHIPS[introduction.status]} />}
         >
-          <Section title="Answers">
-            <Fact label={introduction.from_name}>
-              {describeAnswer(introduction, introduction.from_id)}
-            </Fact>
-            <Fact label={introduction.to_name}>
-              {describeAnswer(introduction, introduction.to_id)}
-            </Fact>
-          </Section>
+          <AnswersSection introduction={introduction} />
           <Section title="Note">
             <Text>{introduction.note}</Text>
           </Section>
           {canManage && introduction.status === 'proposed' && (
-            <Row>
+            <ButtonRow>
               <ActionButton
                 variant="danger"
                 label="Withdraw"
@@ -58,8 +72,9 @@ export function StaffIntroductionDetail({ id }: { id: string }): ReactNode {
                   message: 'Both members will see it as closed.',
                   confirmLabel: 'Withdraw',
                 }}
+                successMessage="Introduction withdrawn."
               />
-            </Row>
+            </ButtonRow>
           )}
         </Screen>
       )}

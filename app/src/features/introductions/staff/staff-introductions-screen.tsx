@@ -56,7 +56,6 @@ export function StaffIntroductionsScreen(): ReactNode {
       })}
       renderDetail={(id) => <StaffIntroductionDetail id={id} />}
       create={canManage && { label: 'New introduction', render: () => <NewIntroductionPane /> }}
-      placeholder="Choose an introduction"
       empty={{
         title: 'No introductions yet',
         message: 'Propose one for two members who should meet.',

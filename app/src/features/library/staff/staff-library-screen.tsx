@@ -16,6 +16,15 @@ import { NewResourcePane } from './resource-editor';
 import { StaffResourceDetail } from './staff-resource-detail';
 
 const STATUS_OPTIONS = buildOptions({ published: 'Published', draft: 'Drafts' });
+const EMPTY_STATES = {
+  published: {
+    title: 'Nothing is published',
+    message: 'Write a guide or a case study, or add a video, for members to find in Learn.',
+  },
+  draft: { title: 'No drafts', message: 'A new resource stays here until it is published.' },
+  search: { title: 'No resources match', message: 'Try other words, or the other tab.' },
+};
+
 const statusAtom = createStoredAtom<'published' | 'draft'>('staff-library-status', 'published');
 
 export function StaffLibraryScreen(): ReactNode {
@@ -55,8 +64,7 @@ export function StaffLibraryScreen(): ReactNode {
           render: () => <NewResourcePane onSuccess={showDraft} />,
         }
       }
-      placeholder="Choose a resource"
-      empty={{ title: 'No resources here', message: 'Look in the other tab, or write a new one.' }}
+      empty={EMPTY_STATES[searchText ? 'search' : status]}
     />
   );
 }

@@ -6,7 +6,8 @@ import { useFlags } from '@/features/flags/use-flags';
 import { ActionButton } from '@/forms/action-button';
 import { useCanManage } from '@/session/current-user';
 import { Button } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
+import { ButtonRow } from '@/ui/button-row';
+import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { useSelection } from '@/views/list-detail';
 import { QueryView } from '@/views/query-view';
@@ -21,20 +22,22 @@ function ResourceActions({
   onEdit: () => void;
 }): ReactNode {
   const { id } = resource;
-  const { clearSelection } = useSelection();
+  const { clearSelection, replaceSelection } = useSelection();
   const isDraft = resource.published_at === null;
   const isHiddenVideo = !useFlags().video && resource.kind === 'video';
   return (
     <Column gap="md">
       {isDraft && <Notice message="This is a draft. Members can’t see it." />}
       {isHiddenVideo && <Notice tone="caution" message="Video is switched off for members." />}
-      <Row wrap align="flex-start">
+      <ButtonRow>
         <ActionButton
           variant={isDraft ? 'filled' : 'outlined'}
           label={isDraft ? 'Publish' : 'Unpublish'}
           endpoint={libraryEndpoints.updateResource}
           input={{ id, published: isDraft }}
           successMessage={isDraft ? 'Published.' : 'Moved to drafts.'}
+          // It leaves the current tab, and must stay open even if it was shown by default.
+          onSuccess={() => replaceSelection(id)}
         />
         <Button label="Edit" onPress={onEdit} />
         {isDraft && (
@@ -52,7 +55,7 @@ function ResourceActions({
             onSuccess={clearSelection}
           />
         )}
-      </Row>
+      </ButtonRow>
     </Column>
   );
 }

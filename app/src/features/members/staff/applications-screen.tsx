@@ -1,18 +1,17 @@
 import { memberEndpoints } from '@philanthropy/core/members/endpoints';
 import type { ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
-import { RecordBrowser } from '@/views/record-browser';
+import { QueueBrowser } from '@/features/queues/queue-browser';
 import { describeUserRow, MemberDetail } from './member-detail';
 
 export function ApplicationsScreen(): ReactNode {
   const applications = useApiList(memberEndpoints.searchUsers, { status: 'pending' });
   return (
-    <RecordBrowser
+    <QueueBrowser
       title="Applications"
       list={applications}
-      describeRow={describeUserRow}
+      describeRow={(user) => ({ ...describeUserRow(user), status: undefined })}
       renderDetail={(id) => <MemberDetail id={id} />}
-      placeholder="Choose an application"
       empty={{ title: 'No one is waiting', message: 'New applications appear here, oldest first.' }}
     />
   );

@@ -5,16 +5,16 @@ import type { User } from '@philanthropy/core/members/schemas';
 import type { ReactNode } from 'react';
 import { ActionButton } from '@/forms/action-button';
 import { ReasonButton } from '@/forms/reason-button';
-import { useCanManage } from '@/session/current-user';
-import { Row } from '@/ui/layout';
+import { useCanManage, useCurrentUser } from '@/session/current-user';
 
 const endpoint = memberEndpoints.setUserStatus;
 
 export function MemberDecisions({ user: { id, status } }: { user: User }): ReactNode {
-  if (!useCanManage()) return null;
+  const isSelf = useCurrentUser().id === id;
+  if (!useCanManage() || isSelf) return null;
   const nextStatuses = listNextStatuses(USER_TRANSITIONS, status);
   return (
-    <Row wrap>
+    <>
       {nextStatuses.includes('approved') && (
         <ActionButton
           variant="filled"
@@ -47,6 +47,6 @@ export function MemberDecisions({ user: { id, status } }: { user: User }): React
           successMessage="Member suspended."
         />
       )}
-    </Row>
+    </>
   );
 }

@@ -1,13 +1,15 @@
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
 import { memberEndpoints } from '@philanthropy/core/members/endpoints';
 import type { User } from '@philanthropy/core/members/schemas';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApiList, useApiQuery } from '@/api/queries';
+import { AuditLogButton } from '@/features/audit/audit-log-button';
 import { InvitedBySection } from '@/features/delegates/staff/invited-by-section';
 import { describeFundRow } from '@/features/funds/labels';
+import { openRecord } from '@/features/queues/record-links';
 import { formatLocalTimestamp } from '@/platform/locale';
 import { useAmountFormatter } from '@/ui/amount';
+import { ButtonRow } from '@/ui/button-row';
 import { Fact } from '@/ui/fact';
 import { joinDetails, type ListRowProps } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
@@ -15,13 +17,17 @@ import { Section } from '@/ui/section';
 import { StatusChip } from '@/ui/status-chip';
 import { InlineList } from '@/views/inline-list';
 import { QueryView } from '@/views/query-view';
-import { getUserName, MEMBER_TYPE_LABELS, USER_STATUS_CHIPS } from '../labels';
+import { getUserName, MEMBER_TYPE_LABELS, USER_ROLE_LABELS, USER_STATUS_CHIPS } from '../labels';
 import { MemberDecisions } from './member-decisions';
 
 export function describeUserRow(user: User): ListRowProps {
   return {
     title: getUserName(user),
-    subtitle: joinDetails(user.role !== 'member' && 'Staff', user.sector, user.region),
+    subtitle: joinDetails(
+      user.role !== 'member' && USER_ROLE_LABELS[user.role],
+      user.sector,
+      user.region,
+    ),
     status: USER_STATUS_CHIPS[user.status],
   };
 }
@@ -36,7 +42,8 @@ function OwnedFunds({ ownerId }: { ownerId: string }): ReactNode {
         emptyMessage="No fund of their own."
         describeRow={(fund) => ({
           ...describeFundRow(fund, formatAmount),
-          onPress: () => router.push(`/staff/funds?id=${fund.id}`),
+          subtitle: `Set up ${formatLocalTimestamp(fund.created_at)}`,
+          onPress: () => openRecord('fund', fund.id),
         })}
       />
     </Section>
@@ -50,9 +57,14 @@ export function MemberDetail({ id }: { id: string }): ReactNode {
       {(user) => (
         <Screen
           isName
+          eyebrow={user.status === 'pending' ? 'Application' : USER_ROLE_LABELS[user.role]}
           title={getUserName(user)}
           actions={<StatusChip {...USER_STATUS_CHIPS[user.status]} />}
         >
+          <ButtonRow>
+            <MemberDecisions user={user} />
+            <AuditLogButton filters={{ actor: { value: id, label: getUserName(user) } }} />
+          </ButtonRow>
           <Section title="Profile">
             <Fact label="E-mail">{user.email}</Fact>
             <Fact label="Member type">
@@ -65,7 +77,6 @@ export function MemberDetail({ id }: { id: string }): ReactNode {
           </Section>
           {user.status !== 'pending' && <OwnedFunds ownerId={id} />}
           <InvitedBySection userId={id} />
-          <MemberDecisions user={user} />
         </Screen>
       )}
     </QueryView>

@@ -11,6 +11,7 @@ import { OptionRow } from '@/ui/option';
 import { SelectButton } from '@/ui/select';
 import { Text } from '@/ui/text';
 import { SearchInput } from '@/ui/text-input';
+import { toggleItem } from '@/ui/toggle-item';
 import { QueryView } from '@/views/query-view';
 import { useSearchTerm } from '@/views/use-search-term';
 import { getUserName } from '../labels';
@@ -40,7 +41,7 @@ function MemberDialog({
       title={title}
       onClose={onClose}
       toolbar={
-        <SearchInput label="Search by name or e-mail" value={searchText} onChange={setSearchText} />
+        <SearchInput label="Search name or e-mail" value={searchText} onChange={setSearchText} />
       }
       footer={isMultiple && <Button variant="filled" label="Done" onPress={onClose} />}
     >
@@ -88,11 +89,7 @@ export function MemberField<Values>({
       setIsOpen(false);
       return;
     }
-    setValue(
-      selectedIds.includes(id)
-        ? selectedIds.filter((otherId) => otherId !== id)
-        : [...selectedIds, id],
-    );
+    setValue(toggleItem(selectedIds, id));
   }
 
   return (

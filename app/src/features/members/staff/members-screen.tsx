@@ -3,11 +3,11 @@ import { memberEndpoints } from '@philanthropy/core/members/endpoints';
 import { useAtom } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
+import { QueueBrowser } from '@/features/queues/queue-browser';
 import { createStoredAtom } from '@/platform/stored-atoms';
 import { FilterBar, FilterSelect } from '@/ui/filter-select';
 import { buildStatusOptions } from '@/ui/status-chip';
 import { SearchInput } from '@/ui/text-input';
-import { RecordBrowser } from '@/views/record-browser';
 import { useSearchTerm } from '@/views/use-search-term';
 import { USER_STATUS_CHIPS } from '../labels';
 import { describeUserRow, MemberDetail } from './member-detail';
@@ -17,18 +17,15 @@ const statusAtom = createStoredAtom<UserStatus | undefined>('member-status-filte
 export function MembersScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useAtom(statusAtom);
-  const members = useApiList(memberEndpoints.searchUsers, { q: useSearchTerm(searchText), status });
+  const q = useSearchTerm(searchText);
+  const members = useApiList(memberEndpoints.searchUsers, { q, status });
   return (
-    <RecordBrowser
+    <QueueBrowser
       title="Members"
       backHref="/staff"
       toolbar={
         <>
-          <SearchInput
-            label="Search by name or e-mail"
-            value={searchText}
-            onChange={setSearchText}
-          />
+          <SearchInput label="Search name or e-mail" value={searchText} onChange={setSearchText} />
           <FilterBar>
             <FilterSelect
               label="Status"
@@ -40,9 +37,9 @@ export function MembersScreen(): ReactNode {
         </>
       }
       list={members}
+      listKey={`${status} ${q}`}
       describeRow={describeUserRow}
       renderDetail={(id) => <MemberDetail id={id} />}
-      placeholder="Choose a member"
       empty={{ title: 'No members match', message: 'Try another name or status.' }}
     />
   );

@@ -8,6 +8,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useApiList, useApiQuery } from '@/api/queries';
 import { getUserName } from '@/features/members/labels';
+import { openRecord } from '@/features/queues/record-links';
 import { ActionButton } from '@/forms/action-button';
 import { DownloadButton } from '@/forms/download-button';
 import { useCanManage } from '@/session/current-user';
@@ -83,6 +84,7 @@ export function GuestList({ occasion, statuses }: GuestListProps): ReactNode {
         describeRow={(guest) => ({
           title: getUserName(guest),
           subtitle: guest.email,
+          onPress: () => openRecord('member', guest.id),
           accessory: canRemove && <RemoveGuestButton occasionId={id} guest={guest} />,
         })}
       />

@@ -1,27 +1,32 @@
 import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
 import { outcomeRequestEndpoints } from '@philanthropy/core/outcome-requests/endpoints';
 import type { OutcomeQueue, OutcomeRequest } from '@philanthropy/core/outcome-requests/schemas';
-import { useAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import { useApiList, useApiQuery } from '@/api/queries';
 import { GrantTerms } from '@/features/grants/grant-terms';
 import { StaffGrantOutcomes } from '@/features/outcomes/staff/staff-grant-outcomes';
+import { QueueBrowser } from '@/features/queues/queue-browser';
+import { OpenRecordButton } from '@/features/queues/record-links';
 import { useQueueCounts } from '@/features/queues/use-queue-counts';
+import { useQueueFilter } from '@/features/queues/use-queue-filter';
 import { formatLocalDay } from '@/platform/locale';
-import { createStoredAtom } from '@/platform/stored-atoms';
+import type { EmptyStateProps } from '@/ui/empty-state';
+import { joinDetails } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { Tabs } from '@/ui/tabs';
 import { QueryView } from '@/views/query-view';
-import { RecordBrowser } from '@/views/record-browser';
 import { OutcomeRequestSection } from './outcome-request-section';
 
-const queueAtom = createStoredAtom<OutcomeQueue>('outcome-queue', 'submitted');
-
-const EMPTY_MESSAGES: Record<OutcomeQueue, string> = {
-  submitted: 'Reports from nonprofits wait here until you publish them.',
-  overdue: 'No nonprofit is late with its report.',
-  not_yet_due: 'A report is requested when a grant is paid to a nonprofit with a contact e-mail.',
+const EMPTY_STATES: Record<OutcomeQueue, EmptyStateProps> = {
+  submitted: {
+    title: 'Nothing to review',
+    message: 'Reports from nonprofits wait here until they are published.',
+  },
+  overdue: { title: 'Nothing is overdue', message: 'No nonprofit is late with its report.' },
+  not_yet_due: {
+    title: 'No reports expected',
+    message: 'A report is requested when a grant is paid to a nonprofit with a contact e-mail.',
+  },
 };
 
 function describeRequestDay({ status, submitted_on, due_on }: OutcomeRequest): string {
@@ -35,10 +40,14 @@ function RequestDetail({ grantId }: { grantId: string }): ReactNode {
   return (
     <QueryView query={grantQuery}>
       {(grant) => (
-        <Screen isName eyebrow="Grant to" title={grant.nonprofit_name} subtitle={grant.purpose}>
+        <Screen
+          isName
+          eyebrow={joinDetails('Grant', grant.origin?.reference)}
+          title={grant.nonprofit_name}
+        >
           <OutcomeRequestSection grantId={grantId} />
           <StaffGrantOutcomes grant={grant} />
-          <Section title="The grant">
+          <Section title="Grant" action={<OpenRecordButton kind="grant" id={grantId} />}>
             <GrantTerms grant={grant} />
           </Section>
         </Screen>
@@ -48,28 +57,29 @@ function RequestDetail({ grantId }: { grantId: string }): ReactNode {
 }
 
 export function OutcomeQueueScreen(): ReactNode {
-  const [queue, setQueue] = useAtom(queueAtom);
   const counts = useQueueCounts();
-  const requests = useApiList(outcomeRequestEndpoints.listOutcomeQueue, { queue });
+
   const tabs = [
     { value: 'submitted', label: 'To review', count: counts?.outcome_reports },
     { value: 'overdue', label: 'Overdue', count: counts?.overdue_outcomes },
-    { value: 'not_yet_due', label: 'Not yet due' },
+    { value: 'not_yet_due', label: 'Upcoming' },
   ] as const;
+  const { tab: queue, toolbar } = useQueueFilter(tabs);
+  const requests = useApiList(outcomeRequestEndpoints.listOutcomeQueue, { queue });
 
   return (
-    <RecordBrowser
+    <QueueBrowser
       title="Outcomes"
       backHref="/staff"
-      toolbar={<Tabs options={tabs} value={queue} onChange={setQueue} />}
+      toolbar={toolbar}
       list={requests}
+      listKey={queue}
       describeRow={(request) => ({
         title: request.nonprofit_name,
         subtitle: describeRequestDay(request),
       })}
       renderDetail={(id) => <RequestDetail grantId={id} />}
-      placeholder="Choose a grant"
-      empty={{ title: 'Nothing here', message: EMPTY_MESSAGES[queue] }}
+      empty={EMPTY_STATES[queue]}
     />
   );
 }

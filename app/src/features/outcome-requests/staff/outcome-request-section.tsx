@@ -3,12 +3,11 @@ import { checkRequestTransition } from '@philanthropy/core/outcome-requests/life
 import type { OutcomeRequest } from '@philanthropy/core/outcome-requests/schemas';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
-import { GrantLetterButton } from '@/features/grant-letters/grant-letter-button';
 import { ActionButton } from '@/forms/action-button';
 import { formatLocalDay } from '@/platform/locale';
 import { useCanManage, useToday } from '@/session/current-user';
+import { ButtonRow } from '@/ui/button-row';
 import { Fact } from '@/ui/fact';
-import { Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { StatusChip } from '@/ui/status-chip';
 import { Text } from '@/ui/text';
@@ -53,9 +52,11 @@ function RequestActions({
   const canManage = useCanManage();
   const canSend = !request || !checkRequestTransition(request, 'awaiting');
   const canWaive = request !== null && !checkRequestTransition(request, 'waived');
+  if (!canManage || !(canSend || canWaive)) return null;
+
   return (
-    <Row wrap>
-      {canManage && canSend && (
+    <ButtonRow>
+      {canSend && (
         <ActionButton
           label={request ? 'Ask again' : 'Ask for a report'}
           endpoint={outcomeRequestEndpoints.sendOutcomeRequest}
@@ -64,7 +65,7 @@ function RequestActions({
           successMessage="Request sent."
         />
       )}
-      {canManage && canWaive && (
+      {canWaive && (
         <ActionButton
           label="Stop waiting"
           endpoint={outcomeRequestEndpoints.waiveOutcomeRequest}
@@ -72,8 +73,7 @@ function RequestActions({
           successMessage="This report is no longer expected."
         />
       )}
-      <GrantLetterButton grantId={grantId} />
-    </Row>
+    </ButtonRow>
   );
 }
 

@@ -9,8 +9,9 @@ import { ActionButton } from '@/forms/action-button';
 import { Form } from '@/forms/form';
 import { useApiForm } from '@/forms/use-api-form';
 import { useCanManage } from '@/session/current-user';
+import { ButtonRow } from '@/ui/button-row';
 import { DialogButton } from '@/ui/dialog-button';
-import { Panel, Row } from '@/ui/layout';
+import { Panel } from '@/ui/layout';
 
 const PUBLISH_OPTIONS = {
   endpoint: outcomeRequestEndpoints.publishOutcomeReport,
@@ -51,7 +52,7 @@ export function ReportReview({ request }: { request: OutcomeRequest }): ReactNod
     <Panel>
       <OutcomeEntry outcome={report} caption="The member doesn’t see this until it is published." />
       {canManage && (
-        <Row wrap>
+        <ButtonRow>
           <ActionButton variant="filled" label="Publish" {...PUBLISH_OPTIONS} input={report} />
           <DialogButton label="Edit" title="Edit and publish">
             {(close) => <EditReportForm report={report} onSuccess={close} />}
@@ -64,7 +65,7 @@ export function ReportReview({ request }: { request: OutcomeRequest }): ReactNod
             confirmation={DISCARD_CONFIRMATION}
             successMessage="Report discarded."
           />
-        </Row>
+        </ButtonRow>
       )}
     </Panel>
   );

@@ -1,14 +1,14 @@
 import { poolEndpoints } from '@philanthropy/core/pools/endpoints';
 import type { Pool } from '@philanthropy/core/pools/schemas';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
+import { openRecord } from '@/features/queues/record-links';
 import { ActionButton } from '@/forms/action-button';
 import { formatLocalTimestamp } from '@/platform/locale';
 import { useCanManage } from '@/session/current-user';
 import { useAmountFormatter } from '@/ui/amount';
+import { ButtonRow } from '@/ui/button-row';
 import { DialogButton } from '@/ui/dialog-button';
-import { Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { InlineList } from '@/views/inline-list';
 import { EditPoolForm } from './pool-editor';
@@ -22,8 +22,8 @@ const CLOSE_CONFIRMATION = {
 
 function PoolActions({ pool }: { pool: Pool }): ReactNode {
   return (
-    <Row wrap>
-      <DialogButton label="Edit pool">
+    <ButtonRow>
+      <DialogButton label="Edit" title="Edit pool">
         {(close) => <EditPoolForm pool={pool} onSuccess={close} />}
       </DialogButton>
       {pool.status === 'open' && (
@@ -36,7 +36,7 @@ function PoolActions({ pool }: { pool: Pool }): ReactNode {
           successMessage="Pool closed."
         />
       )}
-    </Row>
+    </ButtonRow>
   );
 }
 
@@ -57,7 +57,7 @@ export function PoolManagement({ pool }: { pool: Pool }): ReactNode {
             subtitle: pledge.ended_at
               ? `Ended ${formatLocalTimestamp(pledge.ended_at)}`
               : `${formatAmount(pledge.unfulfilled_minor, pledge.currency)} left to grant`,
-            onPress: () => router.push(`/staff/funds?id=${pledge.fund_id}`),
+            onPress: () => openRecord('fund', pledge.fund_id),
           })}
         />
       </Section>

@@ -1,35 +1,39 @@
-import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { EditCampaignForm, NewCampaignForm } from '@/features/campaigns/staff/campaign-editor';
 import { useCanManage } from '@/session/current-user';
+import { ButtonRow } from '@/ui/button-row';
 import { DialogButton } from '@/ui/dialog-button';
-import { Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
+import { buildOptions } from '@/ui/option';
+import { Screen } from '@/ui/screen';
+import { Tabs } from '@/ui/tabs';
+import { Text } from '@/ui/text';
 import { useSelection } from '@/views/list-detail';
 import { CAMPAIGN_ID_PREFIX, PoolsBrowser } from '../pools-browser';
 import { NewPoolForm } from './pool-editor';
 import { PoolManagement } from './pool-management';
 
-function CreateButtons(): ReactNode {
-  const { selectRecord } = useSelection();
+const KIND_LABELS = { campaign: 'Campaign', pool: 'Pool' };
+const KIND_DESCRIPTIONS = {
+  campaign: 'A theme with dates and a goal. Members count their own grants towards it.',
+  pool: 'A shared pot. Members pledge to it, grant from their pledge and see their share.',
+};
 
-  function showCreatedRecord(selectionId: string, closeDialog: () => void): void {
-    closeDialog();
-    selectRecord(selectionId);
-  }
-
+function NewCampaignOrPoolPane(): ReactNode {
+  const { replaceSelection } = useSelection();
+  const [kind, setKind] = useState<keyof typeof KIND_LABELS>('campaign');
   return (
-    <Row wrap>
-      <DialogButton variant="plain" icon={Plus} label="New campaign">
-        {(close) => (
-          <NewCampaignForm
-            onSuccess={({ id }) => showCreatedRecord(CAMPAIGN_ID_PREFIX + id, close)}
-          />
-        )}
-      </DialogButton>
-      <DialogButton variant="plain" icon={Plus} label="New pool">
-        {(close) => <NewPoolForm onSuccess={({ id }) => showCreatedRecord(id, close)} />}
-      </DialogButton>
-    </Row>
+    <Screen title={`New ${kind}`}>
+      <Column>
+        <Tabs options={buildOptions(KIND_LABELS)} value={kind} onChange={setKind} />
+        <Text tone="muted">{KIND_DESCRIPTIONS[kind]}</Text>
+      </Column>
+      {kind === 'campaign' ? (
+        <NewCampaignForm onSuccess={({ id }) => replaceSelection(CAMPAIGN_ID_PREFIX + id)} />
+      ) : (
+        <NewPoolForm onSuccess={({ id }) => replaceSelection(id)} />
+      )}
+    </Screen>
   );
 }
 
@@ -38,16 +42,18 @@ export function StaffPoolsScreen(): ReactNode {
   return (
     <PoolsBrowser
       backHref="/staff"
-      actions={canManage && <CreateButtons />}
-      placeholder="Choose a campaign or a pool"
+      create={
+        canManage && { label: 'New campaign or pool', render: () => <NewCampaignOrPoolPane /> }
+      }
+      emptyMessage="Open one for members who want to give together."
       renderPoolSections={(pool) => <PoolManagement pool={pool} />}
       renderCampaignActions={(campaign) =>
         canManage && (
-          <Row>
-            <DialogButton label="Edit campaign">
+          <ButtonRow>
+            <DialogButton label="Edit" title="Edit campaign">
               {(close) => <EditCampaignForm campaign={campaign} onSuccess={close} />}
             </DialogButton>
-          </Row>
+          </ButtonRow>
         )
       }
     />

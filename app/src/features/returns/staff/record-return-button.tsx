@@ -11,7 +11,6 @@ import { ReasonField } from '@/forms/reason-field';
 import { useApiForm } from '@/forms/use-api-form';
 import { useToday } from '@/session/current-user';
 import { DialogButton } from '@/ui/dialog-button';
-import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useGrantReturns } from '../use-grant-returns';
 
@@ -48,10 +47,8 @@ export function RecordReturnButton({ grant, fund }: { grant: Grant; fund: Fund }
   const returns = useGrantReturns(grant);
   if (!canManage || !returns || getReturnableAmount({ ...grant, returns }) === 0) return null;
   return (
-    <Row>
-      <DialogButton label="Record a returned payment">
-        {(close) => <ReturnForm grant={{ ...grant, returns }} fund={fund} onSuccess={close} />}
-      </DialogButton>
-    </Row>
+    <DialogButton label="Record a returned payment">
+      {(close) => <ReturnForm grant={{ ...grant, returns }} fund={fund} onSuccess={close} />}
+    </DialogButton>
   );
 }

@@ -1,13 +1,12 @@
 import { checkFundAdmitsPeople } from '@philanthropy/core/delegates/rules';
-import { checkConflictOfInterest } from '@philanthropy/core/funds/rules';
 import type { Fund } from '@philanthropy/core/funds/schemas';
 import { successionEndpoints } from '@philanthropy/core/succession/endpoints';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
 import { DelegateList } from '@/features/delegates/delegate-list';
-import { useCanManage } from '@/session/current-user';
+import { useCanManageFund } from '@/features/funds/staff/use-can-manage-fund';
+import { ButtonRow } from '@/ui/button-row';
 import { DialogButton } from '@/ui/dialog-button';
-import { Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { QueryView } from '@/views/query-view';
@@ -16,7 +15,7 @@ import { HandOverForm } from './hand-over-form';
 
 function SuccessionSection({ fund }: { fund: Fund }): ReactNode {
   const successionQuery = useApiQuery(successionEndpoints.getSuccession, { id: fund.id });
-  const canHandOver = useCanManage() && !checkConflictOfInterest(fund.my_role);
+  const canHandOver = useCanManageFund(fund);
   return (
     <Section title="Succession">
       <QueryView query={successionQuery}>
@@ -28,11 +27,11 @@ function SuccessionSection({ fund }: { fund: Fund }): ReactNode {
               <Text tone="muted">The owner hasn’t named a successor.</Text>
             )}
             {canHandOver && (
-              <Row>
+              <ButtonRow>
                 <DialogButton label="Hand over fund">
                   {(close) => <HandOverForm fund={fund} successor={successor} onSuccess={close} />}
                 </DialogButton>
-              </Row>
+              </ButtonRow>
             )}
           </>
         )}

@@ -4,19 +4,18 @@ import { useApiList } from '@/api/queries';
 import { useCauses } from '@/features/causes/use-causes';
 import { describeNonprofitRow } from '@/features/nonprofits/labels';
 import { StaffNonprofitDetail } from '@/features/nonprofits/staff/staff-nonprofit-detail';
-import { RecordBrowser } from '@/views/record-browser';
+import { QueueBrowser } from '@/features/queues/queue-browser';
 
 export function SuggestionQueueScreen(): ReactNode {
   const { getCauseLabel } = useCauses();
   const nonprofits = useApiList(suggestionEndpoints.listSuggestionQueue, {});
   return (
-    <RecordBrowser
+    <QueueBrowser
       title="Suggestions"
       backHref="/staff"
       list={nonprofits}
       describeRow={(nonprofit) => describeNonprofitRow(nonprofit, getCauseLabel)}
       renderDetail={(id) => <StaffNonprofitDetail id={id} />}
-      placeholder="Choose a suggestion"
       empty={{
         title: 'No one is waiting',
         message: 'A nonprofit that a member suggests stays here until it is vetted.',

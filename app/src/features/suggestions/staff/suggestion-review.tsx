@@ -4,6 +4,7 @@ import type { StaffSuggestion } from '@philanthropy/core/suggestions/schemas';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAllItems } from '@/api/queries';
+import { openRecord } from '@/features/queues/record-links';
 import { ActionButton } from '@/forms/action-button';
 import { formatLocalTimestamp } from '@/platform/locale';
 import { useCanManage } from '@/session/current-user';
@@ -33,6 +34,7 @@ function SuggestionEntry({
         title={suggestion.member_name}
         subtitle={formatLocalTimestamp(suggestion.created_at)}
         status={SUGGESTION_STATUS_CHIPS[suggestion.status]}
+        onPress={() => openRecord('member', suggestion.user_id)}
       />
       {suggestion.note !== '' && <Text>{suggestion.note}</Text>}
       {suggestion.name !== currentName && <Fact label="Suggested as">{suggestion.name}</Fact>}

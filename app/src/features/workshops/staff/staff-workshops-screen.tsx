@@ -7,8 +7,8 @@ import { CancelOccasionButton } from '@/features/occasions/staff/cancel-occasion
 import { GuestList } from '@/features/occasions/staff/guest-list';
 import { TimeframeTabs, useTimeframe } from '@/features/occasions/timeframe-tabs';
 import { useCanManage } from '@/session/current-user';
+import { ButtonRow } from '@/ui/button-row';
 import { DialogButton } from '@/ui/dialog-button';
-import { Row } from '@/ui/layout';
 import { RecordBrowser } from '@/views/record-browser';
 import { describeWorkshopRow } from '../describe-workshop-row';
 import { WorkshopPane } from '../workshop-pane';
@@ -19,12 +19,12 @@ function StaffWorkshopDetail({ workshop }: { workshop: Workshop }): ReactNode {
   return (
     <>
       {canEdit && (
-        <Row wrap>
+        <ButtonRow>
           <DialogButton label="Edit" title="Edit workshop">
             {(close) => <EditWorkshopForm workshop={workshop} onSuccess={close} />}
           </DialogButton>
           <CancelOccasionButton occasion={workshop} label="Cancel workshop" />
-        </Row>
+        </ButtonRow>
       )}
       <OccasionDetails occasion={workshop} location={workshop.join_url ?? 'Online'} />
       <GuestList occasion={workshop} />
@@ -53,7 +53,6 @@ export function StaffWorkshopsScreen(): ReactNode {
         </WorkshopPane>
       )}
       create={canManage && { label: 'New workshop', render: () => <NewWorkshopPane /> }}
-      placeholder="Choose a workshop"
       empty={{
         title: `No ${timeframe} workshops`,
         message: 'Add a workshop, and members can register for it in Learn.',
