@@ -2,6 +2,7 @@ import { pipeline, Readable } from 'node:stream';
 import { formatPlainAmount } from '@philanthropy/core/money/format-amount';
 import type { Minor } from '@philanthropy/core/money/minor';
 import { stringify } from 'csv-stringify';
+import { streamText } from './stream-text';
 
 export interface CsvAmount {
   decimalText: string;
@@ -39,5 +40,7 @@ export function createCsv<Row>(
     cast: { object: castAmount },
   });
   // A failure destroys `output`, which reports it to the reader.
-  return pipeline(Readable.from(generateRecords()), output, () => {});
+  return streamText(
+    pipeline(Readable.from(generateRecords()), output, () => {}).setEncoding('utf8'),
+  );
 }

@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { getCountryName, UNKNOWN_COUNTRY_CODE } from '@philanthropy/core/geography/countries';
 import { formatPlainAmount } from '@philanthropy/core/money/format-amount';
 import { toMinor, type Minor } from '@philanthropy/core/money/minor';
@@ -8,6 +7,7 @@ import type { Database } from '../../db/connect';
 import { isInPeriod, sumAmounts } from '../../db/expressions';
 import { GRANT_REFERENCE } from '../../db/references';
 import { iterateRows } from '../../documents/iterate-rows';
+import { streamText } from '../../documents/stream-text';
 import type { FileResponse } from '../../http/route';
 import type { Services } from '../../services';
 import { getOrganisation } from '../organisation/queries';
@@ -97,6 +97,6 @@ export async function export360Giving(
   });
   return {
     fileName: `360giving-${year}.json`,
-    body: Readable.from(serializePackage(grants, await getOrganisation(db))),
+    body: streamText(serializePackage(grants, await getOrganisation(db))),
   };
 }

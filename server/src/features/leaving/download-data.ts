@@ -1,5 +1,7 @@
+import { stringifyChunked } from '@discoveryjs/json-ext';
 import { HOUR_MS } from '@philanthropy/core/calendar/day';
 import { enforceRateLimit } from '../../db/enforce-rate-limit';
+import { streamText } from '../../documents/stream-text';
 import type { FileResponse } from '../../http/route';
 import { getNow, getToday, type CallerContext } from '../../services';
 import type { PersonalData } from '../feature';
@@ -28,5 +30,8 @@ export async function downloadData(
       for (const source of sources)
         Object.assign(data, await source.exportData(transaction, caller.id));
     });
-  return { fileName: `my-data-${getToday(context)}.json`, body: JSON.stringify(data, null, 2) };
+  return {
+    fileName: `my-data-${getToday(context)}.json`,
+    body: streamText(stringifyChunked(data, { space: 2 })),
+  };
 }
