@@ -107,3 +107,56 @@ BEGIN
 END $$;
 CREATE TRIGGER subtract_collective_return AFTER INSERT ON grant_returns
   FOR EACH ROW EXECUTE FUNCTION subtract_collective_return();
+
+-- The same across all funds, with the open pledges, so that a progress bar costs the same for any
+-- number of funds. A total is the sum of its rows. Only the triggers below write it.
+CREATE TABLE collective_subtotals (
+  id integer GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  collective_id uuid NOT NULL,
+  currency text NOT NULL,
+  paid_minor bigint NOT NULL,
+  pledged_minor bigint NOT NULL
+);
+CREATE INDEX ON collective_subtotals (collective_id);
+
+-- Where another transaction holds the row, this adds a row instead of waiting, so it cannot deadlock.
+CREATE FUNCTION add_to_subtotal(target_id uuid, target_currency text, paid numeric, pledged numeric)
+RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE collective_subtotals
+  SET paid_minor = paid_minor + paid, pledged_minor = pledged_minor + pledged
+  WHERE id = (
+    SELECT id FROM collective_subtotals WHERE collective_id = target_id AND currency = target_currency
+    LIMIT 1 FOR UPDATE SKIP LOCKED
+  );
+  IF NOT FOUND THEN
+    INSERT INTO collective_subtotals (collective_id, currency, paid_minor, pledged_minor)
+    VALUES (target_id, target_currency, paid, pledged);
+  END IF;
+END $$;
+
+CREATE FUNCTION add_paid_subtotal() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM add_to_subtotal(NEW.collective_id, NEW.currency, NEW.paid_minor - coalesce(OLD.paid_minor, 0), 0);
+  RETURN NULL;
+END $$;
+CREATE TRIGGER add_paid_subtotal AFTER INSERT OR UPDATE ON collective_totals
+  FOR EACH ROW EXECUTE FUNCTION add_paid_subtotal();
+
+CREATE FUNCTION add_pledged_subtotal() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM add_to_subtotal(pool_id, currency, 0, NEW.amount_minor)
+  FROM pool_pledges JOIN pools ON pools.id = pool_id WHERE pool_pledges.id = NEW.pledge_id;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER add_pledged_subtotal AFTER INSERT ON pledge_amounts
+  FOR EACH ROW EXECUTE FUNCTION add_pledged_subtotal();
+
+CREATE FUNCTION subtract_ended_pledge() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM add_to_subtotal(pools.id, currency, 0, -amount_minor)
+  FROM pools, pledge_amounts WHERE pools.id = NEW.pool_id AND pledge_id = NEW.id;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER subtract_ended_pledge AFTER UPDATE OF ended_at ON pool_pledges
+  FOR EACH ROW WHEN (NEW.ended_at IS NOT NULL) EXECUTE FUNCTION subtract_ended_pledge();

@@ -36,6 +36,20 @@ const COLLECTIVE_ENTRIES = sql`
   WHERE collective_id IS NOT NULL
 `;
 
+/** The paid amounts are compared with the totals by fund, which COLLECTIVE_ENTRIES checks. */
+const SUBTOTAL_ENTRIES = sql`
+  SELECT source, 'Pool or campaign ' || collective_id, figure, value
+  FROM (
+    SELECT 'stored' AS source, collective_id, paid_minor, pledged_minor FROM collective_subtotals
+    UNION ALL
+    SELECT 'records', collective_id, paid_minor, 0 FROM collective_totals
+    UNION ALL
+    SELECT 'records', pool_id, 0, amount_minor
+    FROM pool_pledges JOIN pledge_amounts ON pledge_id = pool_pledges.id WHERE ended_at IS NULL
+  ) totals,
+  LATERAL (VALUES ('amount paid', paid_minor), ('amount pledged', pledged_minor)) AS entry (figure, value)
+`;
+
 const PAYMENT_RUN_ENTRIES = sql`
   SELECT source, 'Payment run ' || id, figure, value
   FROM (
@@ -59,7 +73,8 @@ export async function findTotalDifferences(db: Database): Promise<string[]> {
         coalesce(sum(value) FILTER (WHERE source = 'records'), 0)::bigint AS records_total,
         coalesce(sum(value) FILTER (WHERE source = 'stored'), 0)::bigint AS stored_total
       FROM (
-        ${PAID_GRANT_ENTRIES} UNION ALL ${COLLECTIVE_ENTRIES} UNION ALL ${PAYMENT_RUN_ENTRIES}
+        ${PAID_GRANT_ENTRIES} UNION ALL ${COLLECTIVE_ENTRIES} UNION ALL ${SUBTOTAL_ENTRIES}
+        UNION ALL ${PAYMENT_RUN_ENTRIES}
       ) entries
       GROUP BY subject, figure
     ) compared

@@ -1,9 +1,10 @@
 import { paymentEndpoints } from '@philanthropy/core/payments/endpoints';
+import { poolEndpoints } from '@philanthropy/core/pools/endpoints';
 import { expect, onTestFinished, test } from 'vitest';
 import { findBookDifferences } from '../../src/ledger/check-books';
 import { createReturn } from '../support/books-factories';
 import { createFund, createGrant } from '../support/giving-factories';
-import { createPool } from '../support/pool-factories';
+import { createPledge, createPool } from '../support/pool-factories';
 import { setUpTestApp } from '../support/set-up-test-app';
 
 const app = await setUpTestApp();
@@ -31,6 +32,16 @@ test.each([
     `Fund ${fund.id}, amount paid through pool or campaign ${pool.id}: records 40000, running total 40001`,
   ],
   [
+    'collective_subtotals',
+    'paid_minor',
+    `Pool or campaign ${pool.id}, amount paid: records 40000, running total 40001`,
+  ],
+  [
+    'collective_subtotals',
+    'pledged_minor',
+    `Pool or campaign ${pool.id}, amount pledged: records 0, running total 1`,
+  ],
+  [
     'payment_runs',
     'total_minor',
     `Payment run ${run.id}, amount: records 50000, running total 50001`,
@@ -43,4 +54,18 @@ test.each([
   });
 
   expect(await findBookDifferences(app.db)).toEqual([expected]);
+});
+
+test('a pledge is counted while another transaction holds the pool’s total', async () => {
+  await createPledge(fund, pool, 200_00);
+
+  await app.db.transaction().execute(async (transaction) => {
+    await transaction.selectFrom('collective_subtotals').select('id').forUpdate().execute();
+    await createPledge(fund, pool, 100_00);
+  });
+
+  expect(await fund.owner.call(poolEndpoints.getPool, { id: pool.id })).toMatchObject({
+    paid_minor: 400_00,
+    pledged_minor: 300_00,
+  });
 });

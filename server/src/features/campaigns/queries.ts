@@ -15,9 +15,9 @@ type CurrencyTotals = Campaign['other_currencies'];
 
 const TOTALS_BY_CURRENCY = sql<CurrencyTotals>`(
   SELECT coalesce(json_agg(totals ORDER BY totals.currency), '[]') FROM (
-    SELECT currency, sum(paid_minor) AS paid_minor FROM collective_totals
-    WHERE collective_id = campaigns.id AND paid_minor > 0
-    GROUP BY currency
+    SELECT currency, sum(paid_minor) AS paid_minor FROM collective_subtotals
+    WHERE collective_id = campaigns.id
+    GROUP BY currency HAVING sum(paid_minor) > 0
   ) totals
 )`;
 

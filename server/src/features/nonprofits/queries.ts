@@ -15,7 +15,7 @@ export function selectSummariesForUser(db: Database, userId: Operand<string>, to
     .selectFrom('nonprofits')
     .select([
       'nonprofits.id',
-      'name',
+      'nonprofits.name',
       'registration_id',
       'country',
       'region',

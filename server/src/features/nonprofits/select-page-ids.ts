@@ -63,10 +63,10 @@ export function selectPageIds(
     ? sql`(search_text LIKE ${pattern} OR search_text ^@ ${term})`
     : sql`true`;
 
-  const selectFirstIds = (source: Expression<unknown>) =>
-    sql`(SELECT id FROM ${source} ORDER BY search_text, id LIMIT ${rowLimit})`;
+  const selectFirstKeys = (source: Expression<unknown>) =>
+    sql`(SELECT search_text, id FROM ${source} ORDER BY search_text, id LIMIT ${rowLimit})`;
   if (!criteria.term && !FILTER_NAMES.some((name) => criteria[name])) {
-    return sql`ARRAY${selectFirstIds(sql`${visibleRows} visible`)}`;
+    return sql`ARRAY(SELECT id FROM ${selectFirstKeys(sql`${visibleRows} visible`)} page)`;
   }
 
   const walkRows = (rowCount: Expression<number>) =>
@@ -81,7 +81,7 @@ export function selectPageIds(
   )`;
   // Null unless the walk fills the page.
   const walkedIds = sql`(
-    SELECT array_agg(id) FROM ${selectFirstIds(walkRows(WALK_LENGTH))} page
+    SELECT array_agg(id) FROM ${selectFirstKeys(walkRows(WALK_LENGTH))} page
     WHERE ${isCommon} HAVING count(*) = ${rowLimit}
   )`;
 
@@ -94,7 +94,8 @@ export function selectPageIds(
         filteredRows.where(sql<boolean>`${searchedText} LIKE ${pattern}`).offset(sql.lit(0)),
       ]
     : [filteredRows.offset(sql.lit(0))];
-  const sortedIds = matchSets.map((matches) => selectFirstIds(sql`${matches} matches`));
+  const firstMatches = matchSets.map((matches) => selectFirstKeys(sql`${matches} matches`));
+  const sortedKeys = selectFirstKeys(sql`(${sql.join(firstMatches, sql` UNION `)}) candidates`);
 
-  return sql`coalesce(${walkedIds}, ARRAY(${sql.join(sortedIds, sql` UNION ALL `)}))`;
+  return sql`coalesce(${walkedIds}, ARRAY(SELECT id FROM ${sortedKeys} page))`;
 }

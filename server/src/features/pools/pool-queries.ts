@@ -15,31 +15,29 @@ import type { CallerContext } from '../../services';
 import { selectOpenPledges } from './pledge-queries';
 import { enforcePoolsFlagForMembers } from './pools-flag';
 
-const PLEDGED_TOTAL = sql<Minor>`(
-  SELECT ${sumAmounts('amount_minor')}
-  FROM pool_pledges JOIN pledge_amounts ON pledge_id = pool_pledges.id
-  WHERE pool_id = pools.id AND ended_at IS NULL
+const POOL_TOTALS = sql<{ paid_minor: Minor; pledged_minor: Minor }>`(
+  SELECT ${sumAmounts('paid_minor')} AS paid_minor, ${sumAmounts('pledged_minor')} AS pledged_minor
+  FROM collective_subtotals WHERE collective_id = pools.id
 )`;
 
 /** The `my_` figures are those of `fundId`, and zero where it is null. */
 function selectPools(db: Database, fundId: string | null) {
   const myPledge = selectOpenPledges(db).where('pool_pledges.fund_id', '=', fundId);
-  const payments = sql<{ paid_minor: Minor; my_paid_minor: Minor }>`(
-    SELECT ${sumAmounts('paid_minor')} AS paid_minor,
-      coalesce(sum(paid_minor) FILTER (WHERE fund_id = ${fundId}), 0)::bigint AS my_paid_minor
-    FROM collective_totals WHERE collective_id = pools.id
+  const myPaidAmount = sql<Minor>`(
+    SELECT ${sumAmounts('paid_minor')} FROM collective_totals
+    WHERE collective_id = pools.id AND fund_id = ${fundId}
   )`;
   return db
     .selectFrom('pools')
     .leftJoin('campaigns', 'campaigns.id', 'pools.campaign_id')
     .leftJoin(myPledge.as('my_pledge'), 'my_pledge.pool_id', 'pools.id')
-    .crossJoinLateral(payments.as('payments'))
+    .crossJoinLateral(POOL_TOTALS.as('totals'))
     .selectAll('pools')
     .select([
       'campaigns.title as campaign_title',
-      'payments.paid_minor',
-      'payments.my_paid_minor',
-      PLEDGED_TOTAL.as('pledged_minor'),
+      'totals.paid_minor',
+      'totals.pledged_minor',
+      myPaidAmount.as('my_paid_minor'),
       sql<Minor>`coalesce(my_pledge.amount_minor, 0)`.as('my_pledged_minor'),
       sql<Minor>`coalesce(my_pledge.unfulfilled_minor, 0)`.as('my_unfulfilled_minor'),
     ]);

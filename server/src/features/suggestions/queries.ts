@@ -43,19 +43,16 @@ export function listSuggestionQueue(
   context: CallerContext,
   input: PageInput,
 ): Promise<Page<NonprofitSummary>> {
-  const pendingSuggestions = context.db
-    .selectFrom('nonprofit_suggestions')
-    .select((builder) => ['nonprofit_id', builder.fn.min('sequence').as('first_sequence')])
-    .where('status', '=', 'pending')
-    .groupBy('nonprofit_id')
-    .as('pending');
-  const query = selectNonprofitSummaries(context).innerJoin(
-    pendingSuggestions,
-    'pending.nonprofit_id',
-    'nonprofits.id',
-  );
+  const isFirstPending = sql<boolean>`pending.sequence <= ALL(
+    SELECT sequence FROM nonprofit_suggestions
+    WHERE nonprofit_id = pending.nonprofit_id AND status = 'pending'
+  )`;
+  const query = selectNonprofitSummaries(context)
+    .innerJoin('nonprofit_suggestions as pending', 'pending.nonprofit_id', 'nonprofits.id')
+    .where('pending.status', '=', 'pending')
+    .where(isFirstPending);
   return fetchPage(query, input, {
     direction: 'asc',
-    keys: { 'pending.first_sequence': 'integer' },
+    keys: { 'pending.sequence': 'integer' },
   });
 }
