@@ -1,11 +1,18 @@
 import type { Payment } from '@philanthropy/core/payments/schemas';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Amount } from '@/ui/amount';
 import { Column, Row } from '@/ui/layout';
 import { joinDetails } from '@/ui/list-row';
 import { OptionRow } from '@/ui/option';
 import { toggleItem } from '@/ui/toggle-item';
 import { describeBlocker } from './labels';
+
+const styles = StyleSheet.create({
+  row: { rowGap: 0 },
+  // A long amount moves to its own line before the name gets narrower than this.
+  option: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+});
 
 interface PaymentChecklistProps {
   payments: readonly Payment[];
@@ -21,8 +28,8 @@ export function PaymentChecklist({
   canSelectBlocked,
 }: PaymentChecklistProps): ReactNode {
   return payments.map(({ id, blocker, ...payment }) => (
-    <Row key={id}>
-      <Column fill>
+    <Row key={id} wrap justify="flex-end" style={styles.row}>
+      <Column style={styles.option}>
         <OptionRow
           role="checkbox"
           label={payment.nonprofit_name}

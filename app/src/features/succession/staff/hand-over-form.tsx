@@ -58,7 +58,7 @@ export function HandOverForm({ fund, successor, onSuccess }: HandOverFormProps):
       <RadioField
         form={form}
         name="previous_owner_role"
-        label={`${fund.owner_name} afterwards`}
+        label="The previous owner’s access"
         options={PREVIOUS_OWNER_OPTIONS}
       />
       <TextField
