@@ -13,7 +13,7 @@ CREATE TABLE grants (
   sequence integer GENERATED ALWAYS AS IDENTITY,
   fund_id uuid NOT NULL REFERENCES funds,
   nonprofit_id uuid NOT NULL REFERENCES nonprofits,
-  -- Null for an imported grant.
+  -- Null for an imported grant and for a closing grant.
   recommended_by uuid REFERENCES users,
   amount_minor bigint NOT NULL CHECK (amount_minor > 0),
   purpose text NOT NULL,

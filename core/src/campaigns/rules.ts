@@ -1,4 +1,4 @@
-import { createFieldRefusal, type Refusal } from '../api/refusal';
+import type { Refusal } from '../api/refusal';
 import type { Day } from '../calendar/day';
 
 interface CampaignDays {
@@ -11,12 +11,6 @@ export type CampaignPhase = 'upcoming' | 'running' | 'ended';
 export function getCampaignPhase({ starts_on, ends_on }: CampaignDays, today: Day): CampaignPhase {
   if (today < starts_on) return 'upcoming';
   return today > ends_on ? 'ended' : 'running';
-}
-
-export function checkCampaignDays({ starts_on, ends_on }: CampaignDays): Refusal | undefined {
-  return ends_on < starts_on
-    ? createFieldRefusal('ends_on', 'Choose the first day or a later one.')
-    : undefined;
 }
 
 export function checkCampaignAcceptsGrants(

@@ -12,3 +12,8 @@ export function checkClosingGrant(fund: Position & { currency: string }): Refusa
     fund.available_minor > 0 && fund.available_minor < getMinimumGrant(fund.currency);
   return isRemainder && !hasOpenAmounts(fund) ? undefined : { error: 'closing_grant_unavailable' };
 }
+
+export function checkFundCanClose(position: Position): Refusal | undefined {
+  const isEmpty = position.available_minor === 0 && !hasOpenAmounts(position);
+  return isEmpty ? undefined : { error: 'fund_not_empty' };
+}

@@ -3,7 +3,6 @@ import { createFieldRefusal, type Refusal } from '../api/refusal';
 import type { Transition } from '../api/transition';
 import type { Day } from '../calendar/day';
 import type { Minor } from '../money/minor';
-import type { Position } from './position';
 import type { Fund, FundStatus } from './schemas';
 
 /** The status changes that staff can make. */
@@ -31,12 +30,6 @@ export function checkAvailable(
   return amount > available_minor
     ? { error: 'insufficient_available', available_minor, currency }
     : undefined;
-}
-
-export function checkFundCanClose(position: Position): Refusal | undefined {
-  const { available_minor, pledged_minor, reserved_minor, approved_minor } = position;
-  const openAmounts = [available_minor, pledged_minor, reserved_minor, approved_minor];
-  return openAmounts.every((amount) => amount === 0) ? undefined : { error: 'fund_not_empty' };
 }
 
 /** Staff cannot approve, pay or credit a fund in which they hold a role. */

@@ -47,7 +47,7 @@ export const grantTermFields = {
 export const grantFields = {
   id: schema.uuid(),
   ...grantTermFields,
-  /** Null for an imported grant. */
+  /** Null for an imported grant and for a closing grant. */
   recommended_by: schema.nullable(schema.uuid()),
   /** The name that the nonprofit sees. Null for an anonymous grant. */
   credited_as: schema.nullable(schema.string()),

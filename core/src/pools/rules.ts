@@ -21,10 +21,3 @@ export function checkPoolAcceptsFund(pool: PoolFacts, fund: FundFacts): Refusal 
 export function checkPledge(pool: PoolFacts, fund: FundFacts, amount: Minor): Refusal | undefined {
   return checkPoolAcceptsFund(pool, fund) ?? checkAvailable(fund, amount);
 }
-
-/** `part` as a percentage of `whole` to one decimal, rounded half up in integers. */
-export function getSharePercent(part: Minor, whole: Minor): number | null {
-  if (whole === 0) return null;
-  const tenthsOfPercent = (BigInt(part) * 2000n + BigInt(whole)) / (BigInt(whole) * 2n);
-  return Number(tenthsOfPercent) / 10;
-}

@@ -1,5 +1,5 @@
 import { sumMinor, toMinor, type Minor } from '../money/minor';
-import { getSharePercent } from '../pools/rules';
+import { formatShare } from '../money/share';
 import type { GivingSummary, Report } from './schemas';
 
 export const NAMED_SLICE_COUNT = 5;
@@ -29,13 +29,6 @@ export function buildCauseSlices(causes: GivingSummary['by_cause']): CauseSlice[
   if (others.length === 0) return named;
   const total_minor = sumMinor(others.map((slice) => slice.total_minor));
   return [...named, { cause: OTHER_CAUSE, total_minor, colorIndex: NAMED_SLICE_COUNT }];
-}
-
-export function formatShare(part: Minor, whole: Minor, locale = 'en-US'): string {
-  const percent = getSharePercent(part, whole);
-  return percent === null
-    ? '—'
-    : `${percent.toLocaleString(locale, { minimumFractionDigits: 1 })}%`;
 }
 
 /** `+12.5%` on the period before, or a dash when that period had no grants. */

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sumMinor } from '../../src/money/minor';
-import { buildCauseSlices, formatChange, formatShare } from '../../src/reports/breakdown';
+import { formatShare } from '../../src/money/share';
+import { buildCauseSlices, formatChange } from '../../src/reports/breakdown';
 
 function buildCauses(slugs: string[]) {
   return slugs.map((cause, index) => ({ cause, total_minor: 1000 - index }));

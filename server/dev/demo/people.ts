@@ -1,4 +1,5 @@
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
+import { staffAccountEndpoints } from '@philanthropy/core/staff-accounts/endpoints';
 import {
   createApplicant,
   createMember,
@@ -42,6 +43,13 @@ const PROFILES = {
   },
   staff: { email: 'staff@example.com', display_name: 'Helen Ashworth', region: 'Northern Europe' },
   secondStaff: { email: 'staff2@example.com', display_name: 'Kwabena Ofori' },
+  auditor: {
+    email: 'auditor@example.com',
+    display_name: 'Marit Solheim',
+    member_type: 'advisor',
+    sector: 'Audit',
+    region: 'Northern Europe',
+  },
   musician: {
     email: 'musician@example.com',
     display_name: 'Rafael Duarte Lins',
@@ -86,6 +94,7 @@ export function describeDemoAccounts(): string {
     ['applicant', 'applicant who waits for approval'],
     ['staff', 'staff'],
     ['secondStaff', 'staff'],
+    ['auditor', 'auditor, who can only read'],
   ];
   return [
     'Demo accounts. All people, funds and nonprofits are invented. Sign-in codes appear below.',
@@ -142,4 +151,11 @@ export function seedApplications(demo: Demo): void {
       region: 'North America',
     }),
   );
+}
+
+export function seedAuditor(demo: Demo): void {
+  demo.scheduleStep(90, async () => {
+    const { email } = await createApplicant(demo, PROFILES.auditor);
+    await demo.staff.call(staffAccountEndpoints.addStaff, { email, role: 'auditor' });
+  });
 }

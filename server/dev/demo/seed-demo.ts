@@ -6,7 +6,6 @@ import type { RunningServer } from '../../test/support/account-factories';
 import { seedBooks } from './books';
 import { seedCommunity } from './community';
 import { seedDelegates } from './delegates';
-import { seedAuditor } from './controls';
 import { HISTORY_DAYS, type Demo } from './demo';
 import { seedDiscovery } from './discovery';
 import { createDemoFunds } from './funds';
@@ -18,14 +17,13 @@ import { seedLibrary } from './library';
 import { seedNonprofits } from './nonprofits';
 import { seedOccasions } from './occasions';
 import { seedOutcomes } from './outcomes';
-import { createDemoPeople, seedApplications } from './people';
+import { createDemoPeople, seedApplications, seedAuditor } from './people';
 import { seedPools } from './pools';
 import { createRandom } from './random';
 import { seedSchedules } from './schedules';
 import { seedSignOff } from './sign-off';
 
 const SEEDERS: readonly ((demo: Demo) => void)[] = [
-  // Each feature adds its own.
   seedApplications,
   seedAuditor,
   seedNonprofits,

@@ -1,4 +1,4 @@
-import { addStaff } from '../features/members/add-staff';
+import { addStaff } from '../features/staff-accounts/add-staff';
 import type { Command } from './command';
 import { parseEmailArgument } from './parse-email-argument';
 

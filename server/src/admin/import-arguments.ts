@@ -7,6 +7,7 @@ import {
   type ImportKind,
 } from '@philanthropy/core/imports/fields';
 import { importOptionsSchema, type ImportMapping } from '@philanthropy/core/imports/schemas';
+import type { ImportRequest } from '../features/imports/run-import';
 import { listHeaderKeys, toHeaderKey } from '../features/imports/tables/match-columns';
 import { OperatorError } from '../operator-error';
 
@@ -69,7 +70,12 @@ function buildMappings(
   return [...mappings.values()];
 }
 
-export function parseImportArguments(commandArguments: string[]) {
+interface ImportArguments extends Pick<ImportRequest, 'kind' | 'options' | 'shouldCommit'> {
+  filePath: string;
+  isJson: boolean;
+}
+
+export function parseImportArguments(commandArguments: string[]): ImportArguments {
   const { positionals, values } = parseFlags(commandArguments);
   const [kindArgument, filePath] = positionals;
   const kind = IMPORT_KINDS.find((candidate) => candidate === kindArgument);

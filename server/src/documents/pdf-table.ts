@@ -56,7 +56,11 @@ function createCell(
   return { lines, offset, width, align };
 }
 
-async function drawBodyRow<Row>(writer: PageWriter, columns: PositionedColumn<Row>[], row: Row) {
+async function drawBodyRow<Row>(
+  writer: PageWriter,
+  columns: PositionedColumn<Row>[],
+  row: Row,
+): Promise<void> {
   const cells = columns.map((column) => {
     const cell = createCell(writer, column, column.getValue(row), TEXT_STYLES.cell);
     const detail = column.getDetail?.(row);
@@ -80,7 +84,7 @@ export function createTable<Row>({ rows, totals, emptyText, ...table }: PdfTable
   const columns = positionColumns(table.columns);
 
   return async (writer) => {
-    async function drawHeader() {
+    async function drawHeader(): Promise<void> {
       const cells = columns.map((column) =>
         createCell(writer, column, column.header, TEXT_STYLES.columnHeader),
       );

@@ -4,7 +4,7 @@ import { enforceRule, RefusalError } from '@philanthropy/core/api/refusal';
 import { isSecondFactorPending } from '@philanthropy/core/second-factor/state';
 import compileSerializer, { type Schema as SerializerSchema } from 'fast-json-stringify';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { readFlags } from '../db/read-flags';
+import { enforceFlag } from '../db/flags';
 import { RenderedJson } from '../db/rendered-json';
 import { retryOnDeadlock } from '../db/retry-on-deadlock';
 import type { Caller, Services } from '../services';
@@ -32,9 +32,7 @@ async function admitRequest(
     }
     enforceRule(checkUserAccess(request.caller, endpoint.access));
   }
-  if (endpoint.flag && !(await readFlags(services.db))[endpoint.flag]) {
-    throw new RefusalError({ error: 'feature_off' });
-  }
+  if (endpoint.flag) await enforceFlag(services.db, endpoint.flag);
 }
 
 async function runUseCase(

@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import type { Database } from '../db/connect';
 import type { LedgerAccount } from '../db/tables';
 import { findTotalDifferences } from './check-totals';
-import { PLEDGE_ENTRIES } from './pledge-entries';
 
 interface AccountDifference {
   fund_id: string;
@@ -15,6 +14,22 @@ interface AccountDifference {
   /** The running figure on the fund. */
   position_minor: Minor;
 }
+
+/** The undrawn part of each open pledge is pledged, and is not available. */
+const PLEDGE_ENTRIES = sql`
+  SELECT pool_pledges.fund_id, entry.account, entry.amount
+  FROM pool_pledges
+  JOIN (
+    SELECT pledge_id, amount_minor FROM pledge_amounts
+    UNION ALL
+    SELECT pledge_id, -drawn_minor FROM grants
+    WHERE pledge_id IS NOT NULL AND status NOT IN ('declined', 'cancelled')
+  ) changes ON changes.pledge_id = pool_pledges.id,
+  LATERAL (
+    VALUES ('pledged', changes.amount_minor), ('available', -changes.amount_minor)
+  ) AS entry (account, amount)
+  WHERE pool_pledges.ended_at IS NULL
+`;
 
 /** What each record adds to each account. It restates the money rules without the ledger. */
 const RECORD_ENTRIES = sql`

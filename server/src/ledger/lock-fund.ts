@@ -105,3 +105,12 @@ export async function lockFund(transaction: Transaction, fundId: string): Promis
     },
   };
 }
+
+/** Locks in ID order, so that two transactions over the same funds cannot deadlock. */
+export async function lockFunds(
+  transaction: Transaction,
+  records: readonly { fund_id: string }[],
+): Promise<void> {
+  const fundIds = [...new Set(records.map((record) => record.fund_id))].sort();
+  for (const fundId of fundIds) await lockFund(transaction, fundId);
+}

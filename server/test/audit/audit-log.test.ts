@@ -1,4 +1,5 @@
 import { auditEndpoints } from '@philanthropy/core/audit/endpoints';
+import { eventEndpoints } from '@philanthropy/core/events/endpoints';
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
 import { expect, test } from 'vitest';
 import {
@@ -83,4 +84,15 @@ test('an entry about an event shows its title', async () => {
     kind: 'event.created',
   });
   expect(items).toMatchObject([{ subject_name: 'Spring dinner' }]);
+});
+
+test('an edit is logged with its fields, and an empty one is not logged', async () => {
+  const { id } = await createEvent(app);
+  await app.staff.call(eventEndpoints.updateEvent, { id });
+  await app.staff.call(eventEndpoints.updateEvent, { id, city: 'Accra' });
+
+  const { items } = await app.staff.call(auditEndpoints.listAuditEntries, {
+    kind: 'event.updated',
+  });
+  expect(items).toMatchObject([{ details: { fields: 'city' } }]);
 });

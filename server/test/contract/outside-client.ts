@@ -1,4 +1,4 @@
-import { addStaff } from '../../src/features/members/add-staff';
+import { addStaff } from '../../src/features/staff-accounts/add-staff';
 import { extractCode } from '../stand-ins/mailbox';
 import { buildRawRequest, fetchRawRequest, type RawInput } from '../support/raw-request';
 import { setUpTestApp } from '../support/set-up-test-app';

@@ -1,9 +1,9 @@
 import { overviewEndpoints } from '@philanthropy/core/delegates/overview-endpoints';
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
 import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
-import { returnEndpoints } from '@philanthropy/core/returns/endpoints';
 import { expect, test } from 'vitest';
 import type { Account } from '../support/account-factories';
+import { createReturn } from '../support/books-factories';
 import { inviteDelegate, removeDelegate } from '../support/delegate-steps';
 import { createDelegate, createFund, createGrant } from '../support/giving-factories';
 import { setUpTestApp } from '../support/set-up-test-app';
@@ -68,22 +68,19 @@ test('the combined CSV holds the paid grants of every fund, each in its own curr
   await createGrant(app, advisedFund, { amount_minor: 50_000, status: 'paid' });
 
   expect(await readCsvRows(ownFund.owner)).toEqual([
-    "'=Tokyo,2026-06-15,Riverbend Youth Arts,JPY,50000,0,Education,Saturday classes,2026-06-15",
-    'Fundação Ọ̀ṣun,2026-06-15,Riverbend Youth Arts,USD,1234.56,0.00,Education,Saturday classes,2026-06-15',
+    "'=Tokyo,2026-06-15,Riverbend Youth Arts,50000,JPY,Education,West Africa,Saturday classes,general,anonymous,,0,2026-06-15",
+    'Fundação Ọ̀ṣun,2026-06-15,Riverbend Youth Arts,1234.56,USD,Education,West Africa,Saturday classes,general,anonymous,,0.00,2026-06-15',
   ]);
 });
 
 test('the combined CSV shows a return beside its grant', async () => {
   const fund = await createFund(app, { balanceMinor: 1000_00 });
   const { id } = await createGrant(app, fund, { status: 'paid' });
-  await app.staff.call(returnEndpoints.recordReturn, {
-    id,
-    amount_minor: 120_00,
-    returned_on: '2026-06-15',
-    reason: 'Unspent.',
-  });
+  await createReturn(app, { id }, 120_00);
 
-  expect(await readCsvRows(fund.owner)).toEqual([expect.stringContaining(',500.00,120.00,')]);
+  expect(await readCsvRows(fund.owner)).toEqual([
+    expect.stringMatching(/,500\.00,USD,.*,120\.00,/),
+  ]);
 });
 
 test('the combined CSV can be limited to a year', async () => {

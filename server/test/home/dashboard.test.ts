@@ -3,8 +3,9 @@ import { reportEndpoints } from '@philanthropy/core/reports/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { createRandom } from '../../dev/demo/random';
 import { createMember } from '../support/account-factories';
+import { createReturn } from '../support/books-factories';
 import { createDelegate, createFund, createGrant } from '../support/giving-factories';
-import { createOutcome, createPaidGrant, createReturn } from '../support/report-factories';
+import { createOutcome, createPaidGrant } from '../support/report-factories';
 import { setUpTestApp } from '../support/set-up-test-app';
 
 const app = await setUpTestApp({ config: { timeZone: 'Pacific/Auckland' } });

@@ -5,12 +5,12 @@ import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
 import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
 import { leavingEndpoints } from '@philanthropy/core/leaving/endpoints';
 import { memberEndpoints } from '@philanthropy/core/members/endpoints';
-import { returnEndpoints } from '@philanthropy/core/returns/endpoints';
 import { staffAccountEndpoints } from '@philanthropy/core/staff-accounts/endpoints';
 import { successionEndpoints } from '@philanthropy/core/succession/endpoints';
 import { expect, test } from 'vitest';
 import { setUpGroup } from '../community/set-up-group';
 import { createApplicant, createMember, createStaff, signIn } from '../support/account-factories';
+import { createReturn } from '../support/books-factories';
 import { createReply } from '../support/community-factories';
 import { createFund, createGrant, readFund } from '../support/giving-factories';
 import { createEvent } from '../support/programme-factories';
@@ -114,12 +114,7 @@ test('a late return reopens the fund of a deleted owner, and mails no one', asyn
   await app.runJobs();
   const mailCount = app.mailer.messages.length;
 
-  await app.staff.call(returnEndpoints.recordReturn, {
-    id: grant.id,
-    amount_minor: 200_00,
-    returned_on: grant.paid_on,
-    reason: 'Unspent',
-  });
+  await createReturn(app, grant, 200_00);
   await app.runJobs();
 
   expect(await app.staff.call(fundEndpoints.getFund, { fund_id: fund.id })).toMatchObject({

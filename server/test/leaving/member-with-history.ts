@@ -1,19 +1,14 @@
 import { communityEndpoints } from '@philanthropy/core/community/endpoints';
-import { delegateEndpoints } from '@philanthropy/core/delegates/endpoints';
 import { eventEndpoints } from '@philanthropy/core/events/endpoints';
 import { favoriteEndpoints } from '@philanthropy/core/favorites/endpoints';
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
 import { homeEndpoints } from '@philanthropy/core/home/endpoints';
 import { introductionEndpoints } from '@philanthropy/core/introductions/endpoints';
 import { notificationEndpoints } from '@philanthropy/core/notifications/endpoints';
-import { poolEndpoints } from '@philanthropy/core/pools/endpoints';
-import { scheduleEndpoints } from '@philanthropy/core/schedules/endpoints';
 import { shortlistEndpoints } from '@philanthropy/core/shortlist/endpoints';
 import { successionEndpoints } from '@philanthropy/core/succession/endpoints';
 import { suggestionEndpoints } from '@philanthropy/core/suggestions/endpoints';
 import { workshopEndpoints } from '@philanthropy/core/workshops/endpoints';
-import { addDays } from '@philanthropy/core/calendar/day';
-import { getToday } from '../../src/services';
 import { createMember } from '../support/account-factories';
 import { enrolSecondFactor } from '../support/authenticator';
 import {
@@ -22,23 +17,16 @@ import {
   createPost,
   createReply,
 } from '../support/community-factories';
+import { inviteDelegate } from '../support/delegate-steps';
 import {
-  buildGrantInput,
   createDelegate,
   createFund,
   createGrant,
   createNonprofit,
 } from '../support/giving-factories';
+import { createPledge, createPool } from '../support/pool-factories';
 import { createEvent, createWorkshop } from '../support/programme-factories';
-
-function createSchedule(app, author, fund, nonprofit) {
-  return author.call(scheduleEndpoints.createSchedule, {
-    ...buildGrantInput(nonprofit),
-    fund_id: fund.id,
-    frequency: 'monthly',
-    starts_on: addDays(getToday(app), 10),
-  });
-}
+import { createSchedule } from '../support/schedule-factories';
 
 /** Runs a fund of 1,000.00 from its setup to its closing. */
 async function useOwnFund(app, member, marker) {
@@ -50,7 +38,7 @@ async function useOwnFund(app, member, marker) {
   });
   const { id } = fund;
   await createDelegate(app, fund, 'view');
-  await createSchedule(app, member, fund, await createNonprofit(app));
+  await createSchedule(app, fund);
   await member.call(homeEndpoints.setGoal, { id, amount_minor: 1000_00 });
   await member.call(successionEndpoints.nameSuccessor, {
     id,
@@ -59,12 +47,8 @@ async function useOwnFund(app, member, marker) {
     wishes: `${marker} wishes`,
   });
 
-  const pool = await app.staff.call(poolEndpoints.createPool, {
-    name: 'Coaches',
-    currency: 'USD',
-    target_minor: 5000_00,
-  });
-  await member.call(poolEndpoints.joinPool, { id: pool.id, amount_minor: 1000_00 });
+  const pool = await createPool(app);
+  await createPledge(fund, pool, 1000_00);
   await createGrant(app, fund, {
     amount_minor: 1000_00,
     pool_id: pool.id,
@@ -79,19 +63,14 @@ async function useAdvisedFund(app, member, marker) {
   const nonprofit = await createNonprofit(app);
   await createDelegate(app, fund, 'recommend', member);
   await createGrant(app, fund, { recommender: member, status: 'paid' });
-  await createSchedule(app, member, fund, nonprofit);
+  await createSchedule(app, fund, { author: member });
   await member.call(shortlistEndpoints.saveShortlistEntry, {
     fund_id: fund.id,
     nonprofit_id: nonprofit.id,
     note: `${marker} shortlist note`,
   });
 
-  const invitingFund = await createFund(app);
-  await invitingFund.owner.call(delegateEndpoints.inviteDelegate, {
-    id: invitingFund.id,
-    email: member.email,
-    role: 'view',
-  });
+  await inviteDelegate(await createFund(app), member.email);
   return fund;
 }
 

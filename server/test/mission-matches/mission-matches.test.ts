@@ -7,6 +7,7 @@ import { poolEndpoints } from '@philanthropy/core/pools/endpoints';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { createMember } from '../support/account-factories';
 import { createFund, createGrant, createNonprofit } from '../support/giving-factories';
+import { createPool } from '../support/pool-factories';
 import { setUpTestApp } from '../support/set-up-test-app';
 
 const app = await setUpTestApp();
@@ -40,14 +41,8 @@ async function payGrantTo(nonprofitInput) {
   await createGrant(app, fund, { nonprofit_id: id, status: 'paid' });
 }
 
-function createPool(input = {}) {
-  return app.staff.call(poolEndpoints.createPool, {
-    name: 'Safe Pitches',
-    currency: 'USD',
-    target_minor: 9000_00,
-    causes: [cause],
-    ...input,
-  });
+function createMatchingPool(input = {}) {
+  return createPool(app, { name: 'Safe Pitches', causes: [cause], ...input });
 }
 
 function createGuide(input = {}) {
@@ -149,13 +144,13 @@ test('a fund with no causes and no grants has no matches', async () => {
 });
 
 test('an open pool matches', async () => {
-  const { id } = await createPool();
+  const { id } = await createMatchingPool();
 
   expect(await getMatches()).toMatchObject([{ kind: 'pool', id, reason: 'focus_cause' }]);
 });
 
 test('a pool in another currency is left out', async () => {
-  await createPool({ currency: 'GBP' });
+  await createMatchingPool({ currency: 'GBP' });
 
   expect(await getMatches()).toEqual([]);
 });
@@ -168,7 +163,7 @@ test.each([
   ],
   ['pools are switched off', () => app.staff.call(flagEndpoints.updateFlags, { pools: false })],
 ])('a pool is left out once %s', async (_, applyChange) => {
-  await applyChange(await createPool());
+  await applyChange(await createMatchingPool());
 
   expect(await getMatches()).toEqual([]);
 });

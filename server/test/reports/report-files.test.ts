@@ -1,9 +1,10 @@
 import { reportEndpoints } from '@philanthropy/core/reports/endpoints';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { createReturn } from '../support/books-factories';
 import { createFund, createNonprofit } from '../support/giving-factories';
 import { readPdf } from '../support/read-pdf';
-import { createOutcome, createPaidGrant, createReturn } from '../support/report-factories';
+import { createOutcome, createPaidGrant } from '../support/report-factories';
 import { setUpTestApp } from '../support/set-up-test-app';
 
 const app = await setUpTestApp();

@@ -2,13 +2,14 @@ import { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
 import { reportEndpoints } from '@philanthropy/core/reports/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { createMember } from '../support/account-factories';
+import { createReturn } from '../support/books-factories';
 import {
   createDelegate,
   createFund,
   createGrant,
   createNonprofit,
 } from '../support/giving-factories';
-import { createOutcome, createPaidGrant, createReturn } from '../support/report-factories';
+import { createOutcome, createPaidGrant } from '../support/report-factories';
 import { setUpTestApp } from '../support/set-up-test-app';
 
 const app = await setUpTestApp();

@@ -5,9 +5,9 @@ import { leavingEndpoints } from '@philanthropy/core/leaving/endpoints';
 import { memberEndpoints } from '@philanthropy/core/members/endpoints';
 import { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
 import { scheduleEndpoints } from '@philanthropy/core/schedules/endpoints';
-import { successionEndpoints } from '@philanthropy/core/succession/endpoints';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createMember } from '../support/account-factories';
+import { handOverFund } from '../support/delegate-steps';
 import {
   buildGrantInput,
   createContribution,
@@ -45,15 +45,6 @@ async function setUpDelegateSchedule(options = {}) {
   const { items } = await fund.owner.call(delegateEndpoints.listDelegates, { id: fund.id });
   const { id } = await createSchedule(app, fund, { ...options, author });
   return { id, fund, owner: fund.owner, author, accessId: items[0].id };
-}
-
-async function handOverFund(fund) {
-  const newOwner = await createMember(app);
-  await app.staff.call(successionEndpoints.handOverFund, {
-    id: fund.id,
-    new_owner_id: newOwner.id,
-    reason: 'Retired',
-  });
 }
 
 describe('creating', () => {
@@ -272,7 +263,7 @@ describe.each([
 test('a handover stops the schedule of the previous owner', async () => {
   const { fund } = await setUpSchedule();
 
-  await handOverFund(fund);
+  await handOverFund(app, fund);
   await runSchedulesOn('2031-01-15');
 
   expect(await listGrants(fund)).toEqual([]);
@@ -281,7 +272,7 @@ test('a handover stops the schedule of the previous owner', async () => {
 test('after a handover, a delegate’s schedule does not name the new owner', async () => {
   const { fund } = await setUpDelegateSchedule({ recognition: 'named' });
 
-  await handOverFund(fund);
+  await handOverFund(app, fund);
   await runSchedulesOn('2031-01-15');
 
   expect(await listGrants(fund)).toMatchObject([{ credited_as: null }]);

@@ -1,7 +1,7 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
 import { memberEndpoints } from '@philanthropy/core/members/endpoints';
 import type { FastifyInstance } from 'fastify';
-import { addStaff } from '../../src/features/members/add-staff';
+import { addStaff } from '../../src/features/staff-accounts/add-staff';
 import type { StandInServices } from '../stand-ins/stand-in-services';
 import { issueToken } from '../stand-ins/token-issuer';
 import { createApiClient, type ApiClient } from './api-client';

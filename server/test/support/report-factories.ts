@@ -1,8 +1,9 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
 import type { Day } from '@philanthropy/core/calendar/day';
+import type { Grant } from '@philanthropy/core/grants/schemas';
 import { toMinor } from '@philanthropy/core/money/minor';
 import { outcomeEndpoints } from '@philanthropy/core/outcomes/endpoints';
-import { returnEndpoints } from '@philanthropy/core/returns/endpoints';
+import type { Outcome } from '@philanthropy/core/outcomes/schemas';
 import type { StaffedServer } from './account-factories';
 import { createGrant, type OwnedFund } from './giving-factories';
 
@@ -12,7 +13,7 @@ export function createPaidGrant(
   amountMinor: number,
   paidOn: Day,
   options?: Parameters<typeof createGrant>[2],
-) {
+): Promise<Grant> {
   return createGrant(app, fund, {
     status: 'paid',
     amount_minor: toMinor(amountMinor),
@@ -21,26 +22,12 @@ export function createPaidGrant(
   });
 }
 
-export function createReturn(
-  app: StaffedServer,
-  grant: { id: string },
-  amountMinor: number,
-  returnedOn: Day,
-) {
-  return app.staff.call(returnEndpoints.recordReturn, {
-    id: grant.id,
-    amount_minor: toMinor(amountMinor),
-    returned_on: returnedOn,
-    reason: 'The account was closed.',
-  });
-}
-
 export function createOutcome(
   app: StaffedServer,
   grant: { id: string },
   reportedOn: Day,
   content?: Partial<InputOf<typeof outcomeEndpoints.recordOutcome>>,
-) {
+): Promise<Outcome> {
   return app.staff.call(outcomeEndpoints.recordOutcome, {
     id: grant.id,
     summary: 'Forty pupils finished the course.',

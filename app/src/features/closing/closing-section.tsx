@@ -1,6 +1,9 @@
-import { checkClosingGrant, hasOpenAmounts } from '@philanthropy/core/closing/rules';
+import {
+  checkClosingGrant,
+  checkFundCanClose,
+  hasOpenAmounts,
+} from '@philanthropy/core/closing/rules';
 import { fundEndpoints } from '@philanthropy/core/funds/endpoints';
-import { checkFundCanClose } from '@philanthropy/core/funds/rules';
 import type { Fund } from '@philanthropy/core/funds/schemas';
 import type { ReactNode } from 'react';
 import { useCanManageFund } from '@/features/funds/staff/use-can-manage-fund';

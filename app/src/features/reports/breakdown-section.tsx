@@ -1,5 +1,5 @@
 import type { Minor } from '@philanthropy/core/money/minor';
-import { formatShare } from '@philanthropy/core/reports/breakdown';
+import { formatShare } from '@philanthropy/core/money/share';
 import type { Report } from '@philanthropy/core/reports/schemas';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,8 +1,8 @@
 import type { FieldMessages } from '@philanthropy/core/api/validate-input';
+import { checkDayOrder } from '@philanthropy/core/calendar/check-day-order';
 import { addMonths, getQuarter, getYear, isDay, type Day } from '@philanthropy/core/calendar/day';
 import { getPeriodRange, type DayRange } from '@philanthropy/core/calendar/period';
 import { statementEndpoints } from '@philanthropy/core/statements/endpoints';
-import { checkStatementDays } from '@philanthropy/core/statements/rules';
 import { useState, type ReactNode } from 'react';
 import { DownloadButton } from '@/forms/download-button';
 import { FieldFrame } from '@/forms/field';
@@ -27,7 +27,7 @@ function listPresets(today: Day): (DayRange & { label: string })[] {
 function findDayErrors(days: { starts_on: Day; ends_on: Day }): FieldMessages | undefined {
   if (!isDay(days.starts_on)) return { starts_on: 'Choose a date.' };
   if (!isDay(days.ends_on)) return { ends_on: 'Choose a date.' };
-  const refusal = checkStatementDays(days);
+  const refusal = checkDayOrder(days);
   return refusal && toFieldMessages(refusal);
 }
 

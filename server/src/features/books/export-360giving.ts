@@ -1,20 +1,21 @@
 import { getCountryName, UNKNOWN_COUNTRY_CODE } from '@philanthropy/core/geography/countries';
 import { formatPlainAmount } from '@philanthropy/core/money/format-amount';
-import { toMinor, type Minor } from '@philanthropy/core/money/minor';
+import { toMinor } from '@philanthropy/core/money/minor';
 import type { Organisation } from '@philanthropy/core/organisation/endpoints';
-import { sql, type InferResult } from 'kysely';
+import type { InferResult } from 'kysely';
 import type { Database } from '../../db/connect';
-import { isInPeriod, sumAmounts } from '../../db/expressions';
+import { isInPeriod } from '../../db/expressions';
 import { GRANT_REFERENCE } from '../../db/references';
 import { iterateRows } from '../../documents/iterate-rows';
 import { streamText } from '../../documents/stream-text';
 import type { FileResponse } from '../../http/route';
 import type { Services } from '../../services';
 import { getOrganisation } from '../organisation/queries';
+import { RETURNED_AMOUNT } from '../returns/queries';
 import { findCharityNumber, findOrgIdentifier } from './org-identifier';
 
 /** The export is public. It selects no column that names a member or a fund, or that they wrote. */
-function selectPaidGrants(db: Database, year: number) {
+function selectExportedGrants(db: Database, year: number) {
   return db
     .selectFrom('grants')
     .innerJoin('funds', 'funds.id', 'grants.fund_id')
@@ -32,14 +33,12 @@ function selectPaidGrants(db: Database, year: number) {
       'nonprofits.name as nonprofit_name',
       'nonprofits.registration_id',
       'nonprofits.country',
-      sql<Minor>`(
-        SELECT ${sumAmounts('grant_returns.amount_minor')} FROM grant_returns WHERE grant_id = grants.id
-      )`.as('returned_minor'),
+      RETURNED_AMOUNT.as('returned_minor'),
     ])
     .where(isInPeriod('grants.paid_on', { year }));
 }
 
-type PaidGrant = InferResult<ReturnType<typeof selectPaidGrants>>[number];
+type PaidGrant = InferResult<ReturnType<typeof selectExportedGrants>>[number];
 
 function getIdentifierPrefix({ giving_prefix }: Organisation): string {
   return `360G-${giving_prefix.replace(/^360G-|-$/gi, '') || 'unregistered'}`;
@@ -91,7 +90,7 @@ export async function export360Giving(
   { db }: Services,
   { year }: { year: number },
 ): Promise<FileResponse> {
-  const grants = iterateRows(selectPaidGrants(db, year), {
+  const grants = iterateRows(selectExportedGrants(db, year), {
     direction: 'asc',
     keys: { 'grants.paid_on': 'day', 'grants.sequence': 'integer' },
   });

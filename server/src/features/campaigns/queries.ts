@@ -7,9 +7,9 @@ import { ZERO_MINOR } from '@philanthropy/core/money/minor';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../db/connect';
 import { fetchPage } from '../../db/fetch-page';
+import { enforceFlagForMembers } from '../../db/flags';
 import type { DB } from '../../db/tables';
 import { getToday, type CallerContext } from '../../services';
-import { enforcePoolsFlagForMembers } from '../pools/pools-flag';
 
 type CurrencyTotals = Campaign['other_currencies'];
 
@@ -41,7 +41,7 @@ export async function getCampaign(
   context: CallerContext,
   { id }: { id: string },
 ): Promise<Campaign> {
-  await enforcePoolsFlagForMembers(context);
+  await enforceFlagForMembers(context, 'pools');
   const query = selectCampaigns(context.db).where('id', '=', id);
   return toCampaign(await query.executeTakeFirstOrThrow(createNotFoundError));
 }
@@ -50,7 +50,7 @@ export async function listCampaigns(
   context: CallerContext,
   { has_ended, ...pageInput }: InputOf<typeof campaignEndpoints.listCampaigns>,
 ): Promise<Page<Campaign>> {
-  await enforcePoolsFlagForMembers(context);
+  await enforceFlagForMembers(context, 'pools');
   let query = selectCampaigns(context.db);
   if (has_ended !== undefined) {
     query = query.where('ends_on', has_ended ? '<' : '>=', getToday(context));

@@ -2,7 +2,7 @@ import type { ModeratedPost } from '@philanthropy/core/community/schemas';
 import type { Activity, Announcement, Announcer, Announcers } from '../../activity/announcer';
 import type { Database } from '../../db/connect';
 import type { Services } from '../../services';
-import { listStaffIds } from '../members/list-staff-ids';
+import { listStaffIds } from '../staff-accounts/queries';
 import { findModeratedPost } from './moderation';
 
 // No text here names a member or quotes a post, since a notification outlives a deletion.

@@ -1,6 +1,7 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
 import type { Group } from '@philanthropy/core/community/schemas';
 import type { communityStaffEndpoints } from '@philanthropy/core/community/staff-endpoints';
+import { applyEdit } from '../../activity/apply-edit';
 import { recordActivity } from '../../activity/record-activity';
 import type { Transaction } from '../../db/connect';
 import { createOnce } from '../../db/create-once';
@@ -57,17 +58,16 @@ export async function createGroup(
   return getGroup(context.db, groupId);
 }
 
-export function updateGroup(
+export async function updateGroup(
   context: CallerContext,
   { id, ...changes }: InputOf<Endpoints['updateGroup']>,
 ): Promise<Group> {
-  return context.db.transaction().execute(async (transaction) => {
-    if (Object.keys(changes).length > 0) {
-      await transaction.updateTable('groups').set(changes).where('id', '=', id).execute();
-      await recordActivity(transaction, context, { kind: 'group.updated', subjectId: id });
-    }
-    return getGroup(transaction, id);
+  await applyEdit(context, changes, async (transaction) => {
+    await lockGroup(transaction, id);
+    await transaction.updateTable('groups').set(changes).where('id', '=', id).execute();
+    return { kind: 'group.updated', subjectId: id };
   });
+  return getGroup(context.db, id);
 }
 
 export function deleteGroup(context: CallerContext, { id }: { id: string }): Promise<void> {

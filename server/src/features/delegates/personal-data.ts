@@ -1,4 +1,4 @@
-import { lockFund } from '../../ledger/lock-fund';
+import { lockFunds } from '../../ledger/lock-fund';
 import type { PersonalData } from '../feature';
 import { selectInvitations } from './queries';
 import { leaveFund } from './revoke-access';
@@ -18,10 +18,12 @@ export const delegatePersonalData: PersonalData = {
 
   async eraseData(transaction, context) {
     const { caller } = context;
-    const roleQuery = selectInvitations(transaction, caller)
-      .where('fund_access.user_id', '=', caller.id)
-      .orderBy('fund_access.fund_id');
-    for (const { fund_id } of await roleQuery.execute()) await lockFund(transaction, fund_id);
+    const roleQuery = selectInvitations(transaction, caller).where(
+      'fund_access.user_id',
+      '=',
+      caller.id,
+    );
+    await lockFunds(transaction, await roleQuery.execute());
     // Read again under the locks, since an owner can have removed a role in the meantime.
     for (const { fund_id } of await roleQuery.execute()) {
       await leaveFund(transaction, context, fund_id);

@@ -1,6 +1,7 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
 import type { eventEndpoints } from '@philanthropy/core/events/endpoints';
 import type { MemberEvent } from '@philanthropy/core/events/schemas';
+import { applyEdit } from '../../activity/apply-edit';
 import { recordActivity } from '../../activity/record-activity';
 import { createOnce } from '../../db/create-once';
 import type { CallerContext } from '../../services';
@@ -24,7 +25,7 @@ export async function updateEvent(
   context: CallerContext,
   { id, ...changes }: InputOf<typeof eventEndpoints.updateEvent>,
 ): Promise<MemberEvent> {
-  await context.db.transaction().execute(async (transaction) => {
+  await applyEdit(context, changes, async (transaction) => {
     const current = await lockEvent(transaction, context.caller, id);
     const { isRescheduled } = await updateOccasion(transaction, context, current, changes);
     const { kind, city, venue, invite_only } = { ...current, ...changes };
@@ -42,12 +43,11 @@ export async function updateEvent(
         .where('occasion_id', '=', id)
         .execute();
     }
-    await recordActivity(transaction, context, {
+    return {
       kind: 'event.updated',
       subjectId: id,
-      details: { fields: Object.keys(changes) },
       shouldAnnounce: isRescheduled || city !== current.city || venue !== current.venue,
-    });
+    };
   });
   return getEvent(context, { id });
 }

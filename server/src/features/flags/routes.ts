@@ -1,20 +1,16 @@
 import { flagEndpoints, type Flags } from '@philanthropy/core/flags/endpoints';
-import { recordActivity } from '../../activity/record-activity';
-import { readFlags } from '../../db/read-flags';
+import { applyEdit } from '../../activity/apply-edit';
+import { readFlags } from '../../db/flags';
 import { defineRoute } from '../../http/route';
 import type { CallerContext } from '../../services';
 import type { Feature } from '../feature';
 
-function updateFlags(context: CallerContext, changes: Partial<Flags>): Promise<Flags> {
-  return context.db.transaction().execute(async (transaction) => {
-    // is_singleton keeps the statement valid when `changes` is empty.
-    await transaction
-      .updateTable('flags')
-      .set({ ...changes, is_singleton: true })
-      .execute();
-    await recordActivity(transaction, context, { kind: 'flags.updated', details: changes });
-    return readFlags(transaction);
+async function updateFlags(context: CallerContext, changes: Partial<Flags>): Promise<Flags> {
+  await applyEdit(context, changes, async (transaction) => {
+    await transaction.updateTable('flags').set(changes).execute();
+    return { kind: 'flags.updated', details: changes };
   });
+  return readFlags(context.db);
 }
 
 export const flagsFeature: Feature = {

@@ -1,7 +1,6 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
 import { RefusalError } from '@philanthropy/core/api/refusal';
 import type { fundEndpoints } from '@philanthropy/core/funds/endpoints';
-import { isFundOpen } from '@philanthropy/core/funds/rules';
 import type { Fund } from '@philanthropy/core/funds/schemas';
 import { normalizeForSearch } from '@philanthropy/core/text/normalize-for-search';
 import { recordActivity } from '../../activity/record-activity';
@@ -10,18 +9,14 @@ import { createOnce } from '../../db/create-once';
 import { getNow, type CallerContext } from '../../services';
 import { requireKnownCauses } from '../causes/queries';
 import { lockUser } from '../members/queries';
-import { getFund } from './queries';
+import { getFund, hasOpenFund } from './queries';
 
 // Not a unique index: a reopened or inherited fund can leave one owner with two open funds.
 async function requireNoOpenFund(transaction: Transaction, ownerId: string): Promise<void> {
   const owner = await lockUser(transaction, ownerId);
   if (owner.status === 'deleted') throw new RefusalError({ error: 'unauthorized' });
-  const ownFunds = await transaction
-    .selectFrom('funds')
-    .select('status')
-    .where('owner_id', '=', ownerId)
-    .execute();
-  if (ownFunds.some(isFundOpen)) throw new RefusalError({ error: 'fund_already_open' });
+  if (await hasOpenFund(transaction, ownerId))
+    throw new RefusalError({ error: 'fund_already_open' });
 }
 
 export async function createFund(

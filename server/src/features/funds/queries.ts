@@ -2,6 +2,7 @@ import type { InputOf } from '@philanthropy/core/api/endpoint';
 import type { Page } from '@philanthropy/core/api/page';
 import { createNotFoundError } from '@philanthropy/core/api/refusal';
 import type { fundEndpoints } from '@philanthropy/core/funds/endpoints';
+import { isFundOpen } from '@philanthropy/core/funds/rules';
 import type { Fund } from '@philanthropy/core/funds/schemas';
 import type { Database } from '../../db/connect';
 import { buildContainsPattern } from '../../db/expressions';
@@ -68,4 +69,13 @@ export async function listFundUserIds(db: Database, fundId: string): Promise<str
     .where('fund_id', '=', fundId)
     .execute();
   return rows.flatMap((row) => row.user_id ?? []);
+}
+
+export async function hasOpenFund(db: Database, ownerId: string): Promise<boolean> {
+  const ownFunds = await db
+    .selectFrom('funds')
+    .select('status')
+    .where('owner_id', '=', ownerId)
+    .execute();
+  return ownFunds.some(isFundOpen);
 }

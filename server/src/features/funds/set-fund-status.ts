@@ -1,12 +1,9 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
 import { enforceRule } from '@philanthropy/core/api/refusal';
 import { requireTransition } from '@philanthropy/core/api/transition';
+import { checkFundCanClose } from '@philanthropy/core/closing/rules';
 import type { fundEndpoints } from '@philanthropy/core/funds/endpoints';
-import {
-  checkConflictOfInterest,
-  checkFundCanClose,
-  FUND_TRANSITIONS,
-} from '@philanthropy/core/funds/rules';
+import { checkConflictOfInterest, FUND_TRANSITIONS } from '@philanthropy/core/funds/rules';
 import type { Fund } from '@philanthropy/core/funds/schemas';
 import { recordActivity } from '../../activity/record-activity';
 import { lockFund } from '../../ledger/lock-fund';

@@ -2,7 +2,7 @@ import type { InputOf } from '@philanthropy/core/api/endpoint';
 import type { fundEndpoints } from '@philanthropy/core/funds/endpoints';
 import type { Fund } from '@philanthropy/core/funds/schemas';
 import { normalizeForSearch } from '@philanthropy/core/text/normalize-for-search';
-import { recordActivity } from '../../activity/record-activity';
+import { applyEdit } from '../../activity/apply-edit';
 import type { FundContext } from '../../services';
 import { requireKnownCauses } from '../causes/queries';
 import { lockOwnedFund } from './lock-owned-fund';
@@ -12,23 +12,16 @@ export async function updateFund(
   context: FundContext,
   { id, ...changes }: InputOf<typeof fundEndpoints.updateFund>,
 ): Promise<Fund> {
-  const fields = Object.keys(changes);
-  if (fields.length === 0) return getFund(context, id);
   await requireKnownCauses(context.db, 'focus_causes', changes.focus_causes);
 
-  await context.db.transaction().execute(async (transaction) => {
+  await applyEdit(context, changes, async (transaction) => {
     await lockOwnedFund(transaction, context);
     await transaction
       .updateTable('funds')
       .set({ ...changes, search_name: changes.name && normalizeForSearch(changes.name) })
       .where('id', '=', id)
       .execute();
-    await recordActivity(transaction, context, {
-      kind: 'fund.updated',
-      subjectId: id,
-      fundId: id,
-      details: { fields },
-    });
+    return { kind: 'fund.updated', subjectId: id, fundId: id };
   });
   return getFund(context, id);
 }

@@ -8,13 +8,14 @@ import { checkGrantPaid } from '@philanthropy/core/outcomes/rules';
 import type { Database } from '../../db/connect';
 import { GRANT_REFERENCE } from '../../db/references';
 import { selectGrants } from '../grants/queries';
+import { buildLetterhead, type Letterhead } from '../organisation/build-letterhead';
 import { getOrganisation } from '../organisation/queries';
 
 /** Used until staff set the organisation's legal name. */
 const DEFAULT_ORGANISATION_NAME = 'Philanthropy Membership';
 
 export interface LetterContent {
-  organisation: { name: string; address: string; registrationId: string };
+  letterhead: Letterhead;
   nonprofitName: string;
   terms: RecipientLine[];
 }
@@ -27,14 +28,11 @@ export async function getLetterContent(db: Database, grantId: string): Promise<L
     .where('grants.is_hidden_from_staff', '=', false)
     .executeTakeFirstOrThrow(createNotFoundError);
   enforceRule(checkGrantPaid(grant));
-  const { legal_name, address, registration_id } = await getOrganisation(db);
+  const organisation = await getOrganisation(db);
+  const legal_name = organisation.legal_name || DEFAULT_ORGANISATION_NAME;
 
   return {
-    organisation: {
-      name: legal_name || DEFAULT_ORGANISATION_NAME,
-      address,
-      registrationId: registration_id,
-    },
+    letterhead: buildLetterhead({ ...organisation, legal_name }),
     nonprofitName: grant.nonprofit_name,
     terms: [
       ...describeGrantToRecipient(grant),

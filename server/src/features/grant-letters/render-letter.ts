@@ -7,30 +7,20 @@ export const LETTER_FILE_NAME = 'grant-letter.pdf';
 const CONDITIONS =
   'By accepting this grant, you confirm that you will use it only for charitable purposes, and that no donor, adviser or person connected with them receives goods, services or any other personal benefit in return. If you cannot use it as described, please contact us before spending it.';
 
-export function renderLetter({
-  organisation,
-  nonprofitName,
-  terms,
-}: LetterContent): Promise<Buffer> {
-  const footerParts = [
-    organisation.name,
-    organisation.registrationId && `Registration ${organisation.registrationId}`,
-    organisation.address.replaceAll('\n', ', '),
-  ];
+export function renderLetter({ letterhead, nonprofitName, terms }: LetterContent): Promise<Buffer> {
   return renderPdf({
-    issuer: organisation.name,
+    ...letterhead,
     title: 'Grant letter',
-    footer: footerParts.filter(Boolean).join(' · '),
-    metadata: { title: 'Grant letter', author: organisation.name },
+    metadata: { title: 'Grant letter', author: letterhead.issuer },
     blocks: [
       createParagraph(`Dear ${nonprofitName},`),
       createParagraph('We are pleased to confirm the following grant in support of your work.'),
       createFacts(terms.map(({ label, text }) => ({ label, value: text }))),
       createParagraph(CONDITIONS),
       createParagraph(
-        `The grant is made by ${organisation.name} on a donor’s recommendation, so please do not issue a tax receipt to the donor. If you acknowledge it in public, please describe the donor only as shown above.`,
+        `The grant is made by ${letterhead.issuer} on a donor’s recommendation, so please do not issue a tax receipt to the donor. If you acknowledge it in public, please describe the donor only as shown above.`,
       ),
-      createParagraph(`With best wishes,\n${organisation.name}`),
+      createParagraph(`With best wishes,\n${letterhead.issuer}`),
     ],
   });
 }

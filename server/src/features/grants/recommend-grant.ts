@@ -3,8 +3,8 @@ import type { grantEndpoints } from '@philanthropy/core/grants/endpoints';
 import { AFFIRMATION } from '@philanthropy/core/grants/recognition';
 import type { Grant } from '@philanthropy/core/grants/schemas';
 import { createOnce } from '../../db/create-once';
+import { enforceFlag } from '../../db/flags';
 import type { FundContext } from '../../services';
-import { enforcePoolsFlag } from '../pools/pools-flag';
 import { getGrant } from './queries';
 import { submitGrant } from './submit-grant';
 
@@ -14,7 +14,7 @@ export async function recommendGrant(
 ): Promise<Grant> {
   let newGrant: Grant | undefined;
   const grantId = await createOnce(context, async (transaction, id) => {
-    if (input.pool_id || input.campaign_id) await enforcePoolsFlag(transaction);
+    if (input.pool_id || input.campaign_id) await enforceFlag(transaction, 'pools');
     newGrant = await submitGrant(transaction, context, {
       ...input,
       id,

@@ -69,8 +69,8 @@ async function importRows(
 ): Promise<ImportPlan['figures']> {
   const { transaction } = run;
   const { kind, shouldCommit, onProgress } = request;
-  // Each statement runs once over many rows: it gains from memory, and not from compilation.
-  await sql`SET LOCAL work_mem = '64MB'; SET LOCAL jit = off`.execute(transaction);
+  // Each statement sorts or hashes many rows.
+  await sql`SET LOCAL work_mem = '64MB'`.execute(transaction);
 
   const importer = await IMPORTER_FACTORIES[kind](run);
   const stagedPercent = shouldCommit ? STAGED_PERCENT.commit : STAGED_PERCENT.dryRun;

@@ -1,14 +1,13 @@
 import { createFieldRefusal, RefusalError } from '@philanthropy/core/api/refusal';
-import { isFundOpen } from '@philanthropy/core/funds/rules';
 import type { DeletionObstacle } from '@philanthropy/core/leaving/endpoints';
 import { recordActivity } from '../../activity/record-activity';
 import type { Database } from '../../db/connect';
 import type { CallerContext } from '../../services';
 import { endSessions } from '../auth/sessions';
 import type { PersonalData } from '../feature';
-import { listStaffIds } from '../members/list-staff-ids';
+import { hasOpenFund } from '../funds/queries';
 import { lockUser } from '../members/queries';
-import { requireOtherStaff } from '../members/require-other-staff';
+import { listStaffIds, requireOtherStaff } from '../staff-accounts/queries';
 
 export async function findDeletionObstacle(
   db: Database,
@@ -17,12 +16,7 @@ export async function findDeletionObstacle(
   const staffIds = await listStaffIds(db);
   if (staffIds.length === 1 && staffIds[0] === userId) return 'last_staff';
 
-  const ownFunds = await db
-    .selectFrom('funds')
-    .select('status')
-    .where('owner_id', '=', userId)
-    .execute();
-  return ownFunds.some(isFundOpen) ? 'fund_still_open' : null;
+  return (await hasOpenFund(db, userId)) ? 'fund_still_open' : null;
 }
 
 export async function deleteAccount(

@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/connect';
 import { buildContainsPattern } from '../../db/expressions';
 import { fetchPage } from '../../db/fetch-page';
-import { readFlags } from '../../db/read-flags';
+import { enforceFlagForMembers, readFlags } from '../../db/flags';
 import type { CallerContext, Services } from '../../services';
 
 const SUMMARY_COLUMNS = [
@@ -21,11 +21,6 @@ const SUMMARY_COLUMNS = [
   'published_at',
 ] as const;
 export const RESOURCE_COLUMNS = [...SUMMARY_COLUMNS, 'body', 'media_url'] as const;
-
-/** Staff keep access while the flag is off, so that they can prepare videos. */
-async function canReadVideos({ db, caller }: CallerContext): Promise<boolean> {
-  return caller.role !== 'member' || (await readFlags(db)).video;
-}
 
 function selectResources(db: Database, filter: { isDraft: boolean; includesVideos: boolean }) {
   const query = db
@@ -40,8 +35,8 @@ export async function listResources(
 ): Promise<Page<ResourceSummary>> {
   const isDraft = input.status === 'draft';
   if (isDraft && context.caller.role === 'member') throw new RefusalError({ error: 'forbidden' });
-  const includesVideos = await canReadVideos(context);
-  if (input.kind === 'video' && !includesVideos) throw new RefusalError({ error: 'feature_off' });
+  if (input.kind === 'video') await enforceFlagForMembers(context, 'video');
+  const includesVideos = context.caller.role !== 'member' || (await readFlags(context.db)).video;
 
   let query = selectResources(context.db, { isDraft, includesVideos }).select(SUMMARY_COLUMNS);
   if (input.kind) query = query.where('kind', '=', input.kind);
@@ -67,9 +62,7 @@ export async function getResource(
   if (resource.published_at === null && context.caller.role === 'member') {
     throw createNotFoundError();
   }
-  if (resource.kind === 'video' && !(await canReadVideos(context))) {
-    throw new RefusalError({ error: 'feature_off' });
-  }
+  if (resource.kind === 'video') await enforceFlagForMembers(context, 'video');
   return resource;
 }
 

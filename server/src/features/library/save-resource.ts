@@ -4,6 +4,7 @@ import { createNotFoundError, enforceRule } from '@philanthropy/core/api/refusal
 import type { libraryEndpoints } from '@philanthropy/core/library/endpoints';
 import { buildResourceSearchText, checkPublishable } from '@philanthropy/core/library/rules';
 import type { Resource } from '@philanthropy/core/library/schemas';
+import { applyEdit } from '../../activity/apply-edit';
 import { recordActivity } from '../../activity/record-activity';
 import { createOnce } from '../../db/create-once';
 import { getNow, type CallerContext } from '../../services';
@@ -47,12 +48,13 @@ function getActivityKind(wasPublished: boolean, isPublished: boolean): ActivityK
   return isPublished ? 'resource.published' : 'resource.unpublished';
 }
 
-export function updateResource(
+export async function updateResource(
   context: CallerContext,
-  { id, published, ...changes }: InputOf<typeof libraryEndpoints.updateResource>,
+  { id, ...changes }: InputOf<typeof libraryEndpoints.updateResource>,
 ): Promise<Resource> {
-  return context.db.transaction().execute(async (transaction) => {
-    await requireKnownCauses(transaction, 'causes', changes.causes);
+  const { published, ...content } = changes;
+  await applyEdit(context, changes, async (transaction) => {
+    await requireKnownCauses(transaction, 'causes', content.causes);
     const current = await transaction
       .selectFrom('resources')
       .select(RESOURCE_COLUMNS)
@@ -63,15 +65,11 @@ export function updateResource(
     const isPublished = published ?? wasPublished;
     const published_at = isPublished ? (current.published_at ?? getNow(context)) : null;
 
-    const row = buildRow({ ...current, ...changes, published_at });
+    const row = buildRow({ ...current, ...content, published_at });
     await transaction.updateTable('resources').set(row).where('id', '=', id).execute();
-    await recordActivity(transaction, context, {
-      kind: getActivityKind(wasPublished, isPublished),
-      subjectId: id,
-      details: { fields: Object.keys(changes) },
-    });
-    return row;
+    return { kind: getActivityKind(wasPublished, isPublished), subjectId: id };
   });
+  return getResource(context, { id });
 }
 
 export function deleteResource(context: CallerContext, { id }: { id: string }): Promise<void> {

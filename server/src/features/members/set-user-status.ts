@@ -5,8 +5,8 @@ import { USER_TRANSITIONS } from '@philanthropy/core/members/lifecycle';
 import type { User } from '@philanthropy/core/members/schemas';
 import { recordActivity } from '../../activity/record-activity';
 import type { CallerContext } from '../../services';
+import { requireOtherStaff } from '../staff-accounts/queries';
 import { lockUser } from './queries';
-import { requireOtherStaff } from './require-other-staff';
 
 export function setUserStatus(
   context: CallerContext,

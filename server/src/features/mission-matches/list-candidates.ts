@@ -1,14 +1,14 @@
 import type { MissionMatch } from '@philanthropy/core/mission-matches/endpoints';
 import { sql } from 'kysely';
 import type { Database } from '../../db/connect';
-import { readFlags } from '../../db/read-flags';
+import { readFlags } from '../../db/flags';
 import { getToday, type FundContext } from '../../services';
 import type { GivingProfile } from './get-giving-profile';
 
 const MAX_CANDIDATES_PER_SCAN = 40;
 const MAX_SUMMARY_LENGTH = 300;
 
-const descriptionAsSummary = sql<string>`left(description, ${MAX_SUMMARY_LENGTH})`.as('summary');
+const DESCRIPTION_AS_SUMMARY = sql<string>`left(description, ${MAX_SUMMARY_LENGTH})`.as('summary');
 
 export interface Candidate extends Pick<MissionMatch, 'id' | 'title' | 'summary'> {
   causes: string[];
@@ -23,7 +23,7 @@ export function listNonprofitCandidates(
   const { db, fundId } = context;
   const eligibleNonprofits = db
     .selectFrom('nonprofits')
-    .select(['id', 'name as title', 'causes', 'region', descriptionAsSummary])
+    .select(['id', 'name as title', 'causes', 'region', DESCRIPTION_AS_SUMMARY])
     .where('eligible_until', '>=', getToday(context))
     .where(
       sql<boolean>`NOT EXISTS (SELECT FROM grants WHERE nonprofit_id = nonprofits.id AND fund_id = ${fundId})`,
@@ -47,7 +47,7 @@ export async function listPoolCandidates(
   if (!(await readFlags(db)).pools) return [];
   return db
     .selectFrom('pools')
-    .select(['id', 'name as title', 'causes', descriptionAsSummary])
+    .select(['id', 'name as title', 'causes', DESCRIPTION_AS_SUMMARY])
     .where('status', '=', 'open')
     .where('currency', '=', profile.currency)
     .where('causes', '&&', sql.val(profile.causes))

@@ -27,6 +27,18 @@ function buildRow(input: Omit<NonprofitInput, 'eligible'>): Insertable<DB['nonpr
   };
 }
 
+/** The new nonprofit waits for vetting. */
+export async function insertNonprofit(
+  transaction: Transaction,
+  id: string,
+  input: Omit<NonprofitInput, 'eligible'>,
+): Promise<void> {
+  await transaction
+    .insertInto('nonprofits')
+    .values({ ...buildRow(input), id })
+    .execute();
+}
+
 /** `eligible` on a create or an edit counts as a vetting, with no basis or sanctions check recorded. */
 async function applyEligibility(
   transaction: Transaction,
@@ -50,10 +62,7 @@ export async function createNonprofit(
   await requireKnownCauses(context.db, 'causes', input.causes);
 
   const nonprofitId = await createOnce(context, async (transaction, id) => {
-    await transaction
-      .insertInto('nonprofits')
-      .values({ ...buildRow(input), id })
-      .execute();
+    await insertNonprofit(transaction, id, input);
     await recordActivity(transaction, context, {
       kind: 'nonprofit.created',
       subjectId: id,

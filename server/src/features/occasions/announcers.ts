@@ -3,7 +3,7 @@ import { formatOccasionTimes } from '@philanthropy/core/occasions/format-times';
 import type { GuestStatus } from '@philanthropy/core/occasions/schemas';
 import type { Activity, Announcer, Announcers } from '../../activity/announcer';
 import type { Database } from '../../db/connect';
-import { guestStatus } from './queries';
+import { GUEST_STATUS } from './queries';
 
 interface GuestMessage {
   /** The guests to notify. Without it, the recipients are the activity's `user_ids`. */
@@ -24,7 +24,7 @@ async function listRecipientIds(
     .selectFrom('guests')
     .select('user_id')
     .where('occasion_id', '=', subject_id)
-    .where(guestStatus, 'in', guestStatuses)
+    .where(GUEST_STATUS, 'in', guestStatuses)
     .execute();
   return guests.map((guest) => guest.user_id);
 }

@@ -16,7 +16,7 @@ import { createCsv } from '../../documents/csv';
 import { iterateRows } from '../../documents/iterate-rows';
 import type { FileResponse } from '../../http/route';
 import type { CallerContext, Services } from '../../services';
-import { getOccasion, guestStatus } from './queries';
+import { getOccasion, GUEST_STATUS } from './queries';
 import { advanceWaitlist, lockOccasion } from './seats';
 
 const ANSWER_ORDER: PageOrder = { direction: 'asc', keys: { 'guests.sequence': 'integer' } };
@@ -25,7 +25,7 @@ function selectGuests(db: Database, occasionId: string, status: GuestStatus | un
   const query = db
     .selectFrom('guests')
     .innerJoin('users', 'users.id', 'guests.user_id')
-    .select(['users.id', 'display_name', 'email', guestStatus.as('status')])
+    .select(['users.id', 'display_name', 'email', GUEST_STATUS.as('status')])
     .where('occasion_id', '=', occasionId);
   if (status === undefined) return query;
   return status === 'invited'
@@ -48,7 +48,7 @@ export async function getGuestCounts(
   const occasion = await getOccasion(db, id);
   const rows = await db
     .selectFrom('guests')
-    .select([guestStatus.as('status'), sql<number>`count(*)::integer`.as('guest_count')])
+    .select([GUEST_STATUS.as('status'), sql<number>`count(*)::integer`.as('guest_count')])
     .where('occasion_id', '=', occasion.id)
     .groupBy('answer')
     .execute();

@@ -8,7 +8,7 @@ import type { Database } from '../../db/connect';
 import { fetchPage } from '../../db/fetch-page';
 import { getNow, type Services } from '../../services';
 
-export const guestStatus = sql<GuestStatus>`coalesce(guests.answer::text, 'invited')`;
+export const GUEST_STATUS = sql<GuestStatus>`coalesce(guests.answer::text, 'invited')`;
 
 function selectOccasions(db: Database) {
   return db

@@ -1,6 +1,6 @@
 import type { Organisation } from '@philanthropy/core/organisation/endpoints';
 import type { Announcer } from '../../activity/announcer';
-import { listStaffIds } from '../members/list-staff-ids';
+import { listStaffIds } from '../staff-accounts/queries';
 
 /** The settings with which one person could divert money, or pay a large grant alone. */
 const SENSITIVE_SETTING_NAMES = {

@@ -1,9 +1,8 @@
 import type { Organisation } from '@philanthropy/core/organisation/endpoints';
-import type { PdfDocument } from '../../documents/render-pdf';
 
-export function buildLetterhead(
-  organisation: Organisation,
-): Pick<PdfDocument, 'issuer' | 'footer'> {
+export type Letterhead = Record<'issuer' | 'footer', string>;
+
+export function buildLetterhead(organisation: Organisation): Letterhead {
   const { legal_name, registration_id, address } = organisation;
   const footerParts = [
     legal_name,

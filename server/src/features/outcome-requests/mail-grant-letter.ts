@@ -19,7 +19,7 @@ function buildLinkUrl(
 }
 
 function composeMail(
-  { organisation, nonprofitName, terms }: LetterContent,
+  { letterhead, nonprofitName, terms }: LetterContent,
   request: OutcomeRequest,
   linkUrl: string,
 ): Pick<Mail, 'subject' | 'text'> {
@@ -33,7 +33,7 @@ function composeMail(
     `Please tell us what it made possible by ${formatDay(request.due_on)}. It takes a few minutes, and you need no account:`,
     linkUrl,
     `This link is private to you, and works until ${formatDay(request.expires_on)}.${isReminder ? ' It replaces the earlier one.' : ''}`,
-    `With best wishes,\n${organisation.name}`,
+    `With best wishes,\n${letterhead.issuer}`,
   ];
   return {
     subject: isReminder ? 'What has your grant made possible?' : 'Your grant letter',

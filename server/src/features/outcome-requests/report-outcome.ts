@@ -20,9 +20,9 @@ export async function readOutcomeLink(
   const request = await selectRequestByToken(db, services, token).executeTakeFirstOrThrow(
     createNotFoundError,
   );
-  const { organisation, nonprofitName, terms } = await getLetterContent(db, request.id);
+  const { letterhead, nonprofitName, terms } = await getLetterContent(db, request.id);
   return {
-    organisation_name: organisation.name,
+    organisation_name: letterhead.issuer,
     nonprofit_name: nonprofitName,
     terms,
     is_used: isLinkUsed(request),

@@ -4,23 +4,21 @@ import {
   RefusalError,
 } from '@philanthropy/core/api/refusal';
 import type { Day } from '@philanthropy/core/calendar/day';
+import type { InferResult } from 'kysely';
 import type { Transaction } from '../../db/connect';
-import { lockFund } from '../../ledger/lock-fund';
+import { lockFunds } from '../../ledger/lock-fund';
 import { selectRunItems } from './run-queries';
 
-/** Locks in ID order, so that two transactions over the same funds cannot deadlock. */
 export async function lockFundsOfGrants(
   transaction: Transaction,
   grantIds: string[],
 ): Promise<void> {
-  const rows = await transaction
+  const grants = await transaction
     .selectFrom('grants')
     .select('fund_id')
-    .distinct()
     .where('id', 'in', grantIds)
-    .orderBy('fund_id')
     .execute();
-  for (const { fund_id } of rows) await lockFund(transaction, fund_id);
+  await lockFunds(transaction, grants);
 }
 
 /**
@@ -31,7 +29,7 @@ export async function lockHeldItems(
   transaction: Transaction,
   { id, grant_ids }: { id: string; grant_ids?: string[] },
   today: Day,
-) {
+): Promise<InferResult<ReturnType<typeof selectRunItems>>> {
   await transaction
     .selectFrom('payment_runs')
     .select('id')

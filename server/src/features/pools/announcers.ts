@@ -2,7 +2,7 @@ import { formatAmount } from '@philanthropy/core/money/format-amount';
 import { sql } from 'kysely';
 import type { Activity, Announcer, Announcers } from '../../activity/announcer';
 import type { Database } from '../../db/connect';
-import { readFlags } from '../../db/read-flags';
+import { readFlags } from '../../db/flags';
 import { getActivityFund } from '../funds/get-activity-fund';
 
 function getActivityPool(db: Database, activity: Activity) {

@@ -2,6 +2,7 @@ import { enforceRule } from '@philanthropy/core/api/refusal';
 import { checkPoolOpen } from '@philanthropy/core/pools/rules';
 import type { Pool } from '@philanthropy/core/pools/schemas';
 import { recordActivity } from '../../activity/record-activity';
+import { lockFunds } from '../../ledger/lock-fund';
 import type { CallerContext } from '../../services';
 import { endPledge } from './end-pledge';
 import { lockPool } from './lock-pool';
@@ -13,14 +14,13 @@ export async function closePool(context: CallerContext, { id }: { id: string }):
     await transaction.updateTable('pools').set({ status: 'closed' }).where('id', '=', id).execute();
     await recordActivity(transaction, context, { kind: 'pool.closed', subjectId: id });
 
-    // Every transaction that locks several funds does so in ID order, so none can deadlock.
     const pledges = await transaction
       .selectFrom('pool_pledges')
       .select('fund_id')
       .where('pool_id', '=', id)
       .where('ended_at', 'is', null)
-      .orderBy('fund_id')
       .execute();
+    await lockFunds(transaction, pledges);
     for (const { fund_id } of pledges) {
       await endPledge(transaction, context, {
         poolId: id,

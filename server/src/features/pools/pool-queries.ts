@@ -3,17 +3,17 @@ import type { Page } from '@philanthropy/core/api/page';
 import { createNotFoundError } from '@philanthropy/core/api/refusal';
 import { pickDefaultFund } from '@philanthropy/core/funds/rules';
 import type { Minor } from '@philanthropy/core/money/minor';
+import { getSharePercent } from '@philanthropy/core/money/share';
 import type { poolEndpoints } from '@philanthropy/core/pools/endpoints';
-import { getSharePercent } from '@philanthropy/core/pools/rules';
 import type { Pool } from '@philanthropy/core/pools/schemas';
 import { sql } from 'kysely';
 import type { Database } from '../../db/connect';
 import { sumAmounts } from '../../db/expressions';
 import { fetchPage } from '../../db/fetch-page';
+import { enforceFlagForMembers } from '../../db/flags';
 import { authorizeFund } from '../../http/authorize-fund';
 import type { CallerContext } from '../../services';
 import { selectOpenPledges } from './pledge-queries';
-import { enforcePoolsFlagForMembers } from './pools-flag';
 
 const POOL_TOTALS = sql<{ paid_minor: Minor; pledged_minor: Minor }>`(
   SELECT ${sumAmounts('paid_minor')} AS paid_minor, ${sumAmounts('pledged_minor')} AS pledged_minor
@@ -64,7 +64,7 @@ export async function getPool(
     .where('pools.id', '=', id)
     .executeTakeFirst();
   // A fund can always see the pool that holds its pledge.
-  if (!pool?.my_pledged_minor) await enforcePoolsFlagForMembers(context);
+  if (!pool?.my_pledged_minor) await enforceFlagForMembers(context, 'pools');
   if (!pool) throw createNotFoundError();
   return addSharePercent(pool);
 }
@@ -73,7 +73,7 @@ export async function listPools(
   context: CallerContext,
   input: InputOf<typeof poolEndpoints.listPools>,
 ): Promise<Page<Pool>> {
-  await enforcePoolsFlagForMembers(context);
+  await enforceFlagForMembers(context, 'pools');
   let query = selectPools(context.db, await resolveViewedFundId(context, input.fund_id));
   if (input.status) query = query.where('pools.status', '=', input.status);
   if (input.campaign_id) query = query.where('pools.campaign_id', '=', input.campaign_id);

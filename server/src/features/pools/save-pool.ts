@@ -2,6 +2,7 @@ import type { InputOf } from '@philanthropy/core/api/endpoint';
 import { createFieldRefusal, RefusalError } from '@philanthropy/core/api/refusal';
 import type { poolEndpoints } from '@philanthropy/core/pools/endpoints';
 import type { Pool } from '@philanthropy/core/pools/schemas';
+import { applyEdit } from '../../activity/apply-edit';
 import { recordActivity } from '../../activity/record-activity';
 import type { Database, Transaction } from '../../db/connect';
 import { createOnce } from '../../db/create-once';
@@ -62,21 +63,15 @@ export async function updatePool(
   context: CallerContext,
   { id, ...changes }: InputOf<typeof poolEndpoints.updatePool>,
 ): Promise<Pool> {
-  const fields = Object.keys(changes);
-  if (fields.length === 0) return getPool(context, { id });
   await requireKnownReferences(context.db, changes);
 
-  await context.db.transaction().execute(async (transaction) => {
+  await applyEdit(context, changes, async (transaction) => {
     const pool = await lockPool(transaction, id, 'exclusive');
     const { campaign_id = pool.campaign_id } = changes;
     if (campaign_id !== pool.campaign_id) await requireNoGrants(transaction, id);
 
     await transaction.updateTable('pools').set(changes).where('id', '=', id).execute();
-    await recordActivity(transaction, context, {
-      kind: 'pool.updated',
-      subjectId: id,
-      details: { fields },
-    });
+    return { kind: 'pool.updated', subjectId: id };
   });
   return getPool(context, { id });
 }

@@ -3,10 +3,11 @@ import type { Period } from '@philanthropy/core/calendar/period';
 import type { ReportedGrant } from '@philanthropy/core/reports/schemas';
 import { sql } from 'kysely';
 import type { Database } from '../../db/connect';
-import { isInPeriod, sumAmounts } from '../../db/expressions';
+import { isInPeriod } from '../../db/expressions';
 import { fetchPage } from '../../db/fetch-page';
 import type { Operand } from '../../db/prepare-query';
 import type { FundContext } from '../../services';
+import { RETURNED_AMOUNT } from '../returns/queries';
 
 export const PAYMENT_ORDER_KEYS = {
   'grants.history_on': 'day',
@@ -30,13 +31,7 @@ export function selectReportedGrants(db: Database, fundId: string, period?: Peri
     .select((builder) => [
       'nonprofits.name as nonprofit_name',
       builder.fn.coalesce('causes.label', 'grants.cause').as('cause_label'),
-      builder
-        .selectFrom('grant_returns')
-        .select(sumAmounts('grant_returns.amount_minor').as('total'))
-        .whereRef('grant_returns.grant_id', '=', 'grants.id')
-        .$asScalar()
-        .$notNull()
-        .as('returned_minor'),
+      RETURNED_AMOUNT.as('returned_minor'),
     ]);
 }
 

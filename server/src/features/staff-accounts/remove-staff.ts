@@ -4,9 +4,9 @@ import { recordActivity } from '../../activity/record-activity';
 import type { Transaction } from '../../db/connect';
 import type { CallerContext } from '../../services';
 import { lockUser } from '../members/queries';
-import { requireOtherStaff } from '../members/require-other-staff';
+import { requireOtherStaff } from './queries';
 
-async function isMemberInOwnRight(transaction: Transaction, userId: string): Promise<boolean> {
+async function hasMembership(transaction: Transaction, userId: string): Promise<boolean> {
   const approval = await transaction
     .selectFrom('activity')
     .select('id')
@@ -28,7 +28,7 @@ export function removeStaff(context: CallerContext, { id }: { id: string }): Pro
     const user = await lockUser(transaction, id);
     if (user.role === 'member') throw createNotFoundError();
 
-    const keepsStatus = user.status !== 'approved' || (await isMemberInOwnRight(transaction, id));
+    const keepsStatus = user.status !== 'approved' || (await hasMembership(transaction, id));
     await recordActivity(transaction, context, {
       kind: 'staff.removed',
       subjectId: id,

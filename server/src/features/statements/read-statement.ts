@@ -1,8 +1,8 @@
 import { createNotFoundError, enforceRule } from '@philanthropy/core/api/refusal';
+import { checkDayOrder } from '@philanthropy/core/calendar/check-day-order';
 import type { Day } from '@philanthropy/core/calendar/day';
 import { sumMinor, toMinor, type Minor } from '@philanthropy/core/money/minor';
 import type { StatementInput } from '@philanthropy/core/statements/endpoints';
-import { checkStatementDays } from '@philanthropy/core/statements/rules';
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/connect';
 import { sumAmounts } from '../../db/expressions';
@@ -109,7 +109,7 @@ export function readStatement(
   { db, fundId }: FundContext,
   input: StatementInput,
 ): Promise<Statement> {
-  enforceRule(checkStatementDays(input));
+  enforceRule(checkDayOrder(input));
   return db
     .transaction()
     .setIsolationLevel('repeatable read')

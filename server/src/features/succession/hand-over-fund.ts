@@ -37,7 +37,7 @@ async function demotePreviousOwner(
   }
 }
 
-async function installNewOwner(
+async function setNewOwner(
   transaction: Transaction,
   context: CallerContext,
   fundId: string,
@@ -81,7 +81,7 @@ export async function handOverFund(
 
     // Again, for a schedule that was created while this transaction waited for the fund's lock.
     await anonymizeSchedules(transaction, id);
-    await installNewOwner(transaction, context, id, new_owner_id);
+    await setNewOwner(transaction, context, id, new_owner_id);
     await demotePreviousOwner(transaction, fund, previous_owner_role);
     const successorEmail = await deleteSuccessor(transaction, id);
 

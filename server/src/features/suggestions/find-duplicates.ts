@@ -11,8 +11,8 @@ const MIN_NAME_SIMILARITY = 0.5;
 const MAX_SIMILAR_NONPROFITS = 6;
 
 // These are the expressions of the indexes nonprofits_name_key and nonprofits_registration_key.
-const storedNameKey = sql<string>`get_name_key(search_text)`;
-const storedRegistrationKey = sql<string | null>`get_registration_key(search_text)`;
+const STORED_NAME_KEY = sql<string>`get_name_key(search_text)`;
+const STORED_REGISTRATION_KEY = sql<string | null>`get_registration_key(search_text)`;
 
 function buildKeys({ name, registration_id }: NonprofitIdentity) {
   const searchText = buildSearchText(name, registration_id ?? null);
@@ -39,12 +39,12 @@ export async function lockExactDuplicate(
     .forNoKeyUpdate()
     .limit(2);
 
-  const [registered] = await query.where(storedRegistrationKey, '=', registrationKey).execute();
+  const [registered] = await query.where(STORED_REGISTRATION_KEY, '=', registrationKey).execute();
   if (registered) return registered;
 
   const nameMatches = await query
-    .where(storedNameKey, '=', nameKey)
-    .where(sql<boolean>`(${storedRegistrationKey} IS NULL OR ${registrationKey} IS NULL)`)
+    .where(STORED_NAME_KEY, '=', nameKey)
+    .where(sql<boolean>`(${STORED_REGISTRATION_KEY} IS NULL OR ${registrationKey} IS NULL)`)
     .execute();
   return nameMatches.length === 1 ? nameMatches[0] : undefined;
 }
@@ -64,12 +64,12 @@ export async function findSimilarNonprofits(
     .where('country', '=', identity.country)
     .limit(MAX_CANDIDATES_PER_SCAN);
   const candidateIds = sql<string>`(
-    ${scan.where(storedRegistrationKey, '=', registrationKey)}
-    UNION ${scan.where(storedNameKey, '>=', nameKey).orderBy(storedNameKey, 'asc')}
-    UNION ${scan.where(storedNameKey, '<', nameKey).orderBy(storedNameKey, 'desc')})`;
+    ${scan.where(STORED_REGISTRATION_KEY, '=', registrationKey)}
+    UNION ${scan.where(STORED_NAME_KEY, '>=', nameKey).orderBy(STORED_NAME_KEY, 'asc')}
+    UNION ${scan.where(STORED_NAME_KEY, '<', nameKey).orderBy(STORED_NAME_KEY, 'desc')})`;
   // The same registration ID outranks any name, whose similarity is at most 1.
-  const score = sql<number>`CASE WHEN ${storedRegistrationKey} = ${registrationKey} THEN 2
-    ELSE similarity(${storedNameKey}, ${nameKey}) END`;
+  const score = sql<number>`CASE WHEN ${STORED_REGISTRATION_KEY} = ${registrationKey} THEN 2
+    ELSE similarity(${STORED_NAME_KEY}, ${nameKey}) END`;
 
   let query = selectNonprofitSummaries(context)
     .where('nonprofits.id', 'in', candidateIds)

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { InputOf } from '@philanthropy/core/api/endpoint';
 import { enforceRule, RefusalError } from '@philanthropy/core/api/refusal';
 import { DAY_MS } from '@philanthropy/core/calendar/day';
@@ -5,39 +6,17 @@ import type { suggestionEndpoints } from '@philanthropy/core/suggestions/endpoin
 import { checkCanSuggest } from '@philanthropy/core/suggestions/rules';
 import type { Suggestion } from '@philanthropy/core/suggestions/schemas';
 import { recordActivity } from '../../activity/record-activity';
-import type { Transaction } from '../../db/connect';
 import { createOnce } from '../../db/create-once';
 import { enforceRateLimit } from '../../db/enforce-rate-limit';
 import { getNow, type CallerContext } from '../../services';
 import { requireKnownCauses } from '../causes/queries';
-import { buildSearchText } from '../nonprofits/derived-columns';
-import { getDefaultRegion } from '../nonprofits/regions';
+import { insertNonprofit } from '../nonprofits/save-nonprofit';
 import { lockExactDuplicate } from './find-duplicates';
 import { selectMySuggestions } from './queries';
 
 type SuggestionInput = InputOf<typeof suggestionEndpoints.suggestNonprofit>;
 
 const MAX_SUGGESTIONS_PER_DAY = 20;
-
-async function insertUnvettedNonprofit(
-  transaction: Transaction,
-  { name, country, cause, registration_id }: SuggestionInput,
-): Promise<string> {
-  const registrationId = registration_id || null;
-  const { id } = await transaction
-    .insertInto('nonprofits')
-    .values({
-      name,
-      country,
-      causes: [cause],
-      registration_id: registrationId,
-      region: getDefaultRegion(country),
-      search_text: buildSearchText(name, registrationId),
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return id;
-}
 
 export async function suggestNonprofit(
   context: CallerContext,
@@ -58,7 +37,16 @@ export async function suggestNonprofit(
       throw new RefusalError({ error: 'nonprofit_already_listed', nonprofit_id: duplicate.id });
     }
 
-    const nonprofitId = duplicate?.id ?? (await insertUnvettedNonprofit(transaction, input));
+    const { name, country, registration_id, cause } = input;
+    const nonprofitId = duplicate?.id ?? randomUUID();
+    if (!duplicate) {
+      await insertNonprofit(transaction, nonprofitId, {
+        name,
+        country,
+        registration_id,
+        causes: [cause],
+      });
+    }
     await transaction
       .insertInto('nonprofit_suggestions')
       .values({
@@ -66,7 +54,7 @@ export async function suggestNonprofit(
         user_id: caller.id,
         nonprofit_id: nonprofitId,
         has_created_nonprofit: duplicate === undefined,
-        name: input.name,
+        name,
         website: input.website,
         note: input.note ?? '',
         created_at: getNow(context),

@@ -1,5 +1,6 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
 import type { Workshop, workshopEndpoints } from '@philanthropy/core/workshops/endpoints';
+import { applyEdit } from '../../activity/apply-edit';
 import { recordActivity } from '../../activity/record-activity';
 import { createOnce } from '../../db/create-once';
 import type { CallerContext } from '../../services';
@@ -22,7 +23,7 @@ export async function updateWorkshop(
   context: CallerContext,
   { id, ...changes }: InputOf<typeof workshopEndpoints.updateWorkshop>,
 ): Promise<Workshop> {
-  await context.db.transaction().execute(async (transaction) => {
+  await applyEdit(context, changes, async (transaction) => {
     const current = await lockWorkshop(transaction, context.caller, id);
     const { isRescheduled } = await updateOccasion(transaction, context, current, changes);
     const { series = current.series, join_url } = changes;
@@ -32,12 +33,11 @@ export async function updateWorkshop(
       .where('id', '=', id)
       .execute();
     const hasNewLink = join_url !== undefined && join_url !== current.join_url;
-    await recordActivity(transaction, context, {
+    return {
       kind: 'workshop.updated',
       subjectId: id,
-      details: { fields: Object.keys(changes) },
       shouldAnnounce: isRescheduled || hasNewLink,
-    });
+    };
   });
   return getWorkshop(context, { id });
 }

@@ -1,6 +1,6 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
+import { checkDayOrder } from '@philanthropy/core/calendar/check-day-order';
 import { campaignEndpoints } from '@philanthropy/core/campaigns/endpoints';
-import { checkCampaignDays } from '@philanthropy/core/campaigns/rules';
 import { MAX_DESCRIPTION_LENGTH, type Campaign } from '@philanthropy/core/campaigns/schemas';
 import type { ReactNode } from 'react';
 import { CURRENCY_OPTIONS } from '@/features/funds/currency-options';
@@ -59,7 +59,7 @@ export function NewCampaignForm({
   const form = useApiForm({
     endpoint: campaignEndpoints.createCampaign,
     defaultValues: { currency: DEFAULT_CURRENCY, starts_on: useToday() },
-    checkInput: checkCampaignDays,
+    checkInput: checkDayOrder,
     successMessage: 'Campaign created.',
     onSuccess,
   });

@@ -1,6 +1,7 @@
 import type { Period } from '@philanthropy/core/calendar/period';
 import type { Minor } from '@philanthropy/core/money/minor';
-import { buildCauseSlices, formatShare } from '@philanthropy/core/reports/breakdown';
+import { formatShare } from '@philanthropy/core/money/share';
+import { buildCauseSlices } from '@philanthropy/core/reports/breakdown';
 import { listIntervalLabels } from '@philanthropy/core/reports/periods';
 import type { GivingSummary } from '@philanthropy/core/reports/schemas';
 import { useCauses } from '@/features/causes/use-causes';

@@ -1,4 +1,4 @@
-import { formatShare } from '@philanthropy/core/reports/breakdown';
+import { formatShare } from '@philanthropy/core/money/share';
 import type { Report } from '@philanthropy/core/reports/schemas';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';

@@ -1,9 +1,10 @@
 import { nonprofitInputFields } from '@philanthropy/core/nonprofits/schemas';
+import { REGISTERS } from '../../nonprofits/registers';
 import { CellError, quoteText } from '../problems';
 import { createTextParser } from './parse-text-cell';
 
 // The org-id.guide prefixes of the charity registers, whose own files give the bare number.
-const REGISTER_PREFIX = /^(GB-CHC|GB-SC|US-EIN|CA-CRA_ACR|AU-ABN)-/i;
+const REGISTER_PREFIX = new RegExp(`^(${REGISTERS.map(({ code }) => code).join('|')})-`, 'i');
 const PLACEHOLDER =
   /^[0\W]*$|(^|[\W_])(dummy|unknown|placeholder|none|pending|tb[acd]|n\/?a|x{2,})[\W\d]{0,3}$/i;
 

@@ -18,8 +18,16 @@ export const IDENTITY_COLUMNS = `name text, registration_id text, country text C
 
 const parseName = createTextParser(nonprofitInputFields.name);
 
-/** Reads the values of IDENTITY_COLUMNS. */
-export function readIdentity(row: RowReader, nameField: ImportFieldName) {
+/** The values of IDENTITY_COLUMNS. */
+interface Identity {
+  name: string;
+  registration_id?: string;
+  country?: string;
+  default_region?: string;
+  search_text: string;
+}
+
+export function readIdentity(row: RowReader, nameField: ImportFieldName): Identity {
   const name = row.readRequired(nameField, parseName) ?? '';
   const registration = row.readOptional('registration_id', parseRegistration);
   const country = row.readOptional('country', parseCountry) ?? registration?.country;

@@ -44,10 +44,15 @@ function parseBankDay({ formats, today }: ImportRun, dayField: string, text: str
   return day;
 }
 
-/** Returns a reader of MONEY_COLUMNS. Its `partyName` is the donor or the recipient. */
-export async function createMoneyReader(run: ImportRun, dayField: 'received_on' | 'paid_on') {
+/** Reads the values of MONEY_COLUMNS. `partyName` is the donor or the recipient. */
+type MoneyReader = (row: RowReader, partyName: string) => object;
+
+export async function createMoneyReader(
+  run: ImportRun,
+  dayField: 'received_on' | 'paid_on',
+): Promise<MoneyReader> {
   const readFund = await createFundReader(run);
-  return (row: RowReader, partyName: string) => {
+  return (row, partyName) => {
     const fund = readFund(row);
     return {
       fund_id: fund?.id,

@@ -1,7 +1,7 @@
 import type { User } from '@philanthropy/core/members/schemas';
 import { recordActivity, type ActorContext } from '../../activity/record-activity';
 import { getNow, type Services } from '../../services';
-import { lockStaff, requireOtherStaff } from './require-other-staff';
+import { lockStaff, requireOtherStaff } from './queries';
 
 /** Makes the account of `email` an approved staff account, creating it if need be. */
 export function addStaff(

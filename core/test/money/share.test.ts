@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { toMinor } from '../../src/money/minor';
-import { getSharePercent } from '../../src/pools/rules';
+import { getSharePercent } from '../../src/money/share';
 
 test.each([
   [2500, 10_000, 25],
