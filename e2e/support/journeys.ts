@@ -7,7 +7,7 @@ export async function signInWithCode(app: TestApp, user: AppPage, email: string)
   const listCodes = () => app.mailer.listMail(email).map(extractCode).filter(Boolean);
   const earlierCodeCount = listCodes().length;
   await user.fillField('E-mail address', email);
-  await user.pressButton('Send code');
+  await user.page.keyboard.press('Enter');
   await expect.poll(listCodes).toHaveLength(earlierCodeCount + 1);
   await user.fillField('Code', listCodes().at(-1));
   await user.pressButton('Sign in');

@@ -1,6 +1,7 @@
 import type { Endpoint } from '@philanthropy/core/api/endpoint';
 import { MAX_REASON_LENGTH } from '@philanthropy/core/api/transition';
 import type { ReactNode } from 'react';
+import { useIsOnline } from '@/platform/connectivity';
 import { DialogButton } from '@/ui/dialog-button';
 import { Text } from '@/ui/text';
 import { Form } from './form';
@@ -49,8 +50,9 @@ function ReasonForm<Input>({
 
 /** A write that asks for a reason first, such as declining. */
 export function ReasonButton<Input>(props: ReasonButtonProps<Input>): ReactNode {
+  const isOnline = useIsOnline();
   return (
-    <DialogButton variant="danger" label={props.label} title={props.title}>
+    <DialogButton isDisabled={!isOnline} variant="danger" label={props.label} title={props.title}>
       {(close) => <ReasonForm {...props} onSuccess={close} />}
     </DialogButton>
   );

@@ -1,12 +1,15 @@
 import { Link } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { CountBadge } from '@/ui/status-chip';
 import { Text } from '@/ui/text';
 import { createStyleHook, radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import type { VisibleDestination } from './use-destinations';
+
+// Below this, as in a phone's browser at 200%, five labels would overlap.
+const MIN_WIDTH_FOR_LABELS = 280;
 
 const useStyles = createStyleHook((palette) => ({
   wide: {
@@ -37,6 +40,7 @@ export function NavigationLink({
   isCompact,
 }: NavigationLinkProps): ReactNode {
   const styles = useStyles();
+  const hasRoomForLabel = useWindowDimensions().width >= MIN_WIDTH_FOR_LABELS;
   const tone = isCurrent ? 'accent' : 'muted';
   return (
     <Link href={href} asChild>
@@ -51,15 +55,17 @@ export function NavigationLink({
             <View style={[styles.compactIcon, isCurrent && styles.current]}>
               <Icon glyph={icon} tone={tone} />
             </View>
-            <Text
-              variant="caption"
-              tone={tone}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              style={styles.compactLabel}
-            >
-              {shortLabel ?? label}
-            </Text>
+            {hasRoomForLabel && (
+              <Text
+                variant="caption"
+                tone={tone}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={styles.compactLabel}
+              >
+                {shortLabel ?? label}
+              </Text>
+            )}
             <View style={styles.compactBadge}>
               <CountBadge count={count} />
             </View>

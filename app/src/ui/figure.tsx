@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Column } from './layout';
-import { Text } from './text';
+import { Text, type TextProps } from './text';
 
 interface FigureProps {
   label: string;
@@ -10,24 +11,37 @@ interface FigureProps {
   isPrimary?: boolean;
 }
 
-// A longer figure in that size would break across lines on a phone.
-const MAX_DISPLAY_LENGTH = 13;
-const MAX_TITLE_LENGTH = 18;
+/** Largest first, each with the width of an average character of an amount. */
+const PRIMARY_SIZES = [
+  { variant: 'display', characterWidth: 23 },
+  { variant: 'title', characterWidth: 17 },
+  { variant: 'heading', characterWidth: 12 },
+] as const;
+const MAX_PRIMARY_FONT_SCALE = 1.15;
+const MIN_TABLET_PANE_WIDTH = 410;
+const HORIZONTAL_PADDING = 80;
 
-function selectPrimaryVariant(value: string): 'display' | 'title' | 'heading' {
-  if (value.length <= MAX_DISPLAY_LENGTH) return 'display';
-  return value.length <= MAX_TITLE_LENGTH ? 'title' : 'heading';
+/** The largest variant in which `value` stays on one line. */
+function usePrimaryVariant(value: string): TextProps['variant'] {
+  const { width, fontScale } = useWindowDimensions();
+  const availableWidth = Math.min(width, MIN_TABLET_PANE_WIDTH) - HORIZONTAL_PADDING;
+  const scaledLength = value.length * Math.min(fontScale, MAX_PRIMARY_FONT_SCALE);
+  const size = PRIMARY_SIZES.find(
+    ({ characterWidth }) => characterWidth * scaledLength <= availableWidth,
+  );
+  return size?.variant ?? 'label';
 }
 
 export function Figure({ label, value, note, isPrimary }: FigureProps): ReactNode {
+  const primaryVariant = usePrimaryVariant(value);
   return (
     <Column gap="xs" role="group" aria-label={label} style={{ maxWidth: '100%' }}>
       <Text variant="eyebrow" tone="muted">
         {label}
       </Text>
       <Text
-        variant={isPrimary ? selectPrimaryVariant(value) : 'heading'}
-        maxFontSizeMultiplier={isPrimary ? 1.15 : 2}
+        variant={isPrimary ? primaryVariant : 'heading'}
+        maxFontSizeMultiplier={isPrimary ? MAX_PRIMARY_FONT_SCALE : 1.4}
       >
         {value}
       </Text>

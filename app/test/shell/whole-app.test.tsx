@@ -23,8 +23,7 @@ jest.mock('expo-video', () => ({
   useVideoPlayer: () => ({ addListener: () => ({ remove() {} }), pause() {} }),
   VideoView: () => null,
 }));
-// Jest lays nothing out, and LegendList draws no rows until it has a size.
-jest.mock('@legendapp/list/react-native', () => ({ LegendList: require('react-native').FlatList }));
+jest.mock('@legendapp/list/react-native', () => require('../support/plain-list'));
 
 // The rest of Intl is deleted below, so that a screen that needs it fails as on a device.
 const HERMES_INTL_MEMBERS = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
@@ -37,8 +36,9 @@ beforeAll(async () => {
   for (const name of Object.getOwnPropertyNames(Intl)) {
     if (!HERMES_INTL_MEMBERS.includes(name)) delete Intl[name];
   }
-  // Importing every route, the staff's too, catches a browser global that is read at load.
+  // Importing every screen, the staff's too, catches a browser global that is read at load.
   for (const routeFile of routeContext.keys()) routeContext(routeFile);
+  require('@/shell/deferred-screens');
 }, 240_000);
 
 afterAll(() => server?.stop());
