@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 export const FUZZ_SEED = Number(process.env.FUZZ_SEED ?? 1);
 
-/** Multiplies the number of cases. At 100, every field gets every value. */
+/** Multiplies the number of cases. At 200, every field gets every value. */
 export const FUZZ_SCALE = Number(process.env.FUZZ_SCALE ?? 1);
 
 export const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';

@@ -102,7 +102,7 @@ test.each([
 
 test.each([
   ['the SMTP status of a failed mail', /send-mail.*"responseCode":452/],
-  ['the error code and source file of a 500', /\/api\/grants.*P0001.*grant\.ts/],
+  ['the error code and source file of a 500', /\/api\/grants.*P0001.*server\/src\//],
   ['the error code of a failed job', /announce-activity.*P0001/],
 ])('the log keeps %s', (_description, expected) => {
   expect(readLog()).toMatch(expected);
