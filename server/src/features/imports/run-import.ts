@@ -5,6 +5,7 @@ import { recordActivity, type ActorContext } from '../../activity/record-activit
 import type { Transaction } from '../../db/connect';
 import { getNow, getToday, type Config } from '../../services';
 import type { Inspection } from './files/inspect-file';
+import type { ByteSource } from './files/read-rows';
 import type { Importer, ImportPlan, ImportRun } from './importer';
 import { createContributionImporter } from './kinds/import-contributions';
 import { createFundImporter } from './kinds/import-funds';
@@ -39,7 +40,7 @@ const STAGED_PERCENT = { dryRun: 90, commit: 50 };
 
 export interface ImportRequest {
   kind: ImportKind;
-  bytes: Uint8Array;
+  bytes: ByteSource;
   inspection: Inspection;
   options: ImportOptions;
   shouldCommit: boolean;

@@ -1,14 +1,15 @@
 import { chardet } from 'jschardet';
 import { FileError } from '../problems';
+import type { ByteSource } from './read-rows';
 import { readWorkbook, type WorkbookSheet } from './read-workbook';
 
 /** Plain data, since it can cross a process boundary. */
 export type Inspection = { encoding: string } | { sheets: WorkbookSheet[] } | { problem: string };
 
-const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+const ZIP_SIGNATURE = Buffer.from([0x50, 0x4b, 0x03, 0x04]);
 
-export function isWorkbook(bytes: Uint8Array): boolean {
-  return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
+export function isWorkbook(bytes: ByteSource): boolean {
+  return ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
 }
 
 /** The one step that needs the whole file at once. It blocks the event loop while it runs. */

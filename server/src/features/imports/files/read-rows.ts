@@ -9,8 +9,14 @@ const CHUNK_BYTES = 32 * 1024;
 const SAMPLE_BYTES = 128 * 1024;
 const MAX_ROW_LENGTH = 1024 * 1024;
 
+/** A Uint8Array, or a file on disk that is read like one. */
+export interface ByteSource {
+  length: number;
+  subarray(start: number, end: number): Uint8Array;
+}
+
 export interface TextSource {
-  bytes: Uint8Array;
+  bytes: ByteSource;
   /** A byte order mark overrides it. */
   encoding: string;
 }
@@ -28,7 +34,7 @@ export interface SourceRow {
   hasBrokenQuotes: boolean;
 }
 
-function* sliceBytes(bytes: Uint8Array): Generator<Uint8Array> {
+export function* sliceBytes(bytes: ByteSource): Generator<Uint8Array> {
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     yield bytes.subarray(offset, offset + CHUNK_BYTES);
   }

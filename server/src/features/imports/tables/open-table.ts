@@ -1,7 +1,7 @@
 import { listMissingFields, type ImportKind } from '@philanthropy/core/imports/fields';
 import type { ImportOptions } from '@philanthropy/core/imports/schemas';
 import type { Inspection } from '../files/inspect-file';
-import { readSample, type TextSource } from '../files/read-rows';
+import { readSample, type ByteSource, type TextSource } from '../files/read-rows';
 import { FileError, getExcerpt, quoteText } from '../problems';
 import { findHeader } from './find-header';
 import { matchColumns } from './match-columns';
@@ -50,7 +50,7 @@ function chooseSheet(tables: Table[], kind: ImportKind): Table | undefined {
 }
 
 export async function openTable(
-  bytes: Uint8Array,
+  bytes: ByteSource,
   inspection: Inspection,
   kind: ImportKind,
   options: ImportOptions,
