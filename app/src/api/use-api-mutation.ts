@@ -3,7 +3,7 @@ import { RefusalError } from '@philanthropy/core/api/refusal';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useId } from 'react';
 import { createRandomKey } from '@/platform/random-key';
-import { queryClient } from './query-client';
+import { refetchAfterWrite } from './refetch-after-write';
 import { sendRequest } from './send-request';
 
 /** The key of each write that is not yet known to have been applied. Every retry reuses it. */
@@ -29,8 +29,8 @@ async function sendWithIdempotencyKey<Input, Output>(
 }
 
 /**
- * A write. Whatever its result, everything on screen is then fetched again, so no caller has to
- * know which lists and figures it changed. `writeId` lets a retry outlive the component.
+ * A write. Whatever its result, what is on screen is then refetched.
+ * `writeId` lets a retry outlive the component.
  */
 export function useApiMutation<Input, Output>(
   endpoint: Endpoint<Input, Output>,
@@ -43,6 +43,6 @@ export function useApiMutation<Input, Output>(
       endpoint.isIdempotent
         ? sendWithIdempotencyKey(endpoint, input, writeId ?? componentId)
         : sendRequest(endpoint, input),
-    onSettled: () => void queryClient.invalidateQueries(),
+    onSettled: () => void refetchAfterWrite(),
   });
 }

@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePalette, type Tone } from './theme';
 
 /** Import each glyph alone, from `lucide-react-native/icons/NAME`. */
 export type Glyph = LucideIcon;
 
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: GlyphComponent,
   tone = 'muted',
   size = 20,
@@ -28,4 +28,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Option } from './option';
 import { Text } from './text';
@@ -27,7 +27,7 @@ export function buildStatusOptions<Value extends string>(
   return (Object.keys(chips) as Value[]).map((value) => ({ value, label: chips[value].label }));
 }
 
-export function StatusChip({ label, tone }: Status): ReactNode {
+export const StatusChip = memo(function StatusChip({ label, tone }: Status): ReactNode {
   const palette = usePalette();
   return (
     <View style={styles.chip}>
@@ -37,7 +37,7 @@ export function StatusChip({ label, tone }: Status): ReactNode {
       </Text>
     </View>
   );
-}
+});
 
 const MAX_SHOWN_COUNT = 999;
 

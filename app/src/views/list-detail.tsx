@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams, usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFocusRegion } from '@/platform/keyboard-navigation';
 import { BackBar, goBack } from '@/ui/screen';
@@ -32,10 +32,18 @@ export function useSelection(): Selection {
   const params = useLocalSearchParams<{ id?: string }>();
   const pathname = usePathname();
   const isPhone = useLayout() === 'phone';
+  // `params` is a new object at every render, and the rows of a list depend on `selectRecord`.
+  const paramsJson = JSON.stringify(params);
+  const selectRecord = useCallback(
+    (id: string) =>
+      isPhone
+        ? router.push({ pathname, params: { ...(JSON.parse(paramsJson) as object), id } })
+        : router.setParams({ id }),
+    [isPhone, pathname, paramsJson],
+  );
   return {
     selectedId: params.id,
-    selectRecord: (id) =>
-      isPhone ? router.push({ pathname, params: { ...params, id } }) : router.setParams({ id }),
+    selectRecord,
     replaceSelection: (id) => router.setParams({ id }),
     clearSelection: () => (isPhone ? goBack(pathname) : router.setParams({ id: undefined })),
   };

@@ -15,9 +15,16 @@ const NATIVE_SCROLL_PROPS = Platform.select({
   native: { keyboardShouldPersistTaps: 'handled' as const },
 });
 
+function getItemId(item: { id: string }): string {
+  return item.id;
+}
+
 export interface PagedListProps<Item> {
   list: ApiList<Item>;
+  /** Every row renders again when this function changes, so memoize it for a long list. */
   renderItem: (item: Item) => ReactNode;
+  /** Reuses a row's components for another item. Only for rows that keep no state. */
+  shouldRecycleRows?: boolean;
   empty: EmptyStateProps;
   /** Scrolls with the rows. */
   header?: ReactElement;
@@ -28,6 +35,7 @@ export interface PagedListProps<Item> {
 export function PagedList<Item extends { id: string }>({
   list,
   renderItem,
+  shouldRecycleRows = false,
   empty,
   header,
   listRef,
@@ -57,12 +65,12 @@ export function PagedList<Item extends { id: string }>({
             <LegendList
               ref={scrollerRef}
               data={items}
-              keyExtractor={(item) => item.id}
+              keyExtractor={getItemId}
               renderItem={({ item }) => renderItem(item)}
               // Rows are memoized, and `renderItem` can close over state such as the selection.
               extraData={renderItem}
               estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-              recycleItems={false}
+              recycleItems={shouldRecycleRows}
               onFirstVisibleItemChanged={({ index }) => reportVisibleRow(queryHash, index)}
               onEndReached={() => fetchMoreItems(list)}
               onEndReachedThreshold={2}

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useCallback, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow, type ListRowProps } from '@/ui/list-row';
@@ -33,6 +33,7 @@ export function RecordBrowser<Item extends { id: string }>(
     empty,
     header,
     describeRow,
+    shouldRecycleRows,
     renderDetail,
     placeholder,
     create,
@@ -57,15 +58,16 @@ export function RecordBrowser<Item extends { id: string }>(
     return typeof placeholder === 'string' ? <EmptyState title={placeholder} /> : placeholder;
   }
 
-  function renderRow(item: Item): ReactNode {
-    return (
+  const renderRow = useCallback(
+    (item: Item) => (
       <ListRow
         isSelected={item.id === (selectedId ?? defaultId)}
         onPress={() => selectRecord(item.id)}
         {...describeRow(item)}
       />
-    );
-  }
+    ),
+    [selectedId, defaultId, selectRecord, describeRow],
+  );
 
   const allActions = (
     <>
@@ -85,7 +87,13 @@ export function RecordBrowser<Item extends { id: string }>(
   return (
     <ListDetail renderDetail={renderSelection} placeholder={renderPlaceholder()}>
       <ListScreen {...screenProps} actions={allActions}>
-        <PagedList list={list} empty={empty} header={header} renderItem={renderRow} />
+        <PagedList
+          list={list}
+          empty={empty}
+          header={header}
+          renderItem={renderRow}
+          shouldRecycleRows={shouldRecycleRows}
+        />
       </ListScreen>
     </ListDetail>
   );

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@philanthropy/core/calendar/day';
 import { causeEndpoints } from '@philanthropy/core/causes/endpoints';
+import { useMemo } from 'react';
 import { useApiQuery } from '@/api/queries';
 import type { Option } from '@/ui/option';
 
@@ -14,10 +15,13 @@ function guessLabel(slug: string): string {
 }
 
 export function useCauses(): Causes {
-  const causes =
-    useApiQuery(causeEndpoints.getCauses, {}, { staleTime: MINUTE_MS }).data?.causes ?? [];
-  return {
-    causeOptions: causes.map(({ slug, label }) => ({ value: slug, label })),
-    getCauseLabel: (slug) => causes.find((cause) => cause.slug === slug)?.label ?? guessLabel(slug),
-  };
+  const { data } = useApiQuery(causeEndpoints.getCauses, {}, { staleTime: MINUTE_MS });
+  return useMemo(() => {
+    const causes = data?.causes ?? [];
+    return {
+      causeOptions: causes.map(({ slug, label }) => ({ value: slug, label })),
+      getCauseLabel: (slug) =>
+        causes.find((cause) => cause.slug === slug)?.label ?? guessLabel(slug),
+    };
+  }, [data]);
 }

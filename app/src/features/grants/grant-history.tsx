@@ -35,6 +35,7 @@ export function GrantHistory({ fund, filters, onClearFilters }: GrantHistoryProp
   return (
     <PagedList
       list={grants}
+      shouldRecycleRows
       renderItem={(grant) => (
         <ListRow
           {...describeGrantRow(grant, formatAmount)}

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@philanthropy/core/calendar/day';
 import { REGIONS } from '@philanthropy/core/geography/regions';
 import { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
 import { useAtom } from 'jotai';
@@ -7,19 +8,18 @@ import { useCauses } from '@/features/causes/use-causes';
 import { createStoredAtom } from '@/platform/stored-atoms';
 import { FilterBar, FilterSelect } from '@/ui/filter-select';
 import { buildPlainOptions } from '@/ui/option';
-import { SearchInput } from '@/ui/text-input';
+import { SearchField } from '@/views/search-field';
 import { COUNTRY_OPTIONS } from './labels';
 
-type DiscoverFilterValues = Partial<
-  Record<'searchText' | 'cause' | 'region' | 'country' | 'theme', string>
->;
+type DiscoverFilterValues = Partial<Record<'q' | 'cause' | 'region' | 'country' | 'theme', string>>;
 
 export const discoverFiltersAtom = createStoredAtom<DiscoverFilterValues>('discover-filters', {});
 
 export function DiscoverFilters(): ReactNode {
   const [filters, setFilters] = useAtom(discoverFiltersAtom);
   const { causeOptions } = useCauses();
-  const themes = useApiQuery(nonprofitEndpoints.getThemes, {}).data?.themes;
+  const themes = useApiQuery(nonprofitEndpoints.getThemes, {}, { staleTime: MINUTE_MS }).data
+    ?.themes;
   const selects = [
     { name: 'cause', label: 'Cause', options: causeOptions },
     { name: 'region', label: 'Region', options: buildPlainOptions(REGIONS) },
@@ -29,10 +29,10 @@ export function DiscoverFilters(): ReactNode {
 
   return (
     <>
-      <SearchInput
+      <SearchField
         label="Search nonprofits"
-        value={filters.searchText ?? ''}
-        onChange={(searchText) => setFilters({ ...filters, searchText })}
+        term={filters.q}
+        onChange={(q) => setFilters({ ...filters, q })}
       />
       <FilterBar>
         {selects.map(({ name, ...select }) => (

@@ -1,8 +1,9 @@
 import { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
+import type { NonprofitSummary } from '@philanthropy/core/nonprofits/schemas';
 import { checkCanSuggest } from '@philanthropy/core/suggestions/rules';
 import { useAtom } from 'jotai';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
 import { useCauses } from '@/features/causes/use-causes';
 import { FavoriteButton } from '@/features/favorites/favorite-button';
@@ -14,24 +15,36 @@ import { useCurrentUser } from '@/session/current-user';
 import { Button } from '@/ui/button';
 import { useSelection } from '@/views/list-detail';
 import { RecordBrowser } from '@/views/record-browser';
-import { useSearchTerm } from '@/views/use-search-term';
 import { DiscoverFilters, discoverFiltersAtom } from './discover-filters';
 import { describeNonprofitRow } from './labels';
 import { NonprofitDetail } from './nonprofit-detail';
 import { SpellingCorrection } from './spelling-correction';
 
 const SUGGESTION_PANE_ID = 'suggest';
+const TOOLBAR = <DiscoverFilters />;
 
 export function DiscoverScreen(): ReactNode {
-  const [{ searchText, ...filters }, setFilters] = useAtom(discoverFiltersAtom);
+  const [input, setFilters] = useAtom(discoverFiltersAtom);
   const { getCauseLabel } = useCauses();
   const { selectRecord } = useSelection();
   const fund = useSelectedFund();
   const canSuggest = !checkCanSuggest(useCurrentUser());
-  const input = { q: useSearchTerm(searchText), ...filters };
   const nonprofits = useApiList(nonprofitEndpoints.searchNonprofits, input);
   const isFiltered = Object.values(input).some(Boolean);
   const clearFilters = (): void => setFilters({});
+
+  // This screen renders for every page that scrolling loads, so its costly parts are memoized.
+  const placeholder = useMemo(
+    () => (fund ? <MissionPane fund={fund} /> : 'Choose a nonprofit'),
+    [fund],
+  );
+  const describeRow = useCallback(
+    (nonprofit: NonprofitSummary) => ({
+      ...describeNonprofitRow(nonprofit, getCauseLabel),
+      accessory: <FavoriteButton nonprofit={nonprofit} />,
+    }),
+    [getCauseLabel],
+  );
 
   function renderSuggestButton(label: string): ReactNode {
     if (!canSuggest) return null;
@@ -59,15 +72,13 @@ export function DiscoverScreen(): ReactNode {
           renderSuggestButton('Suggest')
         )
       }
-      toolbar={<DiscoverFilters />}
+      toolbar={TOOLBAR}
       header={fund && !isFiltered ? <MissionListHeader fundId={fund.id} /> : undefined}
       list={nonprofits}
-      describeRow={(nonprofit) => ({
-        ...describeNonprofitRow(nonprofit, getCauseLabel),
-        accessory: <FavoriteButton nonprofit={nonprofit} />,
-      })}
+      describeRow={describeRow}
+      shouldRecycleRows
       renderDetail={renderDetail}
-      placeholder={fund ? <MissionPane fund={fund} /> : 'Choose a nonprofit'}
+      placeholder={placeholder}
       empty={{
         icon: Search,
         title: 'No nonprofits match',
@@ -76,7 +87,7 @@ export function DiscoverScreen(): ReactNode {
           <>
             <SpellingCorrection
               list={nonprofits}
-              onAccept={(correction) => setFilters({ ...filters, searchText: correction })}
+              onAccept={(correction) => setFilters({ ...input, q: correction })}
             />
             <Button label="Clear filters" onPress={clearFilters} />
             {renderSuggestButton('Suggest a nonprofit')}

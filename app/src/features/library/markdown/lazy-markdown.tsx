@@ -1,7 +1,7 @@
 import { lazy, Suspense, type ReactNode } from 'react';
 import { Skeleton } from '@/ui/skeleton';
 
-// Two routes show Markdown, so a static import would put the parser in the first web bundle.
+// On the web, the parser is about 45 KB compressed, and few screens need it.
 const Markdown = lazy(async () => ({ default: (await import('./markdown')).Markdown }));
 
 export function LazyMarkdown({ text }: { text: string }): ReactNode {
