@@ -1,4 +1,4 @@
-import { addStaff } from '../server/src/features/members/add-staff';
+import { addStaff } from '../server/src/features/staff-accounts/add-staff';
 import { signIn } from '../server/test/support/account-factories';
 import { createFund, createGrant, createNonprofit } from '../server/test/support/giving-factories';
 import { findViolationsOnRoutes, listRoutePaths, signInToDemo } from './support/accessibility';

@@ -21,7 +21,10 @@ export const pageFields = {
 
 export const searchField = { q: schema.optional(schema.line({ max: 300, allowEmpty: true })) };
 
-export function createPageFields<Item>(item: schema.Schema<Item>) {
+export function createPageFields<Item>(item: schema.Schema<Item>): {
+  items: schema.Schema<Item[]>;
+  next_cursor: schema.Schema<string | null>;
+} {
   return { items: schema.array(item), next_cursor: schema.nullable(schema.string()) };
 }
 

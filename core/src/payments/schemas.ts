@@ -26,7 +26,6 @@ const runItemSchema = schema.object({
   status: schema.oneOf(['held', 'paid', 'released']),
   release_reason: schema.nullable(schema.string()),
 });
-export type RunItem = schema.Infer<typeof runItemSchema>;
 
 const runFields = {
   id: schema.uuid(),

@@ -31,7 +31,11 @@ function buildRunnerOptions(pool: Pool, services: Services, jobs: readonly Job[]
   };
 }
 
-export async function startWorker(pool: Pool, services: Services, jobs: readonly Job[]) {
+export async function startWorker(
+  pool: Pool,
+  services: Services,
+  jobs: readonly Job[],
+): Promise<{ stop(): Promise<void> }> {
   const cronItems = jobs.flatMap(({ name, cron }) => (cron ? [{ task: name, match: cron }] : []));
   const runner = await run({
     ...buildRunnerOptions(pool, services, jobs),

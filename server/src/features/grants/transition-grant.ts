@@ -99,6 +99,6 @@ export async function transitionGrant(
     details: { amount_minor: grant.amount_minor, reason },
     shouldAnnounce: true,
   });
-  if (transition.to === 'paid') await enqueueGrantLetter(transaction, context, grant.id);
+  if (transition.to === 'paid') await enqueueGrantLetter(transaction, context, grant);
   return { ...grant, ...columns };
 }

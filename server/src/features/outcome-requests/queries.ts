@@ -1,11 +1,11 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
 import type { Page } from '@philanthropy/core/api/page';
-import { createNotFoundError } from '@philanthropy/core/api/refusal';
 import type { outcomeRequestEndpoints } from '@philanthropy/core/outcome-requests/endpoints';
 import type { OutcomeRequest } from '@philanthropy/core/outcome-requests/schemas';
 import type { Database } from '../../db/connect';
 import { fetchPage } from '../../db/fetch-page';
 import { getToday, type Services } from '../../services';
+import { getGrantForStaff } from '../grants/get-grant-for-staff';
 
 function selectRequests(db: Database) {
   return db
@@ -31,12 +31,7 @@ export async function getOutcomeRequest(
   { db }: Services,
   { id }: { id: string },
 ): Promise<{ request: OutcomeRequest | null }> {
-  await db
-    .selectFrom('grants')
-    .select('id')
-    .where('id', '=', id)
-    .where('is_hidden_from_staff', '=', false)
-    .executeTakeFirstOrThrow(createNotFoundError);
+  await getGrantForStaff(db, id);
   return { request: (await selectRequestByGrant(db, id).executeTakeFirst()) ?? null };
 }
 

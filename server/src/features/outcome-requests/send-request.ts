@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { createNotFoundError, enforceRule, RefusalError } from '@philanthropy/core/api/refusal';
+import { enforceRule, RefusalError } from '@philanthropy/core/api/refusal';
 import { addMonths } from '@philanthropy/core/calendar/day';
+import type { Grant } from '@philanthropy/core/grants/schemas';
 import { checkRequestTransition } from '@philanthropy/core/outcome-requests/lifecycle';
 import type { OutcomeRequest } from '@philanthropy/core/outcome-requests/schemas';
 import { checkGrantPaid } from '@philanthropy/core/outcomes/rules';
@@ -10,6 +11,7 @@ import type { Transaction } from '../../db/connect';
 import { createOnce } from '../../db/create-once';
 import { enqueueJob } from '../../jobs/job';
 import { getToday, type CallerContext, type Services } from '../../services';
+import { getGrantForStaff } from '../grants/get-grant-for-staff';
 import { mailGrantLetterJob } from './mail-grant-letter';
 import { selectRequestByGrant } from './queries';
 
@@ -20,14 +22,13 @@ const MONTHS_UNTIL_DUE_AFTER_REMINDER = 1;
 // A payment run queues many letters at once, and rendering them must not delay other jobs.
 const LETTER_JOB_PRIORITY = 10;
 
-function getGrantWithContact(transaction: Transaction, grantId: string) {
-  return transaction
-    .selectFrom('grants')
-    .innerJoin('nonprofits', 'nonprofits.id', 'grants.nonprofit_id')
-    .select(['grants.status', 'grants.fund_id', 'nonprofits.contact_email'])
-    .where('grants.id', '=', grantId)
-    .where('grants.is_hidden_from_staff', '=', false)
-    .executeTakeFirstOrThrow(createNotFoundError);
+async function hasContactEmail(transaction: Transaction, grant: Grant): Promise<boolean> {
+  const { contact_email } = await transaction
+    .selectFrom('nonprofits')
+    .select('contact_email')
+    .where('id', '=', grant.nonprofit_id)
+    .executeTakeFirstOrThrow();
+  return contact_email !== null;
 }
 
 /** Creates or renews the grant's request, and queues the mail that carries its new token. */
@@ -67,14 +68,13 @@ async function issueLink(
   await enqueueJob(transaction, mailGrantLetterJob, payload, LETTER_JOB_PRIORITY);
 }
 
-/** For the transaction that pays `grantId`. Does nothing if its nonprofit has no contact address. */
+/** For the transaction that pays `grant`. Does nothing if its nonprofit has no contact address. */
 export async function enqueueGrantLetter(
   transaction: Transaction,
   services: Services,
-  grantId: string,
+  grant: Grant,
 ): Promise<void> {
-  const { contact_email } = await getGrantWithContact(transaction, grantId);
-  if (contact_email) await issueLink(transaction, services, grantId);
+  if (await hasContactEmail(transaction, grant)) await issueLink(transaction, services, grant.id);
 }
 
 export async function sendOutcomeRequest(
@@ -82,9 +82,10 @@ export async function sendOutcomeRequest(
   { id }: { id: string },
 ): Promise<OutcomeRequest> {
   await createOnce(context, async (transaction) => {
-    const grant = await getGrantWithContact(transaction, id);
+    const grant = await getGrantForStaff(transaction, id);
     enforceRule(checkGrantPaid(grant));
-    if (!grant.contact_email) throw new RefusalError({ error: 'no_contact_email' });
+    if (!(await hasContactEmail(transaction, grant)))
+      throw new RefusalError({ error: 'no_contact_email' });
     const request = await selectRequestByGrant(transaction, id)
       .forUpdate('requests')
       .executeTakeFirst();

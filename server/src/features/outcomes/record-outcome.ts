@@ -1,5 +1,5 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
-import { createNotFoundError, enforceRule } from '@philanthropy/core/api/refusal';
+import { enforceRule } from '@philanthropy/core/api/refusal';
 import { checkBankDay } from '@philanthropy/core/funds/rules';
 import type { outcomeEndpoints } from '@philanthropy/core/outcomes/endpoints';
 import { checkGrantPaid } from '@philanthropy/core/outcomes/rules';
@@ -8,6 +8,7 @@ import { recordActivity } from '../../activity/record-activity';
 import type { Transaction } from '../../db/connect';
 import { createOnce } from '../../db/create-once';
 import { getToday, type CallerContext } from '../../services';
+import { getGrantForStaff } from '../grants/get-grant-for-staff';
 import { waiveAwaitedRequest } from '../outcome-requests/waive-awaited-request';
 import { getOutcome } from './queries';
 
@@ -19,12 +20,7 @@ export async function insertOutcome(
   context: CallerContext,
   outcome: NewOutcome,
 ): Promise<void> {
-  const grant = await transaction
-    .selectFrom('grants')
-    .select(['fund_id', 'status'])
-    .where('id', '=', outcome.grant_id)
-    .where('is_hidden_from_staff', '=', false)
-    .executeTakeFirstOrThrow(createNotFoundError);
+  const grant = await getGrantForStaff(transaction, outcome.grant_id);
   enforceRule(checkGrantPaid(grant));
 
   await transaction

@@ -1,4 +1,3 @@
-import { createNotFoundError } from '@philanthropy/core/api/refusal';
 import { addDays } from '@philanthropy/core/calendar/day';
 import type { Grant } from '@philanthropy/core/grants/schemas';
 import { convertMajorToMinor } from '@philanthropy/core/money/currencies';
@@ -14,7 +13,7 @@ import type { Database } from '../../db/connect';
 import { defineRoute } from '../../http/route';
 import type { Services } from '../../services';
 import type { Feature } from '../feature';
-import { selectGrants } from '../grants/queries';
+import { getGrantForStaff } from '../grants/get-grant-for-staff';
 import { getOrganisation } from '../organisation/queries';
 
 async function readReviewFacts(db: Database, grant: Grant): Promise<ReviewFacts> {
@@ -71,10 +70,7 @@ async function getReviewFlags(
   { db }: Services,
   { id }: { id: string },
 ): Promise<{ flags: ReviewFlag[] }> {
-  const grant = await selectGrants(db)
-    .where('grants.id', '=', id)
-    .where('grants.is_hidden_from_staff', '=', false)
-    .executeTakeFirstOrThrow(createNotFoundError);
+  const grant = await getGrantForStaff(db, id);
   return { flags: listReviewFlags(await readReviewFacts(db, grant)) };
 }
 
