@@ -1,5 +1,5 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
-import { overviewEndpoints } from '@philanthropy/core/delegates/overview-endpoints';
+import type { overviewEndpoints } from '@philanthropy/core/delegates/overview-endpoints';
 import { createCsv } from '../../documents/csv';
 import type { FileResponse } from '../../http/route';
 import { getToday, type CallerContext } from '../../services';
