@@ -101,7 +101,7 @@ export const PROGRAMMES: readonly Programme[] = [
   {
     causes: ['housing', 'disaster-relief'],
     themes: ['Homelessness', 'Rebuilding'],
-    nameEndings: ['Shelter Network', 'Rebuild Fund', 'Homes First'],
+    nameEndings: ['Shelter Network', 'Rebuild Foundation', 'Homes First'],
     work: 'finds lasting homes for families who have lost theirs to eviction, flood or fire',
     result: 'people moved into a lasting home',
     purposes: ['Rent deposits for families leaving shelters', 'Roofing before the rainy season'],

@@ -1,3 +1,12 @@
+/**
+ * Round trips are most of the cost of posting a grant, and the fund stays locked during them. One
+ * hand-written statement would avoid them, but would repeat the ledger's and the activity log's SQL.
+ * Instead each module keeps its own query, and those that `awaitTogether` starts are sent as
+ *
+ *   WITH query_0 AS (INSERT INTO grants ...), query_1 AS (INSERT INTO ledger_movements ...) SELECT ...
+ *
+ * Only speed depends on this. Without `isCombinable`, the same queries run one after another.
+ */
 import DataLoader from 'dataloader';
 import { CompiledQuery, type Kysely } from 'kysely';
 import { getStatementName, nameStatement } from './statement-names';

@@ -1,3 +1,13 @@
+/**
+ * No single plan serves every search of a large register. Walking the name order fills a page at
+ * once for a common term, but reads the whole table for a rare one. Sorting the matches from the
+ * trigram index does the reverse. The planner cannot estimate a substring's frequency, and its wrong
+ * choice takes seconds. So the statement chooses as it runs:
+ *
+ * 1. It counts the matches in a short sample of the name order.
+ * 2. If they are frequent, it walks at most WALK_LENGTH rows.
+ * 3. Unless that filled the page, it sorts the matches from the index.
+ */
 import { sql, type Expression } from 'kysely';
 import type { Database } from '../../db/connect';
 import type { PageBounds } from '../../db/fetch-page';
@@ -37,65 +47,79 @@ function buildFilterCondition({ cause, theme, country, region }: Placeholders<Se
   return sql<boolean>`(${sql.join(conditions.filter(Boolean), sql` AND `)})`;
 }
 
-/**
- * An array that includes the IDs of the page's rows. Walking the name order fills a page quickly
- * where matches are common, and sorting every match is quick where they are rare. The planner
- * cannot estimate a substring's frequency, so the statement samples it as it runs.
- */
+function buildSearch(db: Database, criteria: Placeholders<SearchCriteria>, bounds: PageBounds) {
+  let visibleRows = db.selectFrom('nonprofits').selectAll().where(bounds.isAfterCursor);
+  if (criteria.isVetted !== undefined) {
+    visibleRows = visibleRows.where('vetted_on', criteria.isVetted ? 'is not' : 'is', null);
+  }
+  return {
+    visibleRows,
+    passesFilters: buildFilterCondition(criteria),
+    hasTrigram: criteria.hasTrigram,
+    // As subqueries, these values cannot affect the plan, so PostgreSQL keeps one plan for all terms.
+    term: criteria.term && sql`(SELECT ${criteria.term}::text)`,
+    pattern: sql`(SELECT ${criteria.pattern}::text)`,
+    rowLimit: sql`(SELECT ${bounds.rowLimit}::bigint)`,
+  };
+}
+
+type Search = ReturnType<typeof buildSearch>;
+
+function selectFirstKeys({ rowLimit }: Search, source: Expression<unknown>): Expression<unknown> {
+  return sql`(SELECT search_text, id FROM ${source} ORDER BY search_text, id LIMIT ${rowLimit})`;
+}
+
+/** Steps 1 and 2. The result is null unless the walk fills the page. */
+function selectWalkedIds(search: Search): Expression<string[] | null> {
+  const { visibleRows, passesFilters, term, pattern, rowLimit } = search;
+  // The operator ^@ means "starts with".
+  const hasTerm = term ? sql`(search_text LIKE ${pattern} OR search_text ^@ ${term})` : sql`true`;
+  const walkRows = (rowCount: Expression<number>) =>
+    sql`${visibleRows.orderBy('search_text').orderBy('id').limit(rowCount)} walked
+      WHERE ${passesFilters} AND ${hasTerm}`;
+
+  const sampleMatches = walkRows(sql`${WALK_LENGTH} / ${WALK_TO_SAMPLE_RATIO}`);
+  const minMatchCount = sql`greatest(1, ${rowLimit} / ${WALK_TO_SAMPLE_RATIO})`;
+  const isCommon = sql`(
+    SELECT count(*) = ${minMatchCount} FROM (SELECT FROM ${sampleMatches} LIMIT ${minMatchCount}) sample
+  )`;
+  return sql`(
+    SELECT array_agg(id) FROM ${selectFirstKeys(search, walkRows(WALK_LENGTH))} page
+    WHERE ${isCommon} HAVING count(*) = ${rowLimit}
+  )`;
+}
+
+/** Step 3. Names that start with the term are adjacent in the name order, so they need no sorting. */
+function selectSortedIds(search: Search): Expression<string[]> {
+  const { visibleRows, passesFilters, term, pattern, hasTrigram } = search;
+  const filteredRows = visibleRows.where(passesFilters);
+  const searchedText = hasTrigram ? sql`substr(search_text, 2)` : sql`search_text`;
+  // OFFSET 0 keeps the planner from walking the name order for a condition.
+  const matchSets = term
+    ? [
+        filteredRows.where(
+          sql<boolean>`search_text BETWEEN ${term} AND ${term} || ${LAST_CHARACTER}`,
+        ),
+        filteredRows.where(sql<boolean>`${searchedText} LIKE ${pattern}`).offset(sql.lit(0)),
+      ]
+    : [filteredRows.offset(sql.lit(0))];
+
+  const firstMatches = matchSets.map((matches) => selectFirstKeys(search, sql`${matches} matches`));
+  const candidates = sql`(${sql.join(firstMatches, sql` UNION `)}) candidates`;
+  return sql`ARRAY(SELECT id FROM ${selectFirstKeys(search, candidates)} page)`;
+}
+
+/** An array of the IDs of the page's rows. */
 export function selectPageIds(
   db: Database,
   criteria: Placeholders<SearchCriteria>,
   bounds: PageBounds,
 ): Expression<string[]> {
-  const { isVetted, hasTrigram } = criteria;
-  // As subqueries, these values cannot affect the plan, so PostgreSQL keeps one plan for all terms.
-  const term = sql`(SELECT ${criteria.term}::text)`;
-  const pattern = sql`(SELECT ${criteria.pattern}::text)`;
-  const rowLimit = sql`(SELECT ${bounds.rowLimit}::bigint)`;
-
-  let visibleRows = db.selectFrom('nonprofits').selectAll().where(bounds.isAfterCursor);
-  if (isVetted !== undefined) {
-    visibleRows = visibleRows.where('vetted_on', isVetted ? 'is not' : 'is', null);
-  }
-  const passesFilters = buildFilterCondition(criteria);
-  const startsWithTerm = sql<boolean>`search_text BETWEEN ${term} AND ${term} || ${LAST_CHARACTER}`;
-  const hasTerm = criteria.term
-    ? sql`(search_text LIKE ${pattern} OR search_text ^@ ${term})`
-    : sql`true`;
-
-  const selectFirstKeys = (source: Expression<unknown>) =>
-    sql`(SELECT search_text, id FROM ${source} ORDER BY search_text, id LIMIT ${rowLimit})`;
+  const search = buildSearch(db, criteria, bounds);
   if (!criteria.term && !FILTER_NAMES.some((name) => criteria[name])) {
-    return sql`ARRAY(SELECT id FROM ${selectFirstKeys(sql`${visibleRows} visible`)} page)`;
+    const firstKeys = selectFirstKeys(search, sql`${search.visibleRows} visible`);
+    return sql`ARRAY(SELECT id FROM ${firstKeys} page)`;
   }
-
-  const walkRows = (rowCount: Expression<number>) =>
-    sql`${visibleRows.orderBy('search_text').orderBy('id').limit(rowCount)} walked
-      WHERE ${passesFilters} AND ${hasTerm}`;
-
-  const minSampleMatches = sql`${rowLimit} / ${WALK_TO_SAMPLE_RATIO}`;
-  const isCommon = sql`(
-    SELECT count(*) = ${minSampleMatches} FROM (
-      SELECT FROM ${walkRows(sql`${WALK_LENGTH} / ${WALK_TO_SAMPLE_RATIO}`)} LIMIT ${minSampleMatches}
-    ) sample
-  )`;
-  // Null unless the walk fills the page.
-  const walkedIds = sql`(
-    SELECT array_agg(id) FROM ${selectFirstKeys(walkRows(WALK_LENGTH))} page
-    WHERE ${isCommon} HAVING count(*) = ${rowLimit}
-  )`;
-
-  // OFFSET 0 keeps the planner from walking the name order for a condition.
-  const filteredRows = visibleRows.where(passesFilters);
-  const searchedText = hasTrigram ? sql`substr(search_text, 2)` : sql`search_text`;
-  const matchSets = criteria.term
-    ? [
-        filteredRows.where(startsWithTerm),
-        filteredRows.where(sql<boolean>`${searchedText} LIKE ${pattern}`).offset(sql.lit(0)),
-      ]
-    : [filteredRows.offset(sql.lit(0))];
-  const firstMatches = matchSets.map((matches) => selectFirstKeys(sql`${matches} matches`));
-  const sortedKeys = selectFirstKeys(sql`(${sql.join(firstMatches, sql` UNION `)}) candidates`);
-
-  return sql`coalesce(${walkedIds}, ARRAY(SELECT id FROM ${sortedKeys} page))`;
+  // coalesce evaluates its second argument only where the first is null.
+  return sql`coalesce(${selectWalkedIds(search)}, ${selectSortedIds(search)})`;
 }
