@@ -134,3 +134,15 @@ test('a made-up ID from an earlier file does not merge two organisations', async
   await importGrantsTo('Maple Trust,ORG-1,GB');
   expect(await importGrantsTo('Oak Trust,ORG-1,GB')).toMatchObject({ related_created: 1 });
 });
+
+test('a register gives a recipient its missing country, and does not add it again', async () => {
+  await importGrantsTo('Larch Trust,1100099,');
+  await importFile(app, 'nonprofits', [
+    'Name,Registration number,Country',
+    'Larch Trust,1100099,KE',
+  ]);
+
+  expect(
+    (await app.staff.call(nonprofitEndpoints.searchNonprofits, { q: 'Larch' })).items,
+  ).toMatchObject([{ country: 'KE', region: 'East Africa' }]);
+});

@@ -1,3 +1,4 @@
+import { UNKNOWN_COUNTRY_CODE } from '@philanthropy/core/geography/countries';
 import type { ImportFieldName } from '@philanthropy/core/imports/fields';
 import { nonprofitInputFields } from '@philanthropy/core/nonprofits/schemas';
 import { sql, type RawBuilder } from 'kysely';
@@ -80,6 +81,7 @@ export async function matchNonprofits(
         has_one_name AND ${isIdTrusted} AS is_plausible
       FROM import_identities staged JOIN known USING (registration_key)
       WHERE (staged.country = known.country) IS NOT FALSE
+        OR (known.country = ${sql.lit(UNKNOWN_COUNTRY_CODE)} AND staged.name_key = known.name_key)
       UNION ALL
       SELECT row_number, id, known.registration_key IS NULL, true
       FROM import_identities staged JOIN known USING (name_key)

@@ -1,3 +1,4 @@
+import { UNKNOWN_COUNTRY_CODE } from '@philanthropy/core/geography/countries';
 import { sql, type RawBuilder } from 'kysely';
 import { buildVettingColumns } from '../../nonprofits/derived-columns';
 import { publishVocabulary } from '../../nonprofits/publish-vocabulary';
@@ -29,6 +30,7 @@ function buildMergedColumns({
 }: Vetting): Record<string, RawBuilder<unknown>> {
   const isDecisionNew = sql`staged.eligible IS NOT NULL AND (known.vetted_on IS NULL OR (
     curated.id IS NULL AND staged.eligible <> coalesce(known.eligible_until >= ${vetted_on}, false)))`;
+  const isCountryUnknown = sql`known.country = ${UNKNOWN_COUNTRY_CODE}`;
   const isRenamed = sql`curated.id IS NULL AND staged.registration_id IS NOT NULL AND staged.name <> known.name`;
 
   function mergeColumn(
@@ -44,7 +46,12 @@ function buildMergedColumns({
 
   return Object.fromEntries([
     ...['name', 'registration_id', 'search_text'].map((column) => mergeColumn(column, isRenamed)),
-    mergeColumn('region', sql`curated.id IS NULL AND staged.region IS NOT NULL`),
+    mergeColumn('country', isCountryUnknown),
+    mergeColumn(
+      'region',
+      sql`${isCountryUnknown} OR (curated.id IS NULL AND staged.region IS NOT NULL)`,
+      sql`coalesce(staged.region, staged.default_region)`,
+    ),
     ...Object.entries(UNFILLED_VALUES).map(([column, unfilledValue]) =>
       mergeColumn(
         column,
