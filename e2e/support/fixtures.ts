@@ -33,7 +33,9 @@ export const test = base.extend<Fixtures>({
     const app = await startTestApp({ webDirectory: WEB_DIRECTORY, ...appOptions });
     const url = await app.server.listen({ host: '127.0.0.1', port: 0 });
     app.config.publicUrl = url;
-    const worker = await startWorker(app.pool, app, jobs);
+    // A recurring job would fire in whichever test happens to run at its minute.
+    const jobsWithoutCron = jobs.map((job) => ({ ...job, cron: undefined }));
+    const worker = await startWorker(app.pool, app, jobsWithoutCron);
     await provide({ ...app, url });
     await worker.stop();
     await app.stop();
