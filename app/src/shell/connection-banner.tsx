@@ -15,12 +15,10 @@ function subscribeToQueries(onChange: () => void): () => void {
 }
 
 function listShownQueries(): Query[] {
-  return queryClient
-    .getQueryCache()
-    .findAll({
-      type: 'active',
-      predicate: (query) => query.state.data !== undefined && !query.isStatic(),
-    });
+  return queryClient.getQueryCache().findAll({
+    type: 'active',
+    predicate: (query) => query.state.data !== undefined && !query.isStatic(),
+  });
 }
 
 function findRefreshError(): Error | null | undefined {

@@ -1,7 +1,13 @@
 import { DAY_MS, type Timestamp } from '../calendar/day';
 import type { Minor } from '../money/minor';
 
-export const REVIEW_FLAGS = ['first_grant_ever', 'first_grant_from_fund', 'likely_duplicate', 'large_amount', 'new_delegate'] as const;
+export const REVIEW_FLAGS = [
+  'first_grant_ever',
+  'first_grant_from_fund',
+  'likely_duplicate',
+  'large_amount',
+  'new_delegate',
+] as const;
 export type ReviewFlag = (typeof REVIEW_FLAGS)[number];
 
 /** Shorter than any month, so that a monthly grant is not a duplicate of the one before. */
@@ -29,11 +35,16 @@ export interface ReviewFacts {
 function getLargeAmount({ recentAmounts, defaultLargeAmount }: ReviewFacts): number {
   const sortedAmounts = [...recentAmounts].sort((left, right) => left - right);
   const median = sortedAmounts[Math.floor(sortedAmounts.length / 2)];
-  return median && sortedAmounts.length >= MIN_GRANTS_FOR_MEDIAN ? median * LARGE_AMOUNT_FACTOR : defaultLargeAmount;
+  return median && sortedAmounts.length >= MIN_GRANTS_FOR_MEDIAN
+    ? median * LARGE_AMOUNT_FACTOR
+    : defaultLargeAmount;
 }
 
 function isNewDelegate({ submittedAt, delegateSince }: ReviewFacts): boolean {
-  return delegateSince !== undefined && Date.parse(submittedAt) - Date.parse(delegateSince) < NEW_DELEGATE_DAYS * DAY_MS;
+  return (
+    delegateSince !== undefined &&
+    Date.parse(submittedAt) - Date.parse(delegateSince) < NEW_DELEGATE_DAYS * DAY_MS
+  );
 }
 
 export function listReviewFlags(facts: ReviewFacts): ReviewFlag[] {

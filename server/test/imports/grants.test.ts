@@ -136,13 +136,10 @@ test('a made-up ID from an earlier file does not merge two organisations', async
 });
 
 test('a register gives a recipient its missing country, and does not add it again', async () => {
-  await importGrantsTo('Larch Trust,1100099,');
-  await importFile(app, 'nonprofits', [
-    'Name,Registration number,Country',
-    'Larch Trust,1100099,KE',
-  ]);
+  await importGrantsTo('Yew Trust,1100099,');
+  await importFile(app, 'nonprofits', ['Name,Registration number,Country', 'Yew Trust,1100099,KE']);
 
   expect(
-    (await app.staff.call(nonprofitEndpoints.searchNonprofits, { q: 'Larch' })).items,
+    (await app.staff.call(nonprofitEndpoints.searchNonprofits, { q: '1100099' })).items,
   ).toMatchObject([{ country: 'KE', region: 'East Africa' }]);
 });

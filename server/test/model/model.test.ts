@@ -27,7 +27,7 @@ const OPERATION_WEIGHTS: Record<string, [DrawOperation, number]> = {
   enterClosingGrant: [funds.enterClosingGrant, 3],
   setSignOffLimit: [funds.setSignOffLimit, 2],
   recordContribution: [contributions.recordContribution, 8],
-  reverseContribution: [contributions.reverseContribution, 1],
+  reverseContribution: [contributions.reverseContribution, 2],
   correctContribution: [contributions.correctContribution, 1],
   recommendGrant: [grants.recommendGrant, 30],
   signOffGrant: [grants.signOffGrant, 5],
@@ -98,8 +98,13 @@ test(
     const acceptedKinds = new Set<string>();
     const refusedKinds = new Set<string>();
 
+    const allKinds = new Set(Object.keys(OPERATION_WEIGHTS));
+    const isCovered = () =>
+      acceptedKinds.size === allKinds.size && refusedKinds.size === allKinds.size;
+
     let index = 0;
-    while (index < OPERATION_COUNT) {
+    // With some seeds, a rare refusal first occurs after OPERATION_COUNT operations.
+    while (index < (isCovered() ? OPERATION_COUNT : 2 * OPERATION_COUNT)) {
       model.today = setClockDay(app, Math.floor((index / OPERATION_COUNT) * DAY_COUNT));
       const { kind, drawOperation } = model.random.pickItem(weightedKinds);
       const operation = drawOperation(model);
@@ -119,7 +124,6 @@ test(
     }
     for (const fund of model.funds) await compareAllFigures(model, fund);
 
-    const allKinds = new Set(Object.keys(OPERATION_WEIGHTS));
     expect(acceptedKinds, 'kinds that were accepted at least once').toEqual(allKinds);
     expect(refusedKinds, 'kinds that were refused at least once').toEqual(allKinds);
   },
