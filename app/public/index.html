@@ -23,6 +23,8 @@
         overflow: hidden;
         background: light-dark(#f6f3ec, #101412);
         -webkit-font-smoothing: antialiased;
+        /* Hinted glyph widths would space words unevenly in the enlarged report image. */
+        text-rendering: geometricPrecision;
       }
       #root {
         display: flex;

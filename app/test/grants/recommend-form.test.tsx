@@ -37,7 +37,7 @@ test('a retry sends the same Idempotency-Key', async () => {
 
   const [firstRequest, retryRequest] = requests.filter(({ route }) => route === 'POST /grants');
   expect(firstRequest).toMatchObject({
-    headers: { 'idempotency-key': expect.stringMatching(/^\w{32}$/) },
+    headers: { 'idempotency-key': expect.stringMatching(/^[0-9a-f-]{36}$/) },
     body: { amount_minor: 12814 },
   });
   expect(retryRequest).toEqual(firstRequest);
