@@ -2,9 +2,8 @@ import { readdirSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
 import { seedDemo } from '../../server/dev/demo/seed-demo';
 import { signIn } from '../../server/test/support/account-factories';
-import type { TestApp } from '../../server/test/support/start-test-app';
 import type { AppPage } from './app-page';
-import { expect } from './fixtures';
+import { expect, type BrowserTestApp } from './fixtures';
 
 const ROUTES_DIRECTORY = new URL('../../app/src/app/(member)/', import.meta.url);
 
@@ -15,8 +14,8 @@ export function listRoutePaths(prefix: '/' | '/staff/'): string[] {
     .map((fileName) => prefix + fileName.replace(/(index)?\.tsx$/, ''));
 }
 
-export async function signInToDemo(app: TestApp, email: string) {
-  await seedDemo(app, app.pool);
+export async function signInToDemo(app: BrowserTestApp, email: string) {
+  await app.runWithoutWorker(() => seedDemo(app, app.pool));
   return signIn(app, email);
 }
 

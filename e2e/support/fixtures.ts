@@ -14,10 +14,16 @@ export const WEB_DIRECTORY = fileURLToPath(new URL('../../app/dist', import.meta
 
 export const PHONE = { viewport: { width: 390, height: 844 } };
 
+export interface BrowserTestApp extends TestApp {
+  url: string;
+  /** For set-up that runs jobs itself, and would race with the worker. */
+  runWithoutWorker: (action: () => Promise<void>) => Promise<void>;
+}
+
 interface Fixtures {
   appOptions: TestAppOptions;
   /** The real server and its job worker, on a database of its own, serving the exported web app. */
-  app: TestApp & { url: string };
+  app: BrowserTestApp;
   /** Opens `path` on a device of its own, signed in as `account` unless that is null. */
   openApp: (
     account: Account | null,
@@ -35,8 +41,15 @@ export const test = base.extend<Fixtures>({
     app.config.publicUrl = url;
     // A recurring job would fire in whichever test happens to run at its minute.
     const jobsWithoutCron = jobs.map((job) => ({ ...job, cron: undefined }));
-    const worker = await startWorker(app.pool, app, jobsWithoutCron);
-    await provide({ ...app, url });
+    let worker = await startWorker(app.pool, app, jobsWithoutCron);
+
+    async function runWithoutWorker(action: () => Promise<void>) {
+      await worker.stop();
+      await action();
+      worker = await startWorker(app.pool, app, jobsWithoutCron);
+    }
+
+    await provide({ ...app, url, runWithoutWorker });
     await worker.stop();
     await app.stop();
   },
