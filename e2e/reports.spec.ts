@@ -56,3 +56,21 @@ test('on a phone, a member picks a quarter and downloads it in each format', asy
   await member.openTab('Full year');
   await expect(member.getGroup('Granted')).toContainText('$1,334.56');
 });
+
+test('the fonts are CSS rules, which the image export copies along with the document', async ({
+  openApp,
+}) => {
+  const visitor = await openApp(null);
+  await expect(visitor.getHeading('Sign in')).toBeVisible();
+
+  const fontFamilies = await visitor.page.evaluate(() =>
+    [...document.styleSheets]
+      .flatMap((sheet) => [...sheet.cssRules])
+      .filter((rule) => rule instanceof CSSFontFaceRule)
+      .map((rule) => rule.style.getPropertyValue('font-family')),
+  );
+
+  expect(fontFamilies).toEqual(
+    expect.arrayContaining(['Inter_400Regular', 'Inter_600SemiBold', 'Newsreader_400Regular']),
+  );
+});

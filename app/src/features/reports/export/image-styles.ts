@@ -82,7 +82,7 @@ export const imageStyles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
   line: { flexDirection: 'row', alignItems: 'center', gap: scaleLength(8) },
   swatch: { width: scaleLength(8), height: scaleLength(8), borderRadius: scaleLength(4) },
-  share: { width: scaleLength(44), textAlign: 'right' },
+  share: { minWidth: scaleLength(44), flexShrink: 0, textAlign: 'right' },
   axis: {
     flexDirection: 'row',
     justifyContent: 'space-around',
