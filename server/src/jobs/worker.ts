@@ -56,5 +56,10 @@ export async function startWorker(
 
 /** Runs every job that is due, including those that the jobs enqueue, and then returns. */
 export function runDueJobs(pool: Pool, services: Services, jobs: readonly Job[]): Promise<void> {
-  return runOnce(buildRunnerOptions(pool, services, jobs));
+  return runOnce({
+    ...buildRunnerOptions(pool, services, jobs),
+    // Only with batching does the runner await the queries that release its jobs. `startWorker`
+    // does not batch, because one failed batch would stop its runner for good.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  });
 }

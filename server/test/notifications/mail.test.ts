@@ -1,11 +1,12 @@
 import { memberEndpoints } from '@philanthropy/core/members/endpoints';
 import { notificationEndpoints } from '@philanthropy/core/notifications/endpoints';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { ANNOUNCE_ACTIVITY_JOB_NAME } from '../../src/activity/announcer';
 import { enqueueJob } from '../../src/jobs/job';
 import { createMember, type Account } from '../support/account-factories';
 import { removeDelegate } from '../support/delegate-steps';
 import { createContribution, createDelegate, createFund } from '../support/giving-factories';
+import { runJobsDuringMailOutage } from '../support/mail-outage';
 import { readNotifications } from '../support/read-notifications';
 import { setUpTestApp } from '../support/set-up-test-app';
 
@@ -16,27 +17,6 @@ const CONTRIBUTION_TITLE = 'A contribution has arrived';
 async function readContributionMail(account: Account) {
   await app.runJobs();
   return app.mailer.listMail(account.email).filter(({ subject }) => subject === CONTRIBUTION_TITLE);
-}
-
-/** Runs the jobs while the mail server is down, and then makes their retries due. */
-async function runJobsDuringOutage() {
-  vi.spyOn(app.mailer, 'sendMail').mockRejectedValue(new Error('SMTP delivery failed'));
-  vi.spyOn(console, 'error').mockImplementation(() => {});
-  await app.runJobs();
-  vi.restoreAllMocks();
-  // The worker can return before it has released its last job.
-  await vi.waitFor(
-    async () => {
-      const { rows } = await app.pool.query(
-        'SELECT id FROM graphile_worker.jobs WHERE locked_at IS NOT NULL',
-      );
-      expect(rows).toEqual([]);
-    },
-    { timeout: 20_000 },
-  );
-  await app.pool.query(
-    'SELECT graphile_worker.reschedule_jobs(array(SELECT id FROM graphile_worker.jobs), run_at => now())',
-  );
 }
 
 test('a mail holds the text of the notification and a link to it', async () => {
@@ -91,7 +71,7 @@ test('e-mail can be switched back on', async () => {
 
 test('mail delayed by an outage arrives afterwards, once', async () => {
   const { owner } = await createFund(app, { balanceMinor: 1000_00 });
-  await runJobsDuringOutage();
+  await runJobsDuringMailOutage(app);
   expect(app.mailer.listMail(owner.email)).toEqual([]);
 
   expect(await readContributionMail(owner)).toHaveLength(1);
@@ -99,7 +79,7 @@ test('mail delayed by an outage arrives afterwards, once', async () => {
 
 test('the inbox fills during a mail outage', async () => {
   const { owner } = await createFund(app, { balanceMinor: 1000_00 });
-  await runJobsDuringOutage();
+  await runJobsDuringMailOutage(app);
 
   expect(await owner.call(notificationEndpoints.getUnreadCount)).toEqual({ unread_count: 3 });
 });
@@ -108,7 +88,7 @@ test('a delegate removed during an outage does not get the delayed mail', async 
   const fund = await createFund(app);
   const delegate = await createDelegate(app, fund, 'view');
   await createContribution(app, fund, 1000_00);
-  await runJobsDuringOutage();
+  await runJobsDuringMailOutage(app);
   await removeDelegate(fund, delegate);
 
   expect(await readContributionMail(delegate)).toEqual([]);

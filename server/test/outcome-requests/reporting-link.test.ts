@@ -1,7 +1,8 @@
 import { DAY_MS } from '@philanthropy/core/calendar/day';
 import { outcomeRequestEndpoints as endpoints } from '@philanthropy/core/outcome-requests/endpoints';
 import { sql } from 'kysely';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { runJobsDuringMailOutage } from '../support/mail-outage';
 import { createGrantWithContact, readReportingToken } from '../support/outcome-factories';
 import { setUpTestApp } from '../support/set-up-test-app';
 
@@ -15,7 +16,6 @@ beforeEach(async () => {
 
 afterEach(() => {
   app.clock.setTime(new Date());
-  vi.restoreAllMocks();
 });
 
 function readLink(token) {
@@ -108,14 +108,7 @@ test('a waived request still accepts a report', async () => {
 });
 
 test('a letter that a mail outage delayed arrives with a working link', async () => {
-  vi.spyOn(console, 'error').mockImplementation(() => undefined);
-  const sendMail = vi.spyOn(app.mailer, 'sendMail').mockRejectedValue(new Error('SMTP is down'));
-  await app.runJobs();
-  sendMail.mockRestore();
-
-  await sql`
-    SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) FROM graphile_worker.jobs
-  `.execute(app.db);
+  await runJobsDuringMailOutage(app);
 
   expect((await readLink(await readReportingToken(app, contactEmail))).status).toBe(200);
 });
