@@ -1,4 +1,5 @@
 /** The development entry point: the real server with stand-ins and a demo, beside Expo's dev server. */
+import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { buildServer } from '../src/build-server';
 import { jobs } from '../src/features/features';
@@ -10,8 +11,9 @@ import { createStandInServices } from '../test/stand-ins/stand-in-services';
 import { describeDemoAccounts } from './demo/people';
 import { seedDemo } from './demo/seed-demo';
 import { markDemoSeeded, openDemoDatabase } from './demo-database';
+import { pickLanAddress } from './lan-address';
 import { addMailboxPage } from './mailbox-page';
-import { findLanAddress, requireFreePort, runExpo } from './network';
+import { requireFreePort, runExpo } from './network';
 import { serveDemoClip, updateDemoClipUrl } from './serve-demo-clip';
 
 await runEntryPoint(async () => {
@@ -29,7 +31,9 @@ await runEntryPoint(async () => {
     'STAFF_SECOND_FACTOR',
   );
   const appPort = Number(process.env.APP_PORT);
-  const hostname = options.lan ? findLanAddress() : 'localhost';
+  const hostname = options.lan
+    ? pickLanAddress(networkInterfaces(), process.env.LAN_ADDRESS)
+    : 'localhost';
   const appUrl = `http://${hostname}:${appPort}`;
   const serverUrl = `http://${hostname}:${settings.PORT}`;
   await requireFreePort('PORT', settings.PORT);

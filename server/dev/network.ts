@@ -2,19 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { createServer } from 'node:net';
-import { networkInterfaces } from 'node:os';
 import { OperatorError } from '../src/operator-error';
-
-export function findLanAddress(): string {
-  const lanInterface = Object.values(networkInterfaces())
-    .flat()
-    .find((entry) => entry?.family === 'IPv4' && !entry.internal);
-  if (!lanInterface)
-    throw new OperatorError(
-      '--lan found no network address: connect this computer to the network first.',
-    );
-  return lanInterface.address;
-}
 
 export async function requireFreePort(settingName: string, port: number): Promise<void> {
   const probe = createServer().listen(port, 'localhost');
