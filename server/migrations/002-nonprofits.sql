@@ -48,9 +48,35 @@ CREATE INDEX nonprofits_name_order ON nonprofits (search_text, id);
 -- Members see only vetted nonprofits and the vetting queue only the others. Either can be rare.
 CREATE INDEX nonprofits_vetted_name_order ON nonprofits (search_text, id) WHERE vetted_on IS NOT NULL;
 CREATE INDEX nonprofits_unvetted_name_order ON nonprofits (search_text, id) WHERE vetted_on IS NULL;
+
+-- Each symbol of search_text, alone and paired with either neighbour. A symbol is punctuation or a
+-- letter outside a to z. These keys find a term without a trigram, such as "%" or two Chinese characters.
+-- It is not PARALLEL SAFE, because starting workers would take longer than such a search.
+CREATE FUNCTION list_symbol_grams(search_text text) RETURNS text[]
+LANGUAGE plpgsql IMMUTABLE STRICT AS $$
+DECLARE
+  grams text[] := '{}';
+  remainder text := search_text;
+BEGIN
+  LOOP
+    remainder := regexp_replace(remainder, '^[a-z0-9 \t]+', '');
+    EXIT WHEN remainder = '';
+    grams := grams || ARRAY[
+      left(remainder, 1), left(remainder, 2), left(right(search_text, length(remainder) + 1), 2)
+    ];
+    remainder := substr(remainder, 2);
+  END LOOP;
+  RETURN grams;
+END $$;
+
 -- The first character is left out, because the name order finds the names that start with a term.
-CREATE INDEX nonprofits_search ON nonprofits
-  USING gin (substr(search_text, 2) gin_trgm_ops, causes, themes, country, region);
+CREATE INDEX nonprofits_search ON nonprofits USING gin (
+  substr(search_text, 2) gin_trgm_ops, list_symbol_grams(search_text), causes, themes, country, region
+);
+-- A search reads this sample to tell whether its matches are common.
+CREATE INDEX nonprofits_search_sample ON nonprofits USING gin (
+  substr(search_text, 2) gin_trgm_ops, list_symbol_grams(search_text), causes, themes, country, region
+) WITH (fastupdate = off) WHERE uuid_hash(id) % 256 = 0;
 
 -- The words in the names of vetted nonprofits, for spelling corrections.
 CREATE TABLE nonprofit_words (

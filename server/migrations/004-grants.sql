@@ -10,7 +10,7 @@ ALTER TABLE funds
 
 CREATE TABLE grants (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  sequence integer GENERATED ALWAYS AS IDENTITY,
+  sequence integer GENERATED ALWAYS AS IDENTITY UNIQUE,
   fund_id uuid NOT NULL REFERENCES funds,
   nonprofit_id uuid NOT NULL REFERENCES nonprofits,
   -- Null for an imported grant and for a closing grant.

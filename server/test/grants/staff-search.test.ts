@@ -27,6 +27,16 @@ test('a search by name covers every fund and status, latest first', async () => 
   expect(await findGrantIds({ q: 'fundacao' })).toEqual([submittedGrant.id, paidGrant.id]);
 });
 
+test.each([300, 6000])('a grant is found behind %i other matching names', async (nameCount) => {
+  await app.pool.query(
+    `INSERT INTO nonprofits (name, search_text, country, region, causes)
+    SELECT 'A Lima', 'a lima', 'PE', 'South America', '{other}' FROM generate_series(1, $1)`,
+    [nameCount],
+  );
+
+  expect(await findGrantIds({ q: 'lima' })).toEqual([submittedGrant.id, paidGrant.id]);
+});
+
 test('the grants of one nonprofit cover every fund and status', async () => {
   expect(await findGrantIds({ nonprofit_id })).toEqual([submittedGrant.id, paidGrant.id]);
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
 import { expect, test } from 'vitest';
 import { buildSearchText } from '../../src/features/nonprofits/derived-columns';
@@ -21,7 +22,12 @@ function buildName(index: number): string {
 
 const app = await setUpTestApp();
 const member = await createMember(app);
+const { rows: sampledRows } = await app.pool.query(`
+  SELECT id FROM generate_series(1, 200000) number, CAST(md5(number::text) AS uuid) id
+  WHERE uuid_hash(id) % 256 = 0`);
 const rows = Array.from({ length: ROW_COUNT }, (_, index) => ({
+  // Every fifth row is in the sample index, so "common" and "clustered" always start a walk.
+  id: index % 5 === 0 ? sampledRows[index / 5].id : randomUUID(),
   name: buildName(index),
   search_text: buildSearchText(buildName(index), null),
   country: index % 40 === 0 ? 'GH' : 'GB',

@@ -1,17 +1,14 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
 import type { Page } from '@philanthropy/core/api/page';
 import type { grantEndpoints } from '@philanthropy/core/grants/endpoints';
-import { GRANT_STATUSES } from '@philanthropy/core/grants/lifecycle';
 import type { QueuedGrant } from '@philanthropy/core/grants/schemas';
-import { sql } from 'kysely';
 import { fetchPage } from '../../db/fetch-page';
 import type { Services } from '../../services';
-import { selectMatchingIds } from '../nonprofits/search-nonprofits';
+import { matchRecipientName } from './match-recipient-name';
 import { selectGrants } from './queries';
 
 // Nine digits always fit `grants.sequence`, which is a 32-bit integer.
 const REFERENCE_PATTERN = /^G-?(\d{1,9})$/i;
-const MAX_SEARCHED_NONPROFITS = 100;
 
 export async function listGrantQueue(
   { db }: Services,
@@ -20,9 +17,8 @@ export async function listGrantQueue(
   const status = input.status ?? (q || nonprofit_id ? undefined : 'submitted');
   let query = selectGrants(db)
     .select('funds.name as fund_name')
-    // Listing every status lets a search by reference use the index on (status, sequence).
-    .where('grants.status', 'in', status ? [status] : GRANT_STATUSES)
     .where('is_hidden_from_staff', '=', false);
+  if (status) query = query.where('grants.status', '=', status);
   if (currency) query = query.where('funds.currency', '=', currency);
   if (nonprofit_id) query = query.where('grants.nonprofit_id', '=', nonprofit_id);
 
@@ -30,8 +26,7 @@ export async function listGrantQueue(
   if (sequenceText) {
     query = query.where('grants.sequence', '=', Number(sequenceText));
   } else if (q) {
-    const nonprofitIds = selectMatchingIds(db, q, MAX_SEARCHED_NONPROFITS);
-    query = query.where(sql<boolean>`grants.nonprofit_id = ANY(${nonprofitIds})`);
+    query = query.where(await matchRecipientName(db, q));
   }
 
   const isOpen = status === 'submitted' || status === 'approved';

@@ -5,23 +5,18 @@ import {
   nonprofitSummaryFields,
   type NonprofitSummary,
 } from '@philanthropy/core/nonprofits/schemas';
-import { normalizeForSearch } from '@philanthropy/core/text/normalize-for-search';
-import { sql, type Expression } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../db/connect';
-import { escapeLikePattern } from '../../db/expressions';
 import { preparePageQuery, type RenderedPage } from '../../db/prepare-page-query';
 import type { Placeholders } from '../../db/prepare-query';
 import { getToday, type CallerContext } from '../../services';
 import { correctSpelling } from './correct-spelling';
+import { buildTermCriteria, FILTER_NAMES, type SearchCriteria } from './match-conditions';
 import { selectSummariesForUser } from './queries';
 import { canonicalizeRegion } from './regions';
-import { FILTER_NAMES, selectPageIds, type SearchCriteria } from './select-page-ids';
+import { selectPageIds } from './select-page-ids';
 
 type SearchEndpoint = typeof nonprofitEndpoints.searchNonprofits;
-
-// Such a term has a trigram only at the start of a word. Scripts without spaces are not restricted.
-const WORD_START_TERM = /^[a-z\d]{1,2}$/;
-const INDEXED_TEXT = /[\p{L}\d]{3}| [\p{L}\d]/u;
 
 const fetchMatches = preparePageQuery(
   (
@@ -39,30 +34,13 @@ const fetchMatches = preparePageQuery(
   },
 );
 
-function buildTermCriteria(term: string): SearchCriteria {
-  if (!term) return {};
-  const infix = WORD_START_TERM.test(term) ? ` ${term}` : term;
-  return { term, pattern: `%${escapeLikePattern(infix)}%`, hasTrigram: INDEXED_TEXT.test(infix) };
-}
-
-/** An array that includes the IDs of the first `rowLimit` nonprofits that match `q`. */
-export function selectMatchingIds(db: Database, q: string, rowLimit: number): Expression<string[]> {
-  const { term, pattern, hasTrigram } = buildTermCriteria(normalizeForSearch(q));
-  if (!term || !pattern) return sql`ARRAY[]::uuid[]`;
-  return selectPageIds(
-    db,
-    { term: sql.val(term), pattern: sql.val(pattern), hasTrigram },
-    { isAfterCursor: sql.lit(true), rowLimit },
-  );
-}
-
 function findMatches(
   context: CallerContext,
   { q = '', vetted, cause, theme, country, region, ...page }: InputOf<SearchEndpoint>,
 ): Promise<RenderedPage<NonprofitSummary>> {
   const { db, caller } = context;
   const criteria: SearchCriteria = {
-    ...buildTermCriteria(normalizeForSearch(q)),
+    ...buildTermCriteria(q),
     isVetted: caller.role === 'member' ? true : vetted,
     cause,
     theme,

@@ -1,51 +1,33 @@
 /**
  * No single plan serves every search of a large register. Walking the name order fills a page at
  * once for a common term, but reads the whole table for a rare one. Sorting the matches from the
- * trigram index does the reverse. The planner cannot estimate a substring's frequency, and its wrong
+ * search index does the reverse. The planner cannot estimate a substring's frequency, and its wrong
  * choice takes seconds. So the statement chooses as it runs:
  *
- * 1. It counts the matches in a short sample of the name order.
+ * 1. It counts the matches in an index of a small random sample.
  * 2. If they are frequent, it walks at most WALK_LENGTH rows.
- * 3. Unless that filled the page, it sorts the matches from the index.
+ * 3. Unless that filled the page, it sorts the matches from the search index.
  */
 import { sql, type Expression } from 'kysely';
 import type { Database } from '../../db/connect';
 import type { PageBounds } from '../../db/fetch-page';
 import type { Placeholders } from '../../db/prepare-query';
+import {
+  buildFilterCondition,
+  buildTermConditions,
+  estimateIsCommon,
+  FILTER_NAMES,
+  type SearchCriteria,
+} from './match-conditions';
 
-export type SearchCriteria = {
-  isVetted?: boolean;
-  /** Normalized. A name matches if it starts with `term`, or is LIKE `pattern`. */
-  term?: string;
-  pattern?: string;
-  /** For a pattern without a trigram, the trigram index is slower than reading the table. */
-  hasTrigram?: boolean;
-  cause?: string;
-  theme?: string;
-  country?: string;
-  region?: string;
-};
-
-export const FILTER_NAMES = ['cause', 'theme', 'country', 'region'] as const;
-
-/** Beyond this many rows, a walk costs more than sorting the matches that would fill its page. */
-const WALK_LENGTH = sql<number>`(
-  SELECT sqrt(500 * greatest(reltuples, 2000))::integer
-  FROM pg_class WHERE oid = 'nonprofits'::regclass
+const TABLE_ROW_COUNT = sql`(
+  SELECT greatest(reltuples, 2000) FROM pg_class WHERE oid = 'nonprofits'::regclass
 )`;
-const WALK_TO_SAMPLE_RATIO = sql.lit(25);
-const LAST_CHARACTER = sql`chr(1114111)`;
-
-function buildFilterCondition({ cause, theme, country, region }: Placeholders<SearchCriteria>) {
-  const conditions = [
-    sql`true`,
-    cause && sql`causes @> ARRAY[${cause}]`,
-    theme && sql`themes @> ARRAY[${theme}]`,
-    country && sql`country = ${country}`,
-    region && sql`region = ${region}`,
-  ];
-  return sql<boolean>`(${sql.join(conditions.filter(Boolean), sql` AND `)})`;
-}
+const WALK_FACTOR = sql.lit(500);
+/** Beyond this many rows, a walk costs more than sorting the matches that would fill its page. */
+const WALK_LENGTH = sql<number>`sqrt(${TABLE_ROW_COUNT} * ${WALK_FACTOR})::integer`;
+/** TABLE_ROW_COUNT / WALK_LENGTH */
+const TABLE_TO_WALK_RATIO = sql`sqrt(${TABLE_ROW_COUNT} / ${WALK_FACTOR})::integer`;
 
 function buildSearch(db: Database, criteria: Placeholders<SearchCriteria>, bounds: PageBounds) {
   let visibleRows = db.selectFrom('nonprofits').selectAll().where(bounds.isAfterCursor);
@@ -55,10 +37,8 @@ function buildSearch(db: Database, criteria: Placeholders<SearchCriteria>, bound
   return {
     visibleRows,
     passesFilters: buildFilterCondition(criteria),
-    hasTrigram: criteria.hasTrigram,
-    // As subqueries, these values cannot affect the plan, so PostgreSQL keeps one plan for all terms.
-    term: criteria.term && sql`(SELECT ${criteria.term}::text)`,
-    pattern: sql`(SELECT ${criteria.pattern}::text)`,
+    term: buildTermConditions(criteria),
+    // As a subquery, the page size cannot affect the plan.
     rowLimit: sql`(SELECT ${bounds.rowLimit}::bigint)`,
   };
 }
@@ -71,41 +51,30 @@ function selectFirstKeys({ rowLimit }: Search, source: Expression<unknown>): Exp
 
 /** Steps 1 and 2. The result is null unless the walk fills the page. */
 function selectWalkedIds(search: Search): Expression<string[] | null> {
-  const { visibleRows, passesFilters, term, pattern, rowLimit } = search;
-  // The operator ^@ means "starts with".
-  const hasTerm = term ? sql`(search_text LIKE ${pattern} OR search_text ^@ ${term})` : sql`true`;
-  const walkRows = (rowCount: Expression<number>) =>
-    sql`${visibleRows.orderBy('search_text').orderBy('id').limit(rowCount)} walked
-      WHERE ${passesFilters} AND ${hasTerm}`;
-
-  const sampleMatches = walkRows(sql`${WALK_LENGTH} / ${WALK_TO_SAMPLE_RATIO}`);
-  const minMatchCount = sql`greatest(1, ${rowLimit} / ${WALK_TO_SAMPLE_RATIO})`;
-  const isCommon = sql`(
-    SELECT count(*) = ${minMatchCount} FROM (SELECT FROM ${sampleMatches} LIMIT ${minMatchCount}) sample
-  )`;
+  const { visibleRows, passesFilters, term, rowLimit } = search;
+  const isCommon = estimateIsCommon(
+    sql`${passesFilters} AND ${term?.isInfix ?? sql`true`}`,
+    sql`${rowLimit} * ${TABLE_TO_WALK_RATIO}`,
+  );
+  const walkedMatches = sql`${visibleRows.orderBy('search_text').orderBy('id').limit(WALK_LENGTH)} walked
+    WHERE ${passesFilters} AND ${term?.isMatch ?? sql`true`}`;
   return sql`(
-    SELECT array_agg(id) FROM ${selectFirstKeys(search, walkRows(WALK_LENGTH))} page
+    SELECT array_agg(id) FROM ${selectFirstKeys(search, walkedMatches)} page
     WHERE ${isCommon} HAVING count(*) = ${rowLimit}
   )`;
 }
 
 /** Step 3. Names that start with the term are adjacent in the name order, so they need no sorting. */
 function selectSortedIds(search: Search): Expression<string[]> {
-  const { visibleRows, passesFilters, term, pattern, hasTrigram } = search;
+  const { visibleRows, passesFilters, term } = search;
   const filteredRows = visibleRows.where(passesFilters);
-  const searchedText = hasTrigram ? sql`substr(search_text, 2)` : sql`search_text`;
   // OFFSET 0 keeps the planner from walking the name order for a condition.
   const matchSets = term
-    ? [
-        filteredRows.where(
-          sql<boolean>`search_text BETWEEN ${term} AND ${term} || ${LAST_CHARACTER}`,
-        ),
-        filteredRows.where(sql<boolean>`${searchedText} LIKE ${pattern}`).offset(sql.lit(0)),
-      ]
+    ? [filteredRows.where(term.isPrefix), filteredRows.where(term.isInfix).offset(sql.lit(0))]
     : [filteredRows.offset(sql.lit(0))];
 
   const firstMatches = matchSets.map((matches) => selectFirstKeys(search, sql`${matches} matches`));
-  const candidates = sql`(${sql.join(firstMatches, sql` UNION `)}) candidates`;
+  const candidates = sql`(${sql.join(firstMatches, sql` UNION ALL `)}) candidates`;
   return sql`ARRAY(SELECT id FROM ${selectFirstKeys(search, candidates)} page)`;
 }
 
