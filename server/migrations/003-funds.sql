@@ -30,7 +30,6 @@ CREATE TABLE funds (
 ) WITH (fillfactor = 70);
 CREATE INDEX ON funds (owner_id);
 CREATE INDEX ON funds (status, sequence);
-CREATE INDEX ON funds (currency);
 
 -- The owner and the delegates. An invitation has no user_id until it is accepted.
 CREATE TABLE fund_access (

@@ -23,9 +23,16 @@ CREATE TABLE paid_grant_totals (
   PRIMARY KEY (fund_id, year, quarter, cause)
 );
 
+-- The day of the fund's latest paid grant. It rules most funds out of the list of dormant ones.
+ALTER TABLE funds ADD last_paid_on date;
+CREATE INDEX ON funds (currency, last_paid_on);
+
 CREATE FUNCTION add_paid_total(
   paying_fund_id uuid, day date, paid_cause text, added_minor numeric, added_count bigint
 ) RETURNS void LANGUAGE sql AS $$
+  UPDATE funds SET last_paid_on = day
+  WHERE id = paying_fund_id AND (last_paid_on IS NULL OR last_paid_on < day);
+
   INSERT INTO paid_grant_totals AS totals
   VALUES (
     paying_fund_id, extract(year FROM day), extract(quarter FROM day), paid_cause,
@@ -47,7 +54,7 @@ CREATE TRIGGER add_paid_grant AFTER UPDATE OF status ON grants
 -- An import inserts paid grants in bulk, so they are summed once for the statement.
 CREATE FUNCTION add_inserted_paid_grants() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM add_paid_total(fund_id, min(paid_on), cause, sum(amount_minor), count(*))
+  PERFORM add_paid_total(fund_id, max(paid_on), cause, sum(amount_minor), count(*))
   FROM inserted
   WHERE status = 'paid'
   GROUP BY fund_id, cause, date_trunc('quarter', paid_on::timestamp);

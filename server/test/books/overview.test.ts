@@ -67,6 +67,22 @@ test('a fund is dormant after a year with money and no grant', async () => {
   ]);
 });
 
+test('a recent payment ends dormancy, also when an older one is recorded after it', async () => {
+  const fund = await createFund(app, { currency: 'EUR' });
+  await createContribution(app, fund, 2000_00, '2020-01-01');
+  await createGrant(app, fund, { status: 'paid' });
+  await createGrant(app, fund, { status: 'paid', paid_on: '2021-01-01' });
+
+  expect(await listFlaggedFunds('dormant', 'EUR')).toEqual([]);
+});
+
+test('a fund that never paid a grant is dormant a year after its first contribution', async () => {
+  const fund = await createFund(app, { currency: 'CAD' });
+  await createContribution(app, fund, 2000_00, '2020-01-01');
+
+  expect(await listFlaggedFunds('dormant', 'CAD')).toMatchObject([{ id: fund.id }]);
+});
+
 test('a fund with a negative available amount is overdrawn', async () => {
   expect(await listFlaggedFunds('overdrawn', 'GBP')).toMatchObject([
     { id: overdrawnFund.id, available_minor: -500_00 },

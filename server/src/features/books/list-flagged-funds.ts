@@ -22,7 +22,10 @@ const FIRST_CONTRIBUTION_DAY = sql<Day>`(
 
 function isDormantOn(today: Day): RawBuilder<boolean> {
   const cutoffDay = addMonths(today, -DORMANT_AFTER_MONTHS);
-  return sql`balance_minor > 0 AND coalesce(${LAST_GRANT_DAY}, ${FIRST_CONTRIBUTION_DAY}) < ${cutoffDay}`;
+  // The last condition implies the one on last_paid_on, which spares most funds its subqueries.
+  return sql`balance_minor > 0
+    AND (last_paid_on IS NULL OR last_paid_on < ${cutoffDay})
+    AND coalesce(${LAST_GRANT_DAY}, ${FIRST_CONTRIBUTION_DAY}) < ${cutoffDay}`;
 }
 
 export function listFlaggedFunds(
