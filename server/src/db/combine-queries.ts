@@ -71,6 +71,7 @@ export function executeCombined<Row>(
 /**
  * Awaits steps of one transaction whose first queries are combinable, and so share a round trip.
  * Unlike Promise.all, it rejects only once every step has ended, so none outlives the rollback.
+ * The error is that of the first failed step in `steps`.
  */
 export async function awaitTogether<Steps extends readonly Promise<unknown>[] | []>(steps: Steps) {
   await Promise.allSettled(steps);

@@ -2,7 +2,7 @@ import type { onRequestHookHandler } from 'fastify';
 import helmet from 'helmet';
 
 // Built once. Fastify's helmet plugin would parse these options again for every request.
-const setHeaders = helmet({
+const setPageHeaders = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
@@ -25,6 +25,21 @@ const setHeaders = helmet({
   },
 });
 
+// An API response loads nothing, so it has a stricter policy and none of the headers for pages.
+const setApiHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+});
+
 export const addSecurityHeaders: onRequestHookHandler = (request, reply, done) => {
+  const setHeaders = request.url.startsWith('/api/') ? setApiHeaders : setPageHeaders;
   setHeaders(request.raw, reply.raw, () => done());
 };

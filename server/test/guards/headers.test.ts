@@ -10,7 +10,8 @@ await writeFile(join(webDirectory, 'index.html'), '<!doctype html>');
 afterAll(() => rm(webDirectory, { recursive: true }));
 const app = await setUpTestApp({ webDirectory });
 
-const CONTENT_POLICY = [
+const API_POLICY = "default-src 'none';frame-ancestors 'none'";
+const PAGE_POLICY = [
   "default-src 'none'",
   "script-src 'self' 'wasm-unsafe-eval'",
   "style-src 'self' 'unsafe-inline'",
@@ -25,19 +26,22 @@ const CONTENT_POLICY = [
   "frame-ancestors 'none'",
 ].join(';');
 
-test.each(['/', '/fund', '/api/health', '/api/me', '/api/nothing'])(
-  '%s has the security headers',
-  async (url) => {
-    expect((await app.server.inject(url)).headers).toMatchObject({
-      'content-security-policy': CONTENT_POLICY,
-      'strict-transport-security': 'max-age=31536000; includeSubDomains',
-      'x-content-type-options': 'nosniff',
-      'referrer-policy': 'no-referrer',
-      'cross-origin-opener-policy': 'same-origin',
-      'cross-origin-resource-policy': 'same-origin',
-    });
-  },
-);
+test.each([
+  ['/', PAGE_POLICY],
+  ['/fund', PAGE_POLICY],
+  ['/api/health', API_POLICY],
+  ['/api/me', API_POLICY],
+  ['/api/nothing', API_POLICY],
+])('%s has the security headers', async (url, expectedPolicy) => {
+  expect((await app.server.inject(url)).headers).toMatchObject({
+    'content-security-policy': expectedPolicy,
+    'strict-transport-security': 'max-age=31536000; includeSubDomains',
+    'x-content-type-options': 'nosniff',
+    'referrer-policy': 'no-referrer',
+    'cross-origin-opener-policy': 'same-origin',
+    'cross-origin-resource-policy': 'same-origin',
+  });
+});
 
 test.each([
   ['an answer', 'GET /me'],

@@ -23,5 +23,5 @@ export async function recommendGrant(
       affirmation: AFFIRMATION,
     });
   });
-  return newGrant ?? getGrant(context.db, grantId);
+  return newGrant?.id === grantId ? newGrant : getGrant(context.db, grantId);
 }
