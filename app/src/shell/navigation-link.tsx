@@ -1,5 +1,5 @@
 import { Link } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { CountBadge } from '@/ui/status-chip';
@@ -30,7 +30,7 @@ const useStyles = createStyleHook((palette) => ({
 
 type NavigationLinkProps = Omit<VisibleDestination, 'group'> & { isCompact: boolean };
 
-export function NavigationLink({
+export const NavigationLink = memo(function NavigationLink({
   href,
   label,
   shortLabel,
@@ -86,4 +86,4 @@ export function NavigationLink({
       </Touchable>
     </Link>
   );
-}
+});

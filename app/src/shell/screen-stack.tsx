@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { usePalette } from '@/ui/theme';
 import { DESTINATIONS } from './destinations';
 
@@ -33,7 +33,7 @@ function SectionScope({
   return isInCurrentSection ? children : null;
 }
 
-export function ScreenStack(): ReactNode {
+export const ScreenStack = memo(function ScreenStack(): ReactNode {
   const palette = usePalette();
   return (
     <Stack
@@ -47,4 +47,4 @@ export function ScreenStack(): ReactNode {
       })}
     />
   );
-}
+});

@@ -1,11 +1,27 @@
 import { Children, type ReactNode } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
-import { createStyleHook, LIST_GUTTER, radius, space, type Space } from './theme';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { createStyleHook, LIST_GUTTER, mapTokens, radius, space, type Space } from './theme';
+
+// On the web, these become cached classes. An inline style is converted at every render.
+const gapStyles = StyleSheet.create(mapTokens(space, (gap) => ({ rowGap: gap, columnGap: gap })));
+const alignStyles = StyleSheet.create({
+  baseline: { alignItems: 'baseline' },
+  center: { alignItems: 'center' },
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+});
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-start': { justifyContent: 'flex-start' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+});
 
 interface FlexProps extends ViewProps {
   gap?: Space;
-  align?: FlexStyle['alignItems'];
-  justify?: FlexStyle['justifyContent'];
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the remaining space of its parent. */
   fill?: boolean;
 }
@@ -38,8 +54,9 @@ export function Column({
     <View
       {...props}
       style={[
-        // On the web, an inline `gap` would override a `rowGap` or `columnGap` in `style`.
-        { rowGap: space[gap], columnGap: space[gap], alignItems: align, justifyContent: justify },
+        gapStyles[gap],
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
         fill && styles.fill,
         style,
       ]}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
@@ -64,16 +64,20 @@ function RowContent({
       {leading}
       {icon && <Icon glyph={icon} tone="brass" />}
       <Column fill gap="xs">
-        <Row wrap align="flex-start" style={lineStyles.line}>
-          <Text variant="strong" numberOfLines={MAX_LINE_COUNT} style={lineStyles.text}>
+        {value === undefined ? (
+          <Text variant="strong" numberOfLines={MAX_LINE_COUNT}>
             {title}
           </Text>
-          {value !== undefined && (
+        ) : (
+          <Row wrap align="flex-start" style={lineStyles.line}>
+            <Text variant="strong" numberOfLines={MAX_LINE_COUNT} style={lineStyles.text}>
+              {title}
+            </Text>
             <Text variant="strong" isNumeric>
               {value}
             </Text>
-          )}
-        </Row>
+          </Row>
+        )}
         {Boolean(subtitle || status) && (
           <Row wrap style={lineStyles.line}>
             <Text
@@ -94,7 +98,7 @@ function RowContent({
   );
 }
 
-export function ListRow(props: ListRowProps): ReactNode {
+export const ListRow = memo(function ListRow(props: ListRowProps): ReactNode {
   const { accessory, onPress, isSelected, isInline } = props;
   const styles = useStyles();
   const bodyStyle = [styles.body, !isInline && styles.ruledBody];
@@ -124,7 +128,7 @@ export function ListRow(props: ListRowProps): ReactNode {
       {accessory}
     </View>
   );
-}
+});
 
 /** Joins the parts of a subtitle, leaving out the empty ones. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {

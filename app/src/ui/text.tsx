@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { fonts, usePalette, type Tone } from './theme';
+import { createStyleHook, fonts, mapTokens, type Tone } from './theme';
 
 const variants = StyleSheet.create({
   display: { fontFamily: fonts.serif, fontSize: 46, lineHeight: 54, letterSpacing: -0.8 },
@@ -29,6 +29,13 @@ const styles = StyleSheet.create({
   numeric: { fontVariant: ['tabular-nums'] },
 });
 
+const useToneStyles = createStyleHook(
+  ({ ink, muted, accent, onAccent, brass, positive, caution, danger }) =>
+    mapTokens({ ink, muted, accent, onAccent, brass, positive, caution, danger }, (color) => ({
+      color,
+    })),
+);
+
 // Large type grows less with the device's text size, or a long word would break across lines.
 const MAX_FONT_SCALES: Partial<Record<keyof typeof variants, number>> = {
   display: 1.15,
@@ -55,7 +62,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const palette = usePalette();
+  const toneStyles = useToneStyles();
   const headingProps = headingLevel && ({ role: 'heading', 'aria-level': headingLevel } as const);
   return (
     <NativeText
@@ -67,7 +74,7 @@ export function Text({
         variants[variant],
         isCentered && styles.centered,
         isNumeric && styles.numeric,
-        { color: palette[tone] },
+        toneStyles[tone],
         style,
       ]}
     />

@@ -32,6 +32,15 @@ export function usePalette(): Palette {
   return use(PaletteContext);
 }
 
+/** Builds a style for each of `tokens`, under the token's name. */
+export function mapTokens<Name extends string, Value, Style>(
+  tokens: Record<Name, Value>,
+  buildStyle: (value: Value) => Style,
+): Record<Name, Style> {
+  const entries = Object.entries<Value>(tokens).map(([name, value]) => [name, buildStyle(value)]);
+  return Object.fromEntries(entries) as Record<Name, Style>;
+}
+
 /** Returns a hook for styles that depend on the palette. Each theme's sheet is built once. */
 export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (palette: Palette) => Styles,

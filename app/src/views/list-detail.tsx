@@ -29,11 +29,11 @@ export interface Selection {
 
 /** The selection is the route's `id` parameter, so it survives rotation and reload, and can be linked to. */
 export function useSelection(): Selection {
-  const params = useLocalSearchParams<{ id?: string }>();
+  const { id: selectedId, ...otherParams } = useLocalSearchParams<{ id?: string }>();
   const pathname = usePathname();
   const isPhone = useLayout() === 'phone';
-  // `params` is a new object at every render, and the rows of a list depend on `selectRecord`.
-  const paramsJson = JSON.stringify(params);
+  // `otherParams` is a new object at every render, and the rows of a list depend on `selectRecord`.
+  const paramsJson = JSON.stringify(otherParams);
   const selectRecord = useCallback(
     (id: string) =>
       isPhone
@@ -42,7 +42,7 @@ export function useSelection(): Selection {
     [isPhone, pathname, paramsJson],
   );
   return {
-    selectedId: params.id,
+    selectedId,
     selectRecord,
     replaceSelection: (id) => router.setParams({ id }),
     clearSelection: () => (isPhone ? goBack(pathname) : router.setParams({ id: undefined })),

@@ -2,12 +2,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, useCallback, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { ListRow, type ListRowProps } from '@/ui/list-row';
+import type { ListRowProps } from '@/ui/list-row';
 import { ListScreen, type HeaderProps } from '@/ui/screen';
 import { useLayout } from '@/ui/use-layout';
 import { BlankPane } from './blank-pane';
 import { ListDetail, useSelection } from './list-detail';
 import { PagedList, type PagedListProps } from './paged-list';
+import { RecordRow } from './record-row';
 
 const NEW_RECORD_ID = 'new';
 
@@ -60,10 +61,11 @@ export function RecordBrowser<Item extends { id: string }>(
 
   const renderRow = useCallback(
     (item: Item) => (
-      <ListRow
+      <RecordRow
+        item={item}
+        describeRow={describeRow}
         isSelected={item.id === (selectedId ?? defaultId)}
-        onPress={() => selectRecord(item.id)}
-        {...describeRow(item)}
+        onSelect={selectRecord}
       />
     ),
     [selectedId, defaultId, selectRecord, describeRow],

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
-const DEBOUNCE_MS = 150;
+// Longer than the gap between a quick typist's keystrokes, so results don't redraw within a word.
+const DEBOUNCE_MS = 250;
 
 /** The `q` to send for `text`: trimmed, undefined when empty, and held back while typing continues. */
 export function useSearchTerm(text = ''): string | undefined {

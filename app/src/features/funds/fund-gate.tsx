@@ -50,6 +50,10 @@ function FirstStep(): ReactNode {
   );
 }
 
+function MissingFund(): ReactNode {
+  return <QueryView query={useMyFunds()}>{() => <FirstStep />}</QueryView>;
+}
+
 /** Gives the selected fund to a screen that needs one, or shows how to come by one. */
 export function FundGate({
   title,
@@ -61,13 +65,12 @@ export function FundGate({
   emptyFooter?: ReactNode;
   children: (fund: Fund) => ReactNode;
 }): ReactNode {
-  const fundsQuery = useMyFunds();
   const fund = useSelectedFund();
   // The key keeps one fund's rows from showing under another's name while they load.
   if (fund) return <Fragment key={fund.id}>{children(fund)}</Fragment>;
   return (
     <Screen isWide title={title}>
-      <QueryView query={fundsQuery}>{() => <FirstStep />}</QueryView>
+      <MissingFund />
       {emptyFooter}
     </Screen>
   );

@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 import { useApiList } from '@/api/queries';
 import { useAmountFormatter } from '@/ui/amount';
 import { Button } from '@/ui/button';
-import { ListRow } from '@/ui/list-row';
 import { useSelection } from '@/views/list-detail';
 import { PagedList } from '@/views/paged-list';
+import { RecordRow } from '@/views/record-row';
 import { describeGrantRow } from './labels';
 
 const NO_GRANTS = {
@@ -37,10 +37,11 @@ export function GrantHistory({ fund, filters, onClearFilters }: GrantHistoryProp
       list={grants}
       shouldRecycleRows
       renderItem={(grant) => (
-        <ListRow
-          {...describeGrantRow(grant, formatAmount)}
+        <RecordRow
+          item={grant}
+          describeRow={(item) => describeGrantRow(item, formatAmount)}
           isSelected={grant.id === selectedId}
-          onPress={() => selectRecord(grant.id)}
+          onSelect={selectRecord}
         />
       )}
       empty={Object.values(filters).some(Boolean) ? noMatch : NO_GRANTS}

@@ -5,23 +5,22 @@ import { RadioField } from '@/forms/choice-fields';
 import type { FieldProps } from '@/forms/field';
 import { Column } from '@/ui/layout';
 import { joinDetails } from '@/ui/list-row';
-import { SearchInput } from '@/ui/text-input';
 import { QueryView } from '@/views/query-view';
-import { useSearchTerm } from '@/views/use-search-term';
+import { SearchField } from '@/views/search-field';
 
 const SHOWN_FUND_COUNT = 4;
 
 /** An active fund's ID, or the empty string for none. */
 export function FundField<Values>(props: FieldProps<Values>): ReactNode {
-  const [searchText, setSearchText] = useState('');
+  const [q, setSearchTerm] = useState<string>();
   const funds = useApiList(fundEndpoints.searchFunds, {
-    q: useSearchTerm(searchText),
+    q,
     status: 'active',
     limit: SHOWN_FUND_COUNT,
   });
   return (
     <Column>
-      <SearchInput label="Search fund or owner" value={searchText} onChange={setSearchText} />
+      <SearchField label="Search fund or owner" term={q} onChange={setSearchTerm} />
       <QueryView query={funds}>
         {(items) => (
           <RadioField

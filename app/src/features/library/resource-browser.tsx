@@ -8,17 +8,13 @@ import type { EmptyStateProps } from '@/ui/empty-state';
 import { FilterSelect } from '@/ui/filter-select';
 import { Column, Row } from '@/ui/layout';
 import { buildPlainOptions } from '@/ui/option';
-import { SearchInput } from '@/ui/text-input';
 import { QueryView } from '@/views/query-view';
 import { RecordBrowser } from '@/views/record-browser';
-import { useSearchTerm } from '@/views/use-search-term';
+import { SearchField } from '@/views/search-field';
 import { useResource, useResourceList, useStoredLibrary } from './queries';
 import { Reader } from './reader';
 
-const filtersAtom = createStoredAtom<{ searchText?: string; topic?: string }>(
-  'library-filters',
-  {},
-);
+const filtersAtom = createStoredAtom<{ q?: string; topic?: string }>('library-filters', {});
 
 const MIN_SEARCH_WIDTH = 160;
 
@@ -35,9 +31,8 @@ export function ResourceBrowser({
   kind: ResourceKind;
   tabs: ReactNode;
 }): ReactNode {
-  const [{ searchText = '', topic }, setFilters] = useAtom(filtersAtom);
+  const [{ q, topic }, setFilters] = useAtom(filtersAtom);
   const topics = useStoredLibrary()?.topics;
-  const q = useSearchTerm(searchText);
   const resources = useResourceList({ kind, topic, q });
 
   const empty: EmptyStateProps =
@@ -56,17 +51,17 @@ export function ResourceBrowser({
           {tabs}
           <Row wrap gap="sm">
             <Column fill style={{ minWidth: MIN_SEARCH_WIDTH }}>
-              <SearchInput
+              <SearchField
                 label="Search the library"
-                value={searchText}
-                onChange={(text) => setFilters({ topic, searchText: text })}
+                term={q}
+                onChange={(term) => setFilters({ topic, q: term })}
               />
             </Column>
             <FilterSelect
               label="Topic"
               options={buildPlainOptions(topics)}
               value={topic}
-              onChange={(newTopic) => setFilters({ searchText, topic: newTopic })}
+              onChange={(newTopic) => setFilters({ q, topic: newTopic })}
             />
           </Row>
         </Column>

@@ -2,8 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import type { Option } from '@/ui/option';
 import { Tabs } from '@/ui/tabs';
-import { SearchInput } from '@/ui/text-input';
-import { useSearchTerm } from '@/views/use-search-term';
+import { SearchField } from '@/views/search-field';
 
 type QueueTab<Tab> = Option<Tab> & { count?: number };
 
@@ -24,13 +23,12 @@ export function useQueueFilter<Tab extends string>(
 ): QueueFilter<Tab> {
   const params = useLocalSearchParams<{ tab?: string }>();
   const tab = (tabs.find(({ value }) => value === params.tab) ?? tabs[0]).value;
-  const [searchText, setSearchText] = useState('');
-  const q = useSearchTerm(searchText);
+  const [q, setSearchTerm] = useState<string>();
 
   const toolbar = (
     <>
       {searchLabel !== undefined && (
-        <SearchInput label={searchLabel} value={searchText} onChange={setSearchText} />
+        <SearchField label={searchLabel} term={q} onChange={setSearchTerm} />
       )}
       {q === undefined && (
         <Tabs

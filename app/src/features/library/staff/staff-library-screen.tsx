@@ -7,10 +7,9 @@ import { useCanManage } from '@/session/current-user';
 import { joinDetails } from '@/ui/list-row';
 import { buildOptions } from '@/ui/option';
 import { Tabs } from '@/ui/tabs';
-import { SearchInput } from '@/ui/text-input';
 import { useSelection } from '@/views/list-detail';
 import { RecordBrowser } from '@/views/record-browser';
-import { useSearchTerm } from '@/views/use-search-term';
+import { SearchField } from '@/views/search-field';
 import { RESOURCE_KIND_LABELS } from '../labels';
 import { NewResourcePane } from './resource-editor';
 import { StaffResourceDetail } from './staff-resource-detail';
@@ -29,12 +28,12 @@ const statusAtom = createStoredAtom<'published' | 'draft'>('staff-library-status
 
 export function StaffLibraryScreen(): ReactNode {
   const [status, setStatus] = useAtom(statusAtom);
-  const [searchText, setSearchText] = useState('');
+  const [q, setSearchTerm] = useState<string>();
   const { replaceSelection } = useSelection();
   const canManage = useCanManage();
   const resources = useApiList(libraryEndpoints.listResources, {
     status,
-    q: useSearchTerm(searchText),
+    q,
   });
 
   function showDraft({ id }: { id: string }): void {
@@ -48,7 +47,7 @@ export function StaffLibraryScreen(): ReactNode {
       backHref="/staff"
       toolbar={
         <>
-          <SearchInput label="Search the library" value={searchText} onChange={setSearchText} />
+          <SearchField label="Search the library" term={q} onChange={setSearchTerm} />
           <Tabs options={STATUS_OPTIONS} value={status} onChange={setStatus} />
         </>
       }
@@ -64,7 +63,7 @@ export function StaffLibraryScreen(): ReactNode {
           render: () => <NewResourcePane onSuccess={showDraft} />,
         }
       }
-      empty={EMPTY_STATES[searchText ? 'search' : status]}
+      empty={EMPTY_STATES[q ? 'search' : status]}
     />
   );
 }

@@ -10,10 +10,9 @@ import { joinDetails } from '@/ui/list-row';
 import { OptionRow } from '@/ui/option';
 import { SelectButton } from '@/ui/select';
 import { Text } from '@/ui/text';
-import { SearchInput } from '@/ui/text-input';
 import { toggleItem } from '@/ui/toggle-item';
 import { QueryView } from '@/views/query-view';
-import { useSearchTerm } from '@/views/use-search-term';
+import { SearchField } from '@/views/search-field';
 import { getUserName } from '../labels';
 
 interface MemberDialogProps {
@@ -31,18 +30,16 @@ function MemberDialog({
   onSelect,
   onClose,
 }: MemberDialogProps): ReactNode {
-  const [searchText, setSearchText] = useState('');
+  const [q, setSearchTerm] = useState<string>();
   const members = useApiList(memberEndpoints.searchUsers, {
-    q: useSearchTerm(searchText),
+    q,
     status: 'approved',
   });
   return (
     <Dialog
       title={title}
       onClose={onClose}
-      toolbar={
-        <SearchInput label="Search name or e-mail" value={searchText} onChange={setSearchText} />
-      }
+      toolbar={<SearchField label="Search name or e-mail" term={q} onChange={setSearchTerm} />}
       footer={isMultiple && <Button variant="filled" label="Done" onPress={onClose} />}
     >
       <QueryView query={members}>

@@ -7,17 +7,15 @@ import { QueueBrowser } from '@/features/queues/queue-browser';
 import { createStoredAtom } from '@/platform/stored-atoms';
 import { FilterBar, FilterSelect } from '@/ui/filter-select';
 import { buildStatusOptions } from '@/ui/status-chip';
-import { SearchInput } from '@/ui/text-input';
-import { useSearchTerm } from '@/views/use-search-term';
+import { SearchField } from '@/views/search-field';
 import { USER_STATUS_CHIPS } from '../labels';
 import { describeUserRow, MemberDetail } from './member-detail';
 
 const statusAtom = createStoredAtom<UserStatus | undefined>('member-status-filter', undefined);
 
 export function MembersScreen(): ReactNode {
-  const [searchText, setSearchText] = useState('');
+  const [q, setSearchTerm] = useState<string>();
   const [status, setStatus] = useAtom(statusAtom);
-  const q = useSearchTerm(searchText);
   const members = useApiList(memberEndpoints.searchUsers, { q, status });
   return (
     <QueueBrowser
@@ -25,7 +23,7 @@ export function MembersScreen(): ReactNode {
       backHref="/staff"
       toolbar={
         <>
-          <SearchInput label="Search name or e-mail" value={searchText} onChange={setSearchText} />
+          <SearchField label="Search name or e-mail" term={q} onChange={setSearchTerm} />
           <FilterBar>
             <FilterSelect
               label="Status"
