@@ -1,7 +1,7 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { hashKey } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { reportVisibleRow } from '@/api/list-pages';
 import { fetchMoreItems, type ApiList } from '@/api/queries';
 import { EmptyState, type EmptyStateProps } from '@/ui/empty-state';
@@ -9,6 +9,15 @@ import { Skeleton } from '@/ui/skeleton';
 import { ListQueryView } from './list-query-view';
 
 const ESTIMATED_ROW_HEIGHT = 76;
+/** Rows are rendered this far beyond the viewport, so that a slow frame shows no gap. */
+const DRAW_DISTANCE = 600;
+/** The next page is requested this many viewport heights before the last row. */
+const PREFETCH_SCREEN_COUNT = 3;
+
+const styles = StyleSheet.create({
+  // Without the hint, a desktop browser scrolls on the main thread, which is busy rendering rows.
+  scroller: { flex: 1, ...Platform.select({ web: { willChange: 'scroll-position' } }) },
+});
 
 // On the web, the list would pass these to a DOM element.
 const NATIVE_SCROLL_PROPS = Platform.select({
@@ -70,14 +79,15 @@ export function PagedList<Item extends { id: string }>({
               // Rows are memoized, and `renderItem` can close over state such as the selection.
               extraData={renderItem}
               estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+              drawDistance={DRAW_DISTANCE}
               recycleItems={shouldRecycleRows}
               onFirstVisibleItemChanged={({ index }) => reportVisibleRow(queryHash, index)}
               onEndReached={() => fetchMoreItems(list)}
-              onEndReachedThreshold={2}
+              onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
               ListHeaderComponent={header}
               ListFooterComponent={list.isFetchingNextPage ? <Skeleton /> : null}
               {...NATIVE_SCROLL_PROPS}
-              style={{ flex: 1 }}
+              style={styles.scroller}
             />
           </View>
         )

@@ -2,7 +2,7 @@ import { favoriteEndpoints } from '@philanthropy/core/favorites/endpoints';
 import { nonprofitEndpoints } from '@philanthropy/core/nonprofits/endpoints';
 import type { Nonprofit } from '@philanthropy/core/nonprofits/schemas';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { findListedItem } from '@/api/find-listed-item';
 import { useApiQuery } from '@/api/queries';
 import { FavoriteButton } from '@/features/favorites/favorite-button';
@@ -30,7 +30,8 @@ function findListedNonprofit(id: string): Nonprofit | undefined {
   return searchResult ? { ...EMPTY_DETAILS, ...favorite, ...searchResult } : favorite;
 }
 
-export function NonprofitDetail({ id }: { id: string }): ReactNode {
+// Memoized, because the list beside it renders for every page that scrolling loads.
+export const NonprofitDetail = memo(function NonprofitDetail({ id }: { id: string }): ReactNode {
   const fund = useSelectedFund();
   const nonprofitQuery = useApiQuery(
     nonprofitEndpoints.getNonprofit,
@@ -70,4 +71,4 @@ export function NonprofitDetail({ id }: { id: string }): ReactNode {
       )}
     </QueryView>
   );
-}
+});
