@@ -16,7 +16,8 @@ import {
   UNKNOWN_ID,
 } from './bad-values';
 import type { CallerKind } from './fixture/callers';
-import { setUpFixture, type Call } from './fixture/set-up-fixture';
+import type { Call } from './fixture/create-calls';
+import { setUpFixture } from './fixture/create-calls';
 
 const { app, calls, sendRequests } = await setUpFixture();
 

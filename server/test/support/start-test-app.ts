@@ -14,10 +14,11 @@ export const TEST_TOKEN_SECRET = 'test-secret-that-is-at-least-32-characters';
 
 export type TestAppOptions = ServerOptions & { config?: Partial<Config> };
 
-/** The real server with stand-ins, on a database of its own. `stop` also checks the books. */
-export async function startTestApp({ config, ...serverOptions }: TestAppOptions = {}) {
-  const templateUrl = String(process.env.TEMPLATE_DATABASE_URL);
-  const databaseUrl = await createTemporaryDatabase(templateUrl, templateUrl);
+/** The real server with stand-ins. `stop` checks the books, and drops the database. */
+export async function startAppOnDatabase(
+  databaseUrl: string,
+  { config, ...serverOptions }: TestAppOptions = {},
+) {
   const { db, pool } = connectDatabase(databaseUrl, 10);
   const services = createStandInServices(db, TEST_TOKEN_SECRET, {
     publicUrl: 'https://members.example.test',
@@ -45,4 +46,9 @@ export async function startTestApp({ config, ...serverOptions }: TestAppOptions 
   };
 }
 
-export type TestApp = Awaited<ReturnType<typeof startTestApp>>;
+export type TestApp = Awaited<ReturnType<typeof startAppOnDatabase>>;
+
+export async function startTestApp(options?: TestAppOptions): Promise<TestApp> {
+  const templateUrl = String(process.env.TEMPLATE_DATABASE_URL);
+  return startAppOnDatabase(await createTemporaryDatabase(templateUrl, templateUrl), options);
+}
