@@ -7,8 +7,9 @@ export async function storeFile(
   importId: string,
   bytes: Uint8Array,
 ): Promise<void> {
+  const view = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-    const chunk = Buffer.from(bytes.subarray(offset, offset + CHUNK_BYTES));
+    const chunk = view.subarray(offset, offset + CHUNK_BYTES);
     await transaction
       .insertInto('import_chunks')
       .values({ import_id: importId, byte_offset: offset, bytes: chunk })

@@ -1,5 +1,5 @@
 /** The entry point of the child process that `inspectUpload` starts. */
-import { buffer } from 'node:stream/consumers';
 import { inspectFile } from './inspect-file';
 
-process.send?.(await inspectFile(await buffer(process.stdin)));
+const bytes = Buffer.concat((await process.stdin.toArray()) as Buffer[]);
+process.send?.(await inspectFile(bytes));
