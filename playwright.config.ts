@@ -1,8 +1,11 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+// The headless shell is faster, because it builds no window for each test.
+const BROWSER_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 function findChromium(): string {
-  const candidates = [process.env.CHROMIUM_PATH ?? 'chromium', 'chromium-browser', 'google-chrome'];
+  const candidates = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : BROWSER_NAMES;
   const path = candidates.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!path) throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH.');
   return path;
