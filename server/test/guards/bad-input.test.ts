@@ -17,7 +17,7 @@ import {
 } from './bad-values';
 import type { CallerKind } from './fixture/callers';
 import type { Call } from './fixture/create-calls';
-import { setUpFixture } from './fixture/create-calls';
+import { setUpFixture } from './fixture/set-up-fixture';
 
 const { app, calls, sendRequests } = await setUpFixture();
 

@@ -6,7 +6,6 @@ import {
   type NonprofitSummary,
 } from '@philanthropy/core/nonprofits/schemas';
 import { sql } from 'kysely';
-import type { Database } from '../../db/connect';
 import { preparePageQuery, type RenderedPage } from '../../db/prepare-page-query';
 import type { Placeholders } from '../../db/prepare-query';
 import { getToday, type CallerContext } from '../../services';
