@@ -1,4 +1,4 @@
-import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '@philanthropy/core/theme/palette';
+import { LIGHT_PALETTE, type Palette } from '@philanthropy/core/theme/palette';
 import { createContext, use } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -41,13 +41,15 @@ export function mapTokens<Name extends string, Value, Style>(
   return Object.fromEntries(entries) as Record<Name, Style>;
 }
 
-/** Returns a hook for styles that depend on the palette. Each theme's sheet is built once. */
+/** Returns a hook for styles that depend on the palette. Each palette's sheet is built once. */
 export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (palette: Palette) => Styles,
 ): () => Styles {
-  const lightStyles = StyleSheet.create(buildStyles(LIGHT_PALETTE));
-  const darkStyles = StyleSheet.create(buildStyles(DARK_PALETTE));
+  const stylesByPalette = new WeakMap<Palette, Styles>();
   return function useStyles() {
-    return usePalette() === DARK_PALETTE ? darkStyles : lightStyles;
+    const palette = usePalette();
+    const styles = stylesByPalette.get(palette) ?? StyleSheet.create(buildStyles(palette));
+    stylesByPalette.set(palette, styles);
+    return styles;
   };
 }

@@ -18,5 +18,5 @@ function UnmemoizedRecordRow<Item extends { id: string }>({
   return <ListRow isSelected={isSelected} onPress={selectItem} {...describeRow(item)} />;
 }
 
-/** A selectable row. A new selection renders only the two rows that it changes. */
+/** A selectable row. It skips rendering while `describeRow`, or each value that it returns, is the same. */
 export const RecordRow = memo(UnmemoizedRecordRow) as typeof UnmemoizedRecordRow;
