@@ -9,6 +9,7 @@
  */
 import DataLoader from 'dataloader';
 import { CompiledQuery, type Kysely } from 'kysely';
+import pg from 'pg';
 import { getStatementName, nameStatement } from './statement-names';
 import type { DB } from './tables';
 
@@ -68,12 +69,20 @@ export function executeCombined<Row>(
   return loader.load(query) as Promise<Row[]>;
 }
 
+const IN_FAILED_TRANSACTION = '25P02';
+
+/** After one statement of a transaction fails, every later one fails with this error. */
+function isSecondaryError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === IN_FAILED_TRANSACTION;
+}
+
 /**
- * Awaits steps of one transaction whose first queries are combinable, and so share a round trip.
+ * Awaits steps of one transaction. Those whose first queries are combinable share a round trip.
  * Unlike Promise.all, it rejects only once every step has ended, so none outlives the rollback.
- * The error is that of the first failed step in `steps`.
  */
 export async function awaitTogether<Steps extends readonly Promise<unknown>[] | []>(steps: Steps) {
-  await Promise.allSettled(steps);
+  for (const result of await Promise.allSettled(steps)) {
+    if (result.status === 'rejected' && !isSecondaryError(result.reason)) throw result.reason;
+  }
   return Promise.all(steps);
 }

@@ -1,4 +1,5 @@
 import { grantEndpoints } from '@philanthropy/core/grants/endpoints';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { awaitTogether } from '../../src/db/combine-queries';
 import { prepareQuery } from '../../src/db/prepare-query';
@@ -66,6 +67,19 @@ test('a step that continues after another has failed is rolled back too', async 
   await expect(result).rejects.toThrow('Refused');
   await insertion;
   expect(await findCauses(app.db, { label: 'Rolled back' })).toEqual([]);
+});
+
+test('the error that aborts a transaction is not masked by the steps that then fail', async () => {
+  const result = app.db
+    .transaction()
+    .execute((transaction) =>
+      awaitTogether([
+        findCauses(transaction, { slug: 'arts' }),
+        sql`SELECT 1 / 0`.execute(transaction),
+      ]),
+    );
+
+  await expect(result).rejects.toThrow('division by zero');
 });
 
 test('requests that share a session query each get their own user', async () => {

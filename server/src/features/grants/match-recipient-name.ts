@@ -11,22 +11,24 @@ const MAX_LISTED_NONPROFITS = 5000;
 
 /** A condition on grants joined with nonprofits: the recipient matches `q`, as in the search. */
 export async function matchRecipientName(db: Database, q: string): Promise<Expression<boolean>> {
-  const term = buildTermConditions(buildTermCriteria(q));
-  if (!term) return sql.lit(false);
+  const termConditions = buildTermConditions(buildTermCriteria(q));
+  if (!termConditions) return sql.lit(false);
 
   const { isCommon } = await db
     .selectNoFrom(
-      sql<boolean>`${estimateIsCommon(term.isInfix, MAX_LISTED_NONPROFITS)}`.as('isCommon'),
+      sql<boolean>`${estimateIsCommon(termConditions.isInfix, MAX_LISTED_NONPROFITS)}`.as(
+        'isCommon',
+      ),
     )
     .executeTakeFirstOrThrow();
-  if (isCommon) return term.isMatch;
+  if (isCommon) return termConditions.isMatch;
 
   const nonprofitIds = db.selectFrom('nonprofits').select('id');
   const matches = await nonprofitIds
-    .where(term.isPrefix)
-    .unionAll(nonprofitIds.where(term.isInfix))
+    .where(termConditions.isPrefix)
+    .unionAll(nonprofitIds.where(termConditions.isInfix))
     .limit(MAX_LISTED_NONPROFITS + 1)
     .execute();
-  if (matches.length > MAX_LISTED_NONPROFITS) return term.isMatch;
+  if (matches.length > MAX_LISTED_NONPROFITS) return termConditions.isMatch;
   return sql`grants.nonprofit_id = ANY(${matches.map(({ id }) => id)})`;
 }

@@ -23,11 +23,12 @@ import {
 const TABLE_ROW_COUNT = sql`(
   SELECT greatest(reltuples, 2000) FROM pg_class WHERE oid = 'nonprofits'::regclass
 )`;
-const WALK_FACTOR = sql.lit(500);
+/** Fetching and sorting one page of matches costs as much as walking this many rows. */
+const SORT_COST_IN_WALKED_ROWS = sql.lit(500);
 /** Beyond this many rows, a walk costs more than sorting the matches that would fill its page. */
-const WALK_LENGTH = sql<number>`sqrt(${TABLE_ROW_COUNT} * ${WALK_FACTOR})::integer`;
+const WALK_LENGTH = sql<number>`sqrt(${TABLE_ROW_COUNT} * ${SORT_COST_IN_WALKED_ROWS})::integer`;
 /** TABLE_ROW_COUNT / WALK_LENGTH */
-const TABLE_TO_WALK_RATIO = sql`sqrt(${TABLE_ROW_COUNT} / ${WALK_FACTOR})::integer`;
+const TABLE_TO_WALK_RATIO = sql`sqrt(${TABLE_ROW_COUNT} / ${SORT_COST_IN_WALKED_ROWS})::integer`;
 
 function buildSearch(db: Database, criteria: Placeholders<SearchCriteria>, bounds: PageBounds) {
   let visibleRows = db.selectFrom('nonprofits').selectAll().where(bounds.isAfterCursor);
@@ -37,7 +38,7 @@ function buildSearch(db: Database, criteria: Placeholders<SearchCriteria>, bound
   return {
     visibleRows,
     passesFilters: buildFilterCondition(criteria),
-    term: buildTermConditions(criteria),
+    termConditions: buildTermConditions(criteria),
     // As a subquery, the page size cannot affect the plan.
     rowLimit: sql`(SELECT ${bounds.rowLimit}::bigint)`,
   };
@@ -51,13 +52,13 @@ function selectFirstKeys({ rowLimit }: Search, source: Expression<unknown>): Exp
 
 /** Steps 1 and 2. The result is null unless the walk fills the page. */
 function selectWalkedIds(search: Search): Expression<string[] | null> {
-  const { visibleRows, passesFilters, term, rowLimit } = search;
+  const { visibleRows, passesFilters, termConditions, rowLimit } = search;
   const isCommon = estimateIsCommon(
-    sql`${passesFilters} AND ${term?.isInfix ?? sql`true`}`,
+    sql`${passesFilters} AND ${termConditions?.isInfix ?? sql`true`}`,
     sql`${rowLimit} * ${TABLE_TO_WALK_RATIO}`,
   );
   const walkedMatches = sql`${visibleRows.orderBy('search_text').orderBy('id').limit(WALK_LENGTH)} walked
-    WHERE ${passesFilters} AND ${term?.isMatch ?? sql`true`}`;
+    WHERE ${passesFilters} AND ${termConditions?.isMatch ?? sql`true`}`;
   return sql`(
     SELECT array_agg(id) FROM ${selectFirstKeys(search, walkedMatches)} page
     WHERE ${isCommon} HAVING count(*) = ${rowLimit}
@@ -66,11 +67,14 @@ function selectWalkedIds(search: Search): Expression<string[] | null> {
 
 /** Step 3. Names that start with the term are adjacent in the name order, so they need no sorting. */
 function selectSortedIds(search: Search): Expression<string[]> {
-  const { visibleRows, passesFilters, term } = search;
+  const { visibleRows, passesFilters, termConditions } = search;
   const filteredRows = visibleRows.where(passesFilters);
   // OFFSET 0 keeps the planner from walking the name order for a condition.
-  const matchSets = term
-    ? [filteredRows.where(term.isPrefix), filteredRows.where(term.isInfix).offset(sql.lit(0))]
+  const matchSets = termConditions
+    ? [
+        filteredRows.where(termConditions.isPrefix),
+        filteredRows.where(termConditions.isInfix).offset(sql.lit(0)),
+      ]
     : [filteredRows.offset(sql.lit(0))];
 
   const firstMatches = matchSets.map((matches) => selectFirstKeys(search, sql`${matches} matches`));
