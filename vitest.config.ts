@@ -1,9 +1,10 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
     // Each worker holds up to 10 of PostgreSQL's default 100 connections.
-    maxWorkers: 3,
+    maxWorkers: Math.min(3, availableParallelism()),
     projects: [
       { test: { name: 'core', include: ['core/test/**/*.test.ts'], isolate: false } },
       {

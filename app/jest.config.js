@@ -1,8 +1,10 @@
-const ESM_PACKAGES = [
-  '(jest-)?react-native',
-  '@react-native',
-  'expo',
-  '@expo',
+/** These need the Babel preset, for Flow or for Expo's build-time constants. */
+const BABEL_PACKAGES = ['(jest-)?react-native', '@react-native', 'expo', '@expo'];
+
+/** These need only their modules, JSX and types compiled, which SWC does many times faster. */
+const SWC_PACKAGES = [
+  'react-native-(gesture-handler|marked|reanimated|screens|svg|worklets)',
+  'react-native/Libraries/Renderer/implementations',
   'standard-navigation',
   '@shopify/react-native-skia',
   '@legendapp',
@@ -16,6 +18,14 @@ const ESM_PACKAGES = [
   'github-slugger',
 ];
 
+const SWC_OPTIONS = {
+  sourceMaps: false,
+  jsc: {
+    parser: { syntax: 'typescript', tsx: true },
+    transform: { react: { runtime: 'automatic' } },
+  },
+};
+
 function defineProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   const [babelJest, babelOptions] = transform['\\.[jt]sx?$'];
@@ -27,9 +37,11 @@ function defineProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/support/set-up-device.ts'],
     transform: {
       '/app/src/.+\\.tsx?$': [babelJest, sourceOptions],
-      '\\.mjs$': [babelJest, babelOptions],
+      [`node_modules/(${SWC_PACKAGES.join('|')}).*\\.m?[jt]sx?$`]: ['@swc/jest', SWC_OPTIONS],
     },
-    transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
+    transformIgnorePatterns: [
+      `node_modules/(?!(${[...BABEL_PACKAGES, ...SWC_PACKAGES].join('|')}))`,
+    ],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   };
 }

@@ -7,5 +7,7 @@ config.resolver.assetExts.push('wasm');
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+// Terser's compress pass would save 3% of the script and nearly double the time of a cold build.
+config.transformer.minifierConfig.compress = false;
 
 module.exports = config;
