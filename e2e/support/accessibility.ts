@@ -4,6 +4,7 @@ import { seedDemo } from '../../server/dev/demo/seed-demo';
 import { signIn } from '../../server/test/support/account-factories';
 import type { AppPage } from './app-page';
 import { expect, type BrowserTestApp } from './fixtures';
+import { navigateInPage } from './navigate-in-page';
 
 const ROUTES_DIRECTORY = new URL('../../app/src/app/(member)/', import.meta.url);
 
@@ -17,14 +18,6 @@ export function listRoutePaths(prefix: '/' | '/staff/'): string[] {
 export async function signInToDemo(app: BrowserTestApp, email: string) {
   await app.runWithoutWorker(() => seedDemo(app, app.pool));
   return signIn(app, email);
-}
-
-/** Changes the address as the browser's history does, which is far cheaper than a page load. */
-async function navigateInPage({ page }: AppPage, path: string) {
-  await page.evaluate((url) => {
-    history.pushState(null, '', url);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, path);
 }
 
 async function waitUntilLoaded({ page }: AppPage) {
@@ -56,7 +49,7 @@ export async function findViolationsOnRoutes(user: AppPage, paths: string[]): Pr
   const violations = [];
   await waitUntilLoaded(user);
   for (const path of paths) {
-    await navigateInPage(user, path);
+    await navigateInPage(user.page, path);
     await waitUntilLoaded(user);
     const firstRow = user.listPane.getByTestId('list-row').getByRole('button').first();
     if (!path.includes('id=') && (await firstRow.isVisible())) {
