@@ -10,7 +10,7 @@ ALTER TABLE funds
 
 CREATE TABLE grants (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  sequence integer GENERATED ALWAYS AS IDENTITY UNIQUE,
+  sequence integer GENERATED ALWAYS AS IDENTITY,
   fund_id uuid NOT NULL REFERENCES funds,
   nonprofit_id uuid NOT NULL REFERENCES nonprofits,
   -- Null for an imported grant and for a closing grant.
@@ -41,6 +41,8 @@ CREATE INDEX grants_by_status ON grants (fund_id, status, history_on, sequence);
 CREATE INDEX grants_by_cause ON grants (fund_id, cause, history_on, sequence);
 CREATE INDEX grants_by_nonprofit ON grants (nonprofit_id, fund_id, history_on, sequence);
 CREATE INDEX grants_queue ON grants (status, sequence);
+-- Not on sequence alone: the planner would use that for a queue too, and read all of history.
+CREATE INDEX grants_search_order ON grants (submitted_on, sequence);
 
 CREATE TRIGGER never_deleted BEFORE DELETE OR TRUNCATE ON grants
   FOR EACH STATEMENT EXECUTE FUNCTION reject_change();

@@ -12,7 +12,7 @@ const paidGrant = await createGrant(app, fund, { nonprofit_id, status: 'paid' })
 const submittedGrant = await createGrant(app, otherFund, { nonprofit_id });
 await createGrant(app, fund);
 
-async function findGrantIds(input: { q?: string; nonprofit_id?: string }): Promise<string[]> {
+async function findGrantIds(input): Promise<string[]> {
   const { items } = await app.staff.call(grantEndpoints.listGrantQueue, input);
   return items.map(({ id }) => id);
 }
@@ -25,6 +25,13 @@ test('a grant is found by the reference that its detail shows, in any case', asy
 
 test('a search by name covers every fund and status, latest first', async () => {
   expect(await findGrantIds({ q: 'fundacao' })).toEqual([submittedGrant.id, paidGrant.id]);
+});
+
+test('a search by name continues on its second page', async () => {
+  const input = { q: 'fundacao', limit: 1 };
+  const { next_cursor } = await app.staff.call(grantEndpoints.listGrantQueue, input);
+
+  expect(await findGrantIds({ ...input, cursor: next_cursor })).toEqual([paidGrant.id]);
 });
 
 test.each([300, 6000])('a grant is found behind %i other matching names', async (nameCount) => {

@@ -1,6 +1,7 @@
 import type { InputOf } from '@philanthropy/core/api/endpoint';
 import type { Page } from '@philanthropy/core/api/page';
 import type { grantEndpoints } from '@philanthropy/core/grants/endpoints';
+import { GRANT_STATUSES } from '@philanthropy/core/grants/lifecycle';
 import type { QueuedGrant } from '@philanthropy/core/grants/schemas';
 import { fetchPage } from '../../db/fetch-page';
 import type { Services } from '../../services';
@@ -17,8 +18,9 @@ export async function listGrantQueue(
   const status = input.status ?? (q || nonprofit_id ? undefined : 'submitted');
   let query = selectGrants(db)
     .select('funds.name as fund_name')
+    // Listing every status lets a search by reference use the index on (status, sequence).
+    .where('grants.status', 'in', status ? [status] : GRANT_STATUSES)
     .where('is_hidden_from_staff', '=', false);
-  if (status) query = query.where('grants.status', '=', status);
   if (currency) query = query.where('funds.currency', '=', currency);
   if (nonprofit_id) query = query.where('grants.nonprofit_id', '=', nonprofit_id);
 
@@ -30,8 +32,12 @@ export async function listGrantQueue(
   }
 
   const isOpen = status === 'submitted' || status === 'approved';
+  const isHistorySearch = Boolean(q) && !status;
   return fetchPage(query, input, {
     direction: isOpen ? 'asc' : 'desc',
-    keys: { 'grants.sequence': 'integer' },
+    keys: {
+      ...(isHistorySearch && { 'grants.submitted_on': 'day' }),
+      'grants.sequence': 'integer',
+    },
   });
 }
