@@ -13,7 +13,7 @@ import * as pools from './operations/pool-operations';
 import { retryWrite } from './operations/retry-write';
 import type { Fund } from './records';
 
-const OPERATION_COUNT = Number(process.env.MODEL_OPERATIONS ?? 1500);
+const OPERATION_COUNT = Number(process.env.MODEL_OPERATIONS ?? 3000);
 const SEED = Number(process.env.MODEL_SEED ?? 1);
 const OPERATIONS_PER_FULL_COMPARISON = 30;
 // An old fund always has something open, so a long run needs new ones to exercise closing.
