@@ -6,6 +6,10 @@ export const PLAIN_LATIN_TEXT = /^[ -\u017F–—‘’“”…€]*$/;
 
 const WITHOUT_SUBSTITUTIONS = { calt: false, ccmp: false, clig: false, liga: false };
 
+// Parsing a font's kerning tables takes most of the time of a short PDF, so all documents share them.
+// A font retains each character that it shapes, so these get only PLAIN_LATIN_TEXT.
+const sharedFontsByPath = new Map<string, Font>();
+
 interface KernedGlyph {
   glyph: Glyph | undefined;
   xAdvance: number;
@@ -49,9 +53,12 @@ class KernedRun {
  */
 export async function openLatinFont(path: string): Promise<PDFKit.Mixins.PDFFontSource> {
   const fontkit = await import('fontkit');
-  const font = fontkit.create(await readFile(path)) as Font;
-  const shapeProportionalPair = createPairShaper(font, false);
-  const shapeTabularPair = createPairShaper(font, true);
+  const bytes = await readFile(path);
+  const font = fontkit.create(bytes) as Font;
+  const sharedFont = sharedFontsByPath.get(path) ?? (fontkit.create(bytes) as Font);
+  sharedFontsByPath.set(path, sharedFont);
+  const shapeProportionalPair = createPairShaper(sharedFont, false);
+  const shapeTabularPair = createPairShaper(sharedFont, true);
 
   function layOutText(text: string, features?: string[]) {
     if (!PLAIN_LATIN_TEXT.test(text)) return font.layout(text, features);

@@ -84,3 +84,16 @@ test('accented Latin letters and ligature pairs can be read back', async () => {
   const names = 'Office affluent École Łódź Şişli Čačak Øresund Straße Ħamrun “Zoë’s” €5';
   expect((await readBlock(createParagraph(names))).text).toContain(names);
 });
+
+test('a document holds nothing from one that was rendered before it', async () => {
+  const creationTimeOrFileId = /D:\d+Z|\/ID \[.*\]/g;
+  async function renderContent(text: string) {
+    const bytes = await renderBlock(createParagraph(text));
+    return bytes.toString('latin1').replace(creationTimeOrFileId, '');
+  }
+  const expectedContent = await renderContent('Anonymous donor');
+
+  await renderContent('Åsa Ångström-Nørgaard');
+
+  expect(await renderContent('Anonymous donor')).toBe(expectedContent);
+});
