@@ -1,10 +1,9 @@
-/** These need the Babel preset, for Flow or for Expo's build-time constants. */
-const BABEL_PACKAGES = ['(jest-)?react-native', '@react-native', 'expo', '@expo'];
-
-/** These need only their modules, JSX and types compiled, which SWC does many times faster. */
-const SWC_PACKAGES = [
-  'react-native-(gesture-handler|marked|reanimated|screens|svg|worklets)',
-  'react-native/Libraries/Renderer/implementations',
+/** Packages that publish ES modules, JSX or types, which Jest has to compile. */
+const UNCOMPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
   'standard-navigation',
   '@shopify/react-native-skia',
   '@legendapp',
@@ -18,13 +17,15 @@ const SWC_PACKAGES = [
   'github-slugger',
 ];
 
-const SWC_OPTIONS = {
-  sourceMaps: false,
-  jsc: {
-    parser: { syntax: 'typescript', tsx: true },
-    transform: { react: { runtime: 'automatic' } },
-  },
-};
+const FLOW_PARSER = { syntax: 'flow', jsx: true, enums: true, components: true };
+const TYPESCRIPT_PARSER = { syntax: 'typescript', tsx: true };
+
+function defineSwcTransform(parser, platform) {
+  // Expo's Babel preset would inline this constant, which Expo's packages branch on.
+  const globals = { vars: { 'process.env.EXPO_OS': JSON.stringify(platform) } };
+  const transform = { react: { runtime: 'automatic' }, optimizer: { globals, simplify: false } };
+  return ['@swc/jest', { jsc: { parser, transform } }];
+}
 
 function defineProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
@@ -35,13 +36,16 @@ function defineProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/test/support/set-up-device.ts'],
+    // Our code is compiled by Babel, as it is for a device. SWC compiles libraries many times faster.
     transform: {
+      'node_modules/(react-native|@react-native[^/]*)/.+\\.js$': defineSwcTransform(
+        FLOW_PARSER,
+        platform,
+      ),
+      'node_modules/.+\\.m?[jt]sx?$': defineSwcTransform(TYPESCRIPT_PARSER, platform),
       '/app/src/.+\\.tsx?$': [babelJest, sourceOptions],
-      [`node_modules/(${SWC_PACKAGES.join('|')}).*\\.m?[jt]sx?$`]: ['@swc/jest', SWC_OPTIONS],
     },
-    transformIgnorePatterns: [
-      `node_modules/(?!(${[...BABEL_PACKAGES, ...SWC_PACKAGES].join('|')}))`,
-    ],
+    transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   };
 }
