@@ -2,7 +2,6 @@ import type { ImageOptions } from '@philanthropy/core/reports/image-content';
 import type { Report } from '@philanthropy/core/reports/schemas';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
 import { ReportImage } from './report-image';
 
 const styles = StyleSheet.create({
@@ -23,6 +22,8 @@ export interface CaptureResult {
 }
 
 async function captureImage(view: View): Promise<CapturedImage> {
+  // On the web this library includes html2canvas, which no other screen should have to download.
+  const { captureRef } = await import('react-native-view-shot');
   const base64 = await captureRef(view, { format: 'png', result: 'base64' });
   const uri = `data:image/png;base64,${base64}`;
   const aspectRatio = await new Promise<number>((resolve, reject) => {
