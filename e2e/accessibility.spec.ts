@@ -99,3 +99,10 @@ test('axe finds no violation on any member screen', async ({ app, openApp }) => 
 
   expect(violations).toEqual([]);
 });
+
+test('axe finds no violation on any staff screen', async ({ app, openApp }) => {
+  test.slow();
+  const staff = await openApp(await signInToDemo(app, 'staff@example.com'), '/staff');
+  await expect(staff.getHeading('Console')).toBeVisible();
+  expect(await findViolationsOnRoutes(staff, listRoutePaths('/staff/'))).toEqual([]);
+});
