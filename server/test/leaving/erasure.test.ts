@@ -28,17 +28,25 @@ test('the search finds the personal details before the deletion', () => {
   );
 });
 
-test('in all tables, only money records still hold a personal detail', async () => {
+test('in all tables, only money records and invitations still hold a personal detail', async () => {
   expect(await findColumnsContaining(app.db, MARKER)).toEqual([
     'contributions.donor_name',
+    'fund_access.invited_email',
     'funds.name',
     'funds.search_name',
     'grants.credited_as',
   ]);
 });
 
-test('no table holds the address', async () => {
-  expect(await findColumnsContaining(app.db, member.email)).toEqual([]);
+test('only the unanswered invitation still holds the address', async () => {
+  const accessRows = await app.db
+    .selectFrom('fund_access')
+    .select('user_id')
+    .where('invited_email', '=', member.email)
+    .execute();
+
+  expect(await findColumnsContaining(app.db, member.email)).toEqual(['fund_access.invited_email']);
+  expect(accessRows).toEqual([{ user_id: null }]);
 });
 
 test('only money records and the audit log still refer to the account', async () => {

@@ -29,8 +29,10 @@ export const delegatePersonalData: PersonalData = {
       await leaveFund(transaction, context, fund_id);
     }
 
+    // Deleting an invitation would tell its sender that the address had an account.
     await transaction
-      .deleteFrom('fund_access')
+      .updateTable('fund_access')
+      .set({ is_declined: false })
       .where('invited_email', '=', caller.email)
       .where('user_id', 'is', null)
       .execute();
