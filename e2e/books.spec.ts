@@ -93,6 +93,22 @@ test('a colleague of the approver exports a run, releases one grant and pays the
   await expect(payer.getGroup('Approved and unpaid')).toContainText('$500.00');
 });
 
+test('a new search clears the recipient of a closing grant', async ({ app, openApp }) => {
+  const fund = await createFund(app, { balanceMinor: 40_00 });
+  for (const name of ['Harbour Trust', 'Lantern Trust']) await createNonprofit(app, { name });
+  const staff = await openApp(app.staff, `/staff/funds?id=${fund.id}`);
+  await staff.pressButton('Enter closing grant');
+  const recipient = staff.dialog.getByRole('radio', { name: 'Harbour Trust' });
+  const searchField = staff.dialog.getByLabel('Search nonprofits');
+  await recipient.check();
+
+  await searchField.fill('Lantern');
+  await expect(recipient).toBeHidden();
+  await searchField.clear();
+
+  await expect(recipient).not.toBeChecked();
+});
+
 test('a fund closes with a closing grant, and a late return reopens it', async ({
   app,
   openApp,

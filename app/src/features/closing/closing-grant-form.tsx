@@ -9,9 +9,8 @@ import { useApiForm } from '@/forms/use-api-form';
 import { formatVisibleAmount } from '@/ui/amount';
 import { joinDetails } from '@/ui/list-row';
 import { Text } from '@/ui/text';
-import { SearchInput } from '@/ui/text-input';
 import { QueryView } from '@/views/query-view';
-import { useSearchTerm } from '@/views/use-search-term';
+import { SearchField } from '@/views/search-field';
 
 const MAX_OPTION_COUNT = 5;
 
@@ -22,10 +21,8 @@ export function ClosingGrantForm({
   fund: Fund;
   onSuccess: () => void;
 }): ReactNode {
-  const [searchText, setSearchText] = useState('');
-  const nonprofits = useApiList(nonprofitEndpoints.searchNonprofits, {
-    q: useSearchTerm(searchText),
-  });
+  const [q, setSearchTerm] = useState<string>();
+  const nonprofits = useApiList(nonprofitEndpoints.searchNonprofits, { q });
   const options = (nonprofits.data ?? [])
     .filter((nonprofit) => nonprofit.eligible)
     .slice(0, MAX_OPTION_COUNT)
@@ -41,8 +38,8 @@ export function ClosingGrantForm({
     onSuccess,
   });
 
-  function changeSearchText(text: string): void {
-    setSearchText(text);
+  function changeSearchTerm(term: string | undefined): void {
+    setSearchTerm(term);
     // A recipient that the new search hides must not stay chosen.
     form.setValue('nonprofit_id', null);
   }
@@ -53,7 +50,7 @@ export function ClosingGrantForm({
         This gives the last {formatVisibleAmount(fund.available_minor, fund.currency)}, anonymously
         and for general support. Agree the recipient with the owner first.
       </Text>
-      <SearchInput label="Search nonprofits" value={searchText} onChange={changeSearchText} />
+      <SearchField label="Search nonprofits" term={q} onChange={changeSearchTerm} />
       <QueryView query={nonprofits}>
         {() => (
           <RadioField
