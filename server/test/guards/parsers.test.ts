@@ -14,7 +14,9 @@ import { setUpTestApp } from '../support/set-up-test-app';
 import { BAD_VALUES, FUZZ_SCALE, FUZZ_SEED, listBoundaryTexts } from './bad-values';
 
 const app = await setUpTestApp();
-const fund = await createFund(app, { balanceMinor: 10 ** 12 });
+// The files name the fund, because its random ID would make their bytes differ between runs.
+const FUND_NAME = 'Lantern Fund';
+await createFund(app, { name: FUND_NAME, balanceMinor: 10 ** 12 });
 
 const CELL_RUNS = { seed: FUZZ_SEED, numRuns: 2000 * FUZZ_SCALE };
 const FILE_RUNS = { seed: FUZZ_SEED, numRuns: 20 * FUZZ_SCALE, endOnFailure: true };
@@ -87,11 +89,11 @@ const VALID_FILES: Record<ImportKind, [header: string, row: string]> = {
   ],
   contributions: [
     'fund_id,amount,received_on,donor_name,note,currency,id',
-    `${fund.id},100.50,2024-03-15,Noor,Cheque,USD,#`,
+    `${FUND_NAME},100.50,2024-03-15,Noor,Cheque,USD,#`,
   ],
   grants: [
     'fund_id,amount,paid_on,nonprofit_name,country,registration_id,purpose,cause,restriction,id',
-    `${fund.id},100.50,2024-03-15,Choir #,GH,G#,Music,arts,general,#`,
+    `${FUND_NAME},100.50,2024-03-15,Choir #,GH,G#,Music,arts,general,#`,
   ],
 };
 

@@ -1,23 +1,30 @@
 import { mkdtemp, open, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, onTestFinished, test } from 'vitest';
 import { openLocalFile } from '../../src/features/imports/files/open-local-file';
 import { readRows } from '../../src/features/imports/files/read-rows';
+import { buildWorkbook } from '../support/import-factories';
 
 // Several chunks long, with its first accents after the first chunk.
 const NAMES = Array.from({ length: 20_000 }, (_, index) =>
   index < 10_000 ? `School ${index}` : `Été à Noël ${index}`,
 );
 
+async function openTemporaryFile(bytes: Uint8Array) {
+  const directory = await mkdtemp(join(tmpdir(), 'import-'));
+  const path = join(directory, 'records');
+  await writeFile(path, bytes);
+  const file = await open(path);
+  onTestFinished(() => file.close().then(() => rm(directory, { recursive: true })));
+  return file;
+}
+
 test.each(['utf8', 'latin1'] as const)(
   'a %s file that stays on disk is read in full',
   async (encoding) => {
-    const directory = await mkdtemp(join(tmpdir(), 'import-'));
-    const path = join(directory, 'names.csv');
-    await writeFile(path, NAMES.join('\n'), encoding);
-    const file = await open(path);
-    onTestFinished(() => file.close().then(() => rm(directory, { recursive: true })));
+    const file = await openTemporaryFile(Buffer.from(NAMES.join('\n'), encoding));
 
     const { bytes, inspection } = await openLocalFile(file, 0);
     const names = [];
@@ -31,3 +38,15 @@ test.each(['utf8', 'latin1'] as const)(
     expect(names).toEqual(NAMES);
   },
 );
+
+// The child process prints V8's fatal error during this test.
+test('a workbook that exhausts the memory of its reader is a problem', async () => {
+  const sheetPath = 'xl/worksheets/Gifts.xml';
+  const entries = unzipSync(buildWorkbook({ Gifts: [['Amount']] }));
+  entries[sheetPath] = strToU8(strFromU8(entries[sheetPath]).replace('"A1"', '"ZZZZZZZ1"'));
+  const file = await openTemporaryFile(zipSync(entries));
+
+  const { inspection } = await openLocalFile(file);
+
+  expect(inspection).toEqual({ problem: expect.stringContaining('too large to read') });
+});

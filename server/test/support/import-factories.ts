@@ -79,5 +79,7 @@ export function buildWorkbook(rowsBySheet: Record<string, WorkbookCell[][]>): Ui
   };
   return zipSync(
     Object.fromEntries(Object.entries(files).map(([path, xml]) => [path, strToU8(xml)])),
+    // The default is the current time, which would make a seeded test's bytes differ between runs.
+    { mtime: '2024-01-31T12:00' },
   );
 }

@@ -4,7 +4,7 @@ import type { Database } from '../../db/connect';
 import type { Job } from '../../jobs/job';
 import { redactError } from '../../redact-error';
 import { getNow, type Services } from '../../services';
-import { inspectUpload } from './files/inspect-upload';
+import { inspectUntrustedFile } from './files/inspect-untrusted-file';
 import { runImport } from './run-import';
 import { deleteFile, loadFile } from './stored-file';
 
@@ -43,7 +43,7 @@ async function publishProgress(services: Services, runId: RunId, state: RunState
 /** The records, the report and the deletion of the file commit together. */
 async function runUpload(services: Services, upload: Upload, state: RunState): Promise<void> {
   const bytes = await loadFile(services.db, upload.id);
-  const inspection = await inspectUpload(bytes);
+  const inspection = await inspectUntrustedFile(bytes);
   const shouldCommit = upload.status === 'importing';
 
   function onProgress(percent: number): void {

@@ -1,4 +1,4 @@
-/** The entry point of the child process that `inspectUpload` starts. */
+/** The entry point of the child process that `inspectUntrustedFile` starts. */
 import { inspectFile } from './inspect-file';
 
 const bytes = Buffer.concat((await process.stdin.toArray()) as Buffer[]);

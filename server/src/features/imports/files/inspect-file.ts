@@ -1,7 +1,7 @@
 import { chardet } from 'jschardet';
 import { FileError } from '../problems';
 import type { ByteSource } from './read-rows';
-import { readWorkbook, type WorkbookSheet } from './read-workbook';
+import type { WorkbookSheet } from './read-workbook';
 
 /** Plain data, since it can cross a process boundary. */
 export type Inspection = { encoding: string } | { sheets: WorkbookSheet[] } | { problem: string };
@@ -18,6 +18,8 @@ export async function inspectFile(bytes: Uint8Array): Promise<Inspection> {
     const options = { includeEncodings: ['utf-8', 'cp1252'], maxBytes: Number.MAX_SAFE_INTEGER };
     return { encoding: chardet.detect(bytes, options).encoding ?? 'utf-8' };
   }
+  // Only the child process reads workbooks, so the server does not load their libraries.
+  const { readWorkbook } = await import('./read-workbook');
   try {
     return { sheets: await readWorkbook(bytes) };
   } catch (error) {

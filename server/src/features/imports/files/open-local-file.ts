@@ -1,7 +1,8 @@
 import { readSync } from 'node:fs';
 import type { FileHandle } from 'node:fs/promises';
 import { MEGABYTE } from '@philanthropy/core/imports/schemas';
-import { inspectFile, isWorkbook, type Inspection } from './inspect-file';
+import { isWorkbook, type Inspection } from './inspect-file';
+import { inspectUntrustedFile } from './inspect-untrusted-file';
 import { sliceBytes, type ByteSource } from './read-rows';
 
 const MAX_IN_MEMORY_BYTES = 16 * MEGABYTE;
@@ -38,5 +39,5 @@ export async function openLocalFile(
     return { bytes: diskSource, inspection: { encoding } };
   }
   const bytes = await file.readFile();
-  return { bytes, inspection: await inspectFile(bytes) };
+  return { bytes, inspection: await inspectUntrustedFile(bytes) };
 }

@@ -1,5 +1,6 @@
 import { MAX_UNPACKED_WORKBOOK_MEGABYTES, MEGABYTE } from '@philanthropy/core/imports/schemas';
-import { unzipSync, zipSync } from 'fflate';
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipReader } from '@zip.js/zip.js';
+import { zipSync } from 'fflate';
 import Papa from 'papaparse';
 import readXlsxFile from 'read-excel-file/node';
 import { roundStoredNumber } from '../cells/round-stored-number';
@@ -12,22 +13,26 @@ export interface WorkbookSheet {
 }
 
 /**
- * The xlsx reader has no size limit. fflate never outputs more than an entry's declared size, so
- * the repacked archive is within the cap even where the original's headers are false.
+ * The xlsx reader has no size limit and verifies no checksum, so damage could change an amount. It
+ * gets a copy in which each entry matched its checksum, its declared size and both of its headers.
  */
-function repackWithinLimit(bytes: Uint8Array): Buffer {
-  let unpackedBytes = 0;
-  const entries = unzipSync(bytes, {
-    filter({ name, originalSize }) {
-      if (!/\.(xml|rels)$/.test(name)) return false;
-      unpackedBytes += originalSize;
-      if (unpackedBytes <= MAX_UNPACKED_WORKBOOK_MEGABYTES * MEGABYTE) return true;
-      throw new FileError(
-        `This workbook unpacks to more than ${MAX_UNPACKED_WORKBOOK_MEGABYTES} MB. Save the sheet as CSV.`,
-      );
-    },
-  });
-  return Buffer.from(zipSync(entries, { level: 0 }).buffer);
+async function repackVerifiedEntries(bytes: Uint8Array): Promise<Buffer> {
+  const options = { checkCrc32: true, checkLocalFilename: true };
+  const entries = await new ZipReader(new Uint8ArrayReader(bytes), options).getEntries();
+
+  const unpackedBytes = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
+  if (unpackedBytes > MAX_UNPACKED_WORKBOOK_MEGABYTES * MEGABYTE) {
+    throw new FileError(
+      `This workbook unpacks to more than ${MAX_UNPACKED_WORKBOOK_MEGABYTES} MB. Save the sheet as CSV.`,
+    );
+  }
+
+  const contentsByPath = new Map<string, Uint8Array>();
+  for (const entry of entries) {
+    if (entry.directory) continue;
+    contentsByPath.set(entry.filename, await entry.getData(new Uint8ArrayWriter()));
+  }
+  return Buffer.from(zipSync(Object.fromEntries(contentsByPath), { level: 0 }).buffer);
 }
 
 function formatDateCell(cell: unknown): unknown {
@@ -37,7 +42,8 @@ function formatDateCell(cell: unknown): unknown {
 /** Converts each sheet to CSV, so that workbooks and text files share one reader. */
 export async function readWorkbook(bytes: Uint8Array): Promise<WorkbookSheet[]> {
   try {
-    const sheets = await readXlsxFile(repackWithinLimit(bytes), { parseNumber: roundStoredNumber });
+    const archive = await repackVerifiedEntries(bytes);
+    const sheets = await readXlsxFile(archive, { parseNumber: roundStoredNumber });
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       bytes: Buffer.from(Papa.unparse(data.map((cells) => cells.map(formatDateCell)))),
@@ -45,6 +51,8 @@ export async function readWorkbook(bytes: Uint8Array): Promise<WorkbookSheet[]> 
   } catch (error) {
     throw error instanceof FileError
       ? error
-      : new FileError('This workbook can’t be read. Save it again as xlsx or CSV.');
+      : new FileError(
+          'This workbook can’t be read, and may be damaged. Save it again as xlsx or CSV.',
+        );
   }
 }

@@ -8,8 +8,8 @@ const ENTRY_POINT = new URL('./inspect-file-process.ts', import.meta.url);
 const MAX_IN_PROCESS_BYTES = MEGABYTE;
 const TIMEOUT_MS = 5 * MINUTE_MS;
 
-/** `inspectFile` for a server: a child process takes whatever could stall it or exhaust its memory. */
-export async function inspectUpload(bytes: Uint8Array): Promise<Inspection> {
+/** Runs `inspectFile` in a child process if `bytes` could stall this one or exhaust its memory. */
+export async function inspectUntrustedFile(bytes: Uint8Array): Promise<Inspection> {
   if (!isWorkbook(bytes) && bytes.length <= MAX_IN_PROCESS_BYTES) return inspectFile(bytes);
 
   const child = fork(ENTRY_POINT, {
